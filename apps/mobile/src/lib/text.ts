@@ -1,0 +1,42 @@
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['’‘ʼ`]/g;
+
+/** Latin letters that Unicode normalisation does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+};
+
+/** Removes case, accents, apostrophes and extra whitespace, for comparing search text. */
+export function foldText(text: string): string {
+  const baseLetters = text.normalize('NFKD').toLowerCase().replace(COMBINING_ACCENTS, '');
+  return Array.from(baseLetters, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .join('')
+    .replace(APOSTROPHES, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Counts code points, as the server's length limits do; `text.length` counts an emoji twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Returns the first letter or digit of the first words of `name`, else its first character. */
+export function getInitials(name: string, maxLength = 2): string {
+  const initials = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  const [firstCharacter = ''] = name.trim();
+  return initials.slice(0, maxLength).join('').toUpperCase() || firstCharacter;
+}
