@@ -1,0 +1,3 @@
+export { DeviceProvider, useDevice } from './DeviceProvider';
+export type * from './mapTypes';
+export type * from './types';
