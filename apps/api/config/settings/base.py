@@ -1,0 +1,93 @@
+"""Settings that every environment shares. Secrets and addresses are in `production`."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import django_stubs_ext
+import environ
+
+# Lets annotations subscript the Django classes that are generic only in django-stubs.
+django_stubs_ext.monkeypatch()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+env = environ.Env()
+env.read_env(BASE_DIR / ".env")
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "cupstamp.core",
+    "cupstamp.accounts",
+    "cupstamp.cafes",
+    "cupstamp.realtime",
+    "cupstamp.social",
+    "cupstamp.visits",
+    "cupstamp.interactions",
+    "cupstamp.moderation",
+    "cupstamp.discovery",
+    "cupstamp.account_data",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+WSGI_APPLICATION = "config.wsgi.application"
+ASGI_APPLICATION = "config.asgi.application"
+
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=8)
+
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+
+EMAIL_TIMEOUT = 10
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["cupstamp.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["cupstamp.accounts.permissions.IsOnboardedOrReadOnly"],
+    "DEFAULT_THROTTLE_CLASSES": ["cupstamp.accounts.throttles.WriteThrottle"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "cupstamp.core.negotiation.FirstRendererNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "cupstamp.core.openapi.ApiSchema",
+    "EXCEPTION_HANDLER": "cupstamp.core.error_handlers.handle_api_exception",
+    "COERCE_DECIMAL_TO_STRING": False,
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
+    "UNAUTHENTICATED_USER": None,
+}
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Cupstamp API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {},
+}
+
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="cupstamp")
+
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
+    "socket_connect_timeout": 1,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+# Tasks are idempotent, so one whose worker died is delivered again.
+CELERY_TASK_ACKS_LATE = True

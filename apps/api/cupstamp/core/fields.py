@@ -1,0 +1,38 @@
+import math
+from typing import Any
+
+from rest_framework import serializers
+from rest_framework.fields import empty
+
+
+class OptionalTextField(serializers.CharField):
+    """Text that is null when absent. Requests may send '' or null; both validate to None."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_blank=True, allow_null=True, **kwargs)
+
+    def run_validation(self, data: Any = empty) -> Any:
+        return super().run_validation(data) or None
+
+    def get_attribute(self, instance: Any) -> Any:
+        return super().get_attribute(instance) or None
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Rejects NaN, which passes both `min_value` and `max_value`."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class LatitudeField(FiniteFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-90, max_value=90, **kwargs)
+
+
+class LongitudeField(FiniteFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-180, max_value=180, **kwargs)

@@ -1,0 +1,33 @@
+"""Settings for development: nothing but PostgreSQL is required."""
+
+from config.settings import base
+from config.settings.base import *  # noqa: F403 (a settings module extends another this way)
+from config.settings.base import env
+from config.settings.connections import build_channel_layers, build_databases
+
+# DEBUG stays off: phones on the network reach this server, and errors keep their JSON shape.
+SECRET_KEY = env.str("SECRET_KEY", default="development-only-key-that-protects-no-real-data")
+ALLOWED_HOSTS = ["*"]
+
+# With daphne installed, `runserver` serves HTTP and the socket from one process.
+INSTALLED_APPS = ["daphne", *base.INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *base.MIDDLEWARE]
+
+PREVIEW_PORT = env.int("PREVIEW_PORT", default=8082)
+CORS_ALLOWED_ORIGINS = [f"http://localhost:{PREVIEW_PORT}", f"http://127.0.0.1:{PREVIEW_PORT}"]
+CORS_EXPOSE_HEADERS = ["Retry-After"]
+
+DATABASES = build_databases(
+    env.str("DATABASE_URL", default="postgres:///cupstamp"), base.DATABASE_POOL_SIZE
+)
+
+vars().update(env.email_url("EMAIL_URL", default="smtp://127.0.0.1:1025"))
+DEFAULT_FROM_EMAIL = "Cupstamp <hello@cupstamp.example>"
+
+if REDIS_URL := env.str("REDIS_URL", default=""):
+    CHANNEL_LAYERS = build_channel_layers(REDIS_URL, base.REDIS_KEY_PREFIX)
+    CELERY_BROKER_URL = REDIS_URL
+else:
+    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+    CELERY_BROKER_URL = "memory://"
+    CELERY_TASK_ALWAYS_EAGER = True
