@@ -1,0 +1,75 @@
+from collections.abc import Mapping
+from copy import copy
+from uuid import UUID
+
+from django.db import transaction
+from rest_framework.exceptions import NotFound
+
+from cupstamp.cafes.cafe_counts import refresh_cafe_counts_around
+from cupstamp.cafes.city_locator import CityLocator
+from cupstamp.cafes.models import Cafe, build_cafe_search_text
+
+
+def add_cafe(
+    *,
+    profile_id: UUID,
+    cafe_id: UUID,
+    name: str,
+    lat: float,
+    lng: float,
+    address: str | None = None,
+) -> tuple[Cafe, bool]:
+    """Return the café and whether it was created. Only profile_id sees it until `publish_cafe`."""
+    cafe, is_created = Cafe.objects.get_or_create(
+        id=cafe_id,
+        defaults={
+            "provider_place_id": f"member:{cafe_id}",
+            "name": name,
+            "search_text": build_cafe_search_text(name),
+            "address": address or "",
+            "lat": lat,
+            "lng": lng,
+            "added_by_id": profile_id,
+            "private_to_id": profile_id,
+            **CityLocator().find_locality(lat, lng),
+        },
+    )
+    if cafe.added_by_id != profile_id:
+        raise NotFound
+    return cafe, is_created
+
+
+def publish_cafe(cafe: Cafe) -> None:
+    """Make a member's café visible to everyone. Makes no query for one that already is."""
+    if cafe.private_to_id is None:
+        return
+    cafe.private_to = None
+    cafe.save(update_fields=["private_to"])
+    _refresh_counts_on_commit(cafe)
+
+
+@transaction.atomic
+def correct_cafe(cafe_id: UUID, corrections: Mapping[str, object]) -> Cafe:
+    """Apply data validated by `CafeCorrectionSerializer`, and protect what changed from imports."""
+    cafe = Cafe.objects.select_for_update(no_key=True).get(id=cafe_id)
+    _refresh_counts_on_commit(copy(cafe))
+
+    changed_fields = cafe.assign_fields(
+        {field: "" if value is None else value for field, value in corrections.items()}
+    )
+    if "name" in changed_fields:
+        cafe.search_text = build_cafe_search_text(cafe.name)
+        changed_fields.add("search_text")
+    if changed_fields & {"lat", "lng"}:
+        locality = CityLocator().find_locality(cafe.lat, cafe.lng)
+        cafe.assign_fields(locality)
+        changed_fields |= {"lat", "lng", *locality}
+    cafe.corrected_fields = sorted({*cafe.corrected_fields, *changed_fields})
+    cafe.save()
+
+    _refresh_counts_on_commit(cafe)
+    return cafe
+
+
+def _refresh_counts_on_commit(cafe: Cafe) -> None:
+    transaction.on_commit(lambda: refresh_cafe_counts_around(cafe), robust=True)
