@@ -20,6 +20,7 @@ export const lightColors = {
   success: '#2C663C',
   danger: '#B0261E',
   dangerSurface: '#F9E2DD',
+  scrim: 'rgba(36, 22, 14, 0.45)',
 };
 
 export type Colors = typeof lightColors;
@@ -47,6 +48,7 @@ export const darkColors: Colors = {
   success: '#7CC48A',
   danger: '#FF8A7D',
   dangerSurface: '#3D1C18',
+  scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
 export const stampColors = {

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTheme, type ColorName, type TextVariant } from '@/theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** Headings stop scaling at this size, so that a word still fits on a narrow screen. */
 const MAX_FONT_SIZE = 46;
 

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/lib/navigation';
+import { createStyles } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** The large title of a tab. */
+export function TitleHeader({ title, actions }: { title: string; actions?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant="display"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.titles}
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+export function BackButton({ isFloating = false }: { isFloating?: boolean }) {
+  return (
+    <IconButton
+      icon="chevron-left"
+      label="Back"
+      variant={isFloating ? 'floating' : 'outlined'}
+      onPress={navigateBack}
+    />
+  );
+}
+
+/** The header of a pushed screen. */
+export function BackHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <BackButton />
+      <View style={[styles.titles, styles.titlesAfterButton]}>
+        {title !== undefined && (
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+/** The header of a form that slides up from the bottom. */
+export function CloseHeader({ title, overline }: { title: string; overline?: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {overline !== undefined && (
+          <Text variant="label" color="textTertiary">
+            {overline}
+          </Text>
+        )}
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+      </View>
+      <IconButton icon="close" label="Close" onPress={navigateBack} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ size, spacing }) => ({
+  header: {
+    minHeight: size.touchTarget + spacing.sm + spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1 },
+  titlesAfterButton: { marginLeft: spacing.xs },
+}));

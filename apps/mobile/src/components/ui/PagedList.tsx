@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { PagedQuery } from '@/api/queries';
+import { createStyles, useTheme } from '@/theme';
+
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { List, type ListProps } from './List';
+
+interface PagedListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem'> {
+  query: PagedQuery<Row>;
+  /** Replaces the query's rows, for a list that filters them or adds pending changes. */
+  rows?: readonly Row[];
+  renderRow: (row: Row) => ReactElement;
+  /** Scrolls with the rows, and shows in every state. */
+  header?: ReactNode;
+  skeleton: ReactElement;
+  empty: ReactElement;
+  errorTitle: string;
+}
+
+/** Renders an infinite query with its loading, error, empty, paging and refreshing states. */
+export function PagedList<Row extends { id: string }>({
+  query,
+  rows,
+  renderRow,
+  header,
+  skeleton,
+  empty,
+  errorTitle,
+  ...props
+}: PagedListProps<Row>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  // A failure caused by being offline is reported by the screen's sync banner.
+  const hasRefetchFailed = query.isRefetchError && !query.error.isOffline && !query.isFetching;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  function renderPlaceholder() {
+    if (query.data) return empty;
+    if (!query.error) return skeleton;
+    return <ErrorState title={errorTitle} error={query.error} onRetry={query.refetch} />;
+  }
+
+  return (
+    <List
+      data={rows ?? query.data ?? []}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => renderRow(item)}
+      onRefresh={query.refetch}
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasRefetchFailed && (
+            <RetryBanner
+              message="This list may be out of date."
+              onRetry={() => void query.refetch()}
+            />
+          )}
+        </>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator
+              aria-label="Loading more"
+              color={colors.accent}
+              style={styles.status}
+            />
+          )}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <RetryBanner message="The rest didn’t load." onRetry={loadNextPage} />
+          )}
+        </>
+      }
+      {...props}
+    />
+  );
+}
+
+function RetryBanner({ message, onRetry }: { message: string; onRetry: () => void }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.status}>
+      <Banner icon="refresh" message={message} actionLabel="Retry" onPress={onRetry} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  status: { paddingVertical: spacing.md },
+}));
