@@ -26,5 +26,6 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
+export { UnreadMark } from './UnreadMark';
 export { useAnnouncement } from './useAnnouncement';
 export { useDiscardConfirmation } from './useDiscardConfirmation';

@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { BottomTabs } from '@/components/navigation/BottomTabs';
+import { useSyncStatus } from '@/offline/hooks';
+
+export default function TabsLayout() {
+  const { rejectedCount } = useSyncStatus();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabs {...props} />}>
+      <Tabs.Screen name="index" options={{ title: 'Map' }} />
+      <Tabs.Screen name="explore" options={{ title: 'Explore' }} />
+      <Tabs.Screen name="feed" options={{ title: 'Feed' }} />
+      <Tabs.Screen name="passport" options={{ title: 'Passport' }} />
+      <Tabs.Screen
+        name="profile"
+        options={{ title: 'Profile', tabBarBadge: rejectedCount > 0 ? 'needs attention' : undefined }}
+      />
+    </Tabs>
+  );
+}

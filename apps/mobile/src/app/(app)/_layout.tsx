@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AccountProvider } from '@/auth/AccountProvider';
+
+/** Forms slide up as ordinary stack screens: a native modal would cover the toast and the menu. */
+const FORM_ROUTES = [
+  'cafes/new',
+  'cafes/[cafeId]/correct',
+  'cafes/[cafeId]/log-visit',
+  'cafes/[cafeId]/note',
+  'visits/[visitId]/edit',
+  'report',
+  'settings/edit-profile',
+];
+
+/** Puts the tabs under a deep-linked screen. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  const isMotionReduced = useReducedMotion();
+  const formOptions = { animation: isMotionReduced ? 'fade' : 'slide_from_bottom' } as const;
+  return (
+    <AccountProvider>
+      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default', animationDuration: 250 }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="visits/[visitId]/stamp" options={{ animation: 'fade' }} />
+        {FORM_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={formOptions} />
+        ))}
+      </Stack>
+    </AccountProvider>
+  );
+}
