@@ -22,7 +22,13 @@ export default function AppLayout() {
   const formOptions = { animation: isMotionReduced ? 'fade' : 'slide_from_bottom' } as const;
   return (
     <AccountProvider>
-      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default', animationDuration: 250 }}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          animationDuration: 250,
+        }}
+      >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="visits/[visitId]/stamp" options={{ animation: 'fade' }} />
         {FORM_ROUTES.map((name) => (

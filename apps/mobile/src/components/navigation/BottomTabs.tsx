@@ -71,9 +71,20 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.sm, paddingBottom: 6 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: spacing.sm,
+    paddingBottom: 6,
+  },
   icon: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center' },
-  indicator: { position: 'absolute', inset: 0, borderRadius: 15, backgroundColor: colors.accentSurface },
+  indicator: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: 15,
+    backgroundColor: colors.accentSurface,
+  },
   unreadMark: { top: 0, right: 10 },
   label: { fontSize: 11, lineHeight: 14 },
 }));

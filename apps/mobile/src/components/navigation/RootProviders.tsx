@@ -12,7 +12,10 @@ import { useTheme } from '@/theme';
 export function RootProviders({ children }: PropsWithChildren) {
   const { colors, scheme } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
 
   // The native root view shows during screen transitions and keyboard animations.
   useEffect(() => {

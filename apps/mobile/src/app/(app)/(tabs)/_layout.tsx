@@ -13,7 +13,10 @@ export default function TabsLayout() {
       <Tabs.Screen name="passport" options={{ title: 'Passport' }} />
       <Tabs.Screen
         name="profile"
-        options={{ title: 'Profile', tabBarBadge: rejectedCount > 0 ? 'needs attention' : undefined }}
+        options={{
+          title: 'Profile',
+          tabBarBadge: rejectedCount > 0 ? 'needs attention' : undefined,
+        }}
       />
     </Tabs>
   );
