@@ -1,0 +1,75 @@
+"""Re-encodes an upload, so that no byte of the member's file is ever served."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+
+MAX_PIXEL_COUNT = 50_000_000
+FULL_EDGE = 1600
+FULL_QUALITY = 80
+MAX_THUMBNAIL_BYTES = 60_000
+THUMBNAIL_QUALITY = 60
+# The first fills a feed card on a 3x screen. The last fits the byte limit even for pure noise.
+THUMBNAIL_EDGES = (1024, 880, 760, 640, 480, 320)
+
+TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 50 megapixels."
+
+
+class InvalidPhotoError(Exception):
+    """The message is written for the member."""
+
+
+@dataclass(frozen=True)
+class EncodedPhoto:
+    width: int
+    height: int
+    full: bytes
+    thumbnail: bytes
+
+
+def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
+    """Return upright JPEGs without metadata, or raise `InvalidPhotoError`."""
+    try:
+        image = _decode_jpeg(upload)
+    except UnidentifiedImageError as error:
+        raise InvalidPhotoError("This file isn’t a JPEG photo.") from error
+    except Image.DecompressionBombError as error:
+        raise InvalidPhotoError(TOO_MANY_PIXELS_MESSAGE) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidPhotoError("This photo is damaged or cut short.") from error
+    return EncodedPhoto(
+        width=image.width,
+        height=image.height,
+        full=_encode_jpeg(image, FULL_QUALITY),
+        thumbnail=_encode_thumbnail(image),
+    )
+
+
+def _decode_jpeg(upload: IO[bytes]) -> Image.Image:
+    # open() reads the header only, and thumbnail() lets the decoder skip detail that it would drop.
+    with Image.open(upload, formats=["JPEG"]) as source:
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise InvalidPhotoError(TOO_MANY_PIXELS_MESSAGE)
+        source.thumbnail((FULL_EDGE, FULL_EDGE))
+        image = ImageOps.exif_transpose(source).convert("RGB")
+    # Pillow would write the comment in `info` to the new file.
+    image.info.clear()
+    return image
+
+
+def _encode_thumbnail(image: Image.Image) -> bytes:
+    for edge in THUMBNAIL_EDGES:
+        thumbnail = image.copy()
+        thumbnail.thumbnail((edge, edge))
+        content = _encode_jpeg(thumbnail, THUMBNAIL_QUALITY)
+        if len(content) <= MAX_THUMBNAIL_BYTES:
+            break
+    return content
+
+
+def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, optimize=True)
+    return output.getvalue()
