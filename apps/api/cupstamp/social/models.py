@@ -8,37 +8,63 @@ class Follow(models.Model):
     """A pending follow is a request: it grants no access until the followee approves it."""
 
     follower = models.ForeignKey(
-        Profile, on_delete=models.CASCADE, related_name="outgoing_follows", db_index=False
+        Profile, models.CASCADE, related_name="outgoing_follows", db_index=False
     )
     followee = models.ForeignKey(
-        Profile, on_delete=models.CASCADE, related_name="incoming_follows", db_index=False
+        Profile, models.CASCADE, related_name="incoming_follows", db_index=False
     )
     is_pending = models.BooleanField(default=False)
     created_at = models.DateTimeField(auto_now_add=True)
 
     class Meta:
         constraints = (
-            models.UniqueConstraint(fields=["follower", "followee"], name="follow_unique_pair"),
-            models.CheckConstraint(condition=~Q(follower=F("followee")), name="follow_not_self"),
+            models.UniqueConstraint(name="follow_unique_pair", fields=["follower", "followee"]),
+            models.CheckConstraint(name="follow_not_self", condition=~Q(follower=F("followee"))),
         )
-        indexes = (models.Index(fields=["followee", "-id"], name="follow_followee_index"),)
-
-    def __str__(self) -> str:
-        return f"{self.follower_id} follows {self.followee_id}"
+        indexes = (models.Index(name="follow_followee_id", fields=["followee", "-id"]),)
 
 
 class Block(models.Model):
     blocker = models.ForeignKey(
-        Profile, on_delete=models.CASCADE, related_name="outgoing_blocks", db_index=False
+        Profile, models.CASCADE, related_name="outgoing_blocks", db_index=False
     )
-    blocked = models.ForeignKey(Profile, on_delete=models.CASCADE, related_name="incoming_blocks")
+    blocked = models.ForeignKey(Profile, models.CASCADE, related_name="incoming_blocks")
     created_at = models.DateTimeField(auto_now_add=True)
 
     class Meta:
         constraints = (
-            models.UniqueConstraint(fields=["blocker", "blocked"], name="block_unique_pair"),
-            models.CheckConstraint(condition=~Q(blocker=F("blocked")), name="block_not_self"),
+            models.UniqueConstraint(name="block_unique_pair", fields=["blocker", "blocked"]),
+            models.CheckConstraint(name="block_not_self", condition=~Q(blocker=F("blocked"))),
         )
 
-    def __str__(self) -> str:
-        return f"{self.blocker_id} blocks {self.blocked_id}"
+
+class NotificationKind(models.TextChoices):
+    FOLLOW = "follow"
+    FOLLOW_REQUEST = "follow_request"
+    FOLLOW_APPROVAL = "follow_approval"
+    LIKE = "like"
+    COMMENT = "comment"
+
+
+class Notification(models.Model):
+    """One row of the recipient's activity. It is deleted with the record that caused it."""
+
+    recipient = models.ForeignKey(
+        Profile, models.CASCADE, related_name="notifications", db_index=False
+    )
+    actor = models.ForeignKey(Profile, models.CASCADE, related_name="sent_notifications")
+    kind = models.TextField(choices=NotificationKind)
+    follow = models.ForeignKey(Follow, models.CASCADE, null=True, related_name="notifications")
+    # Referenced by label because the interactions app imports this one.
+    like = models.OneToOneField("interactions.Like", models.CASCADE, null=True)
+    comment = models.OneToOneField("interactions.Comment", models.CASCADE, null=True)
+    is_read = models.BooleanField(default=False)
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        indexes = (
+            models.Index(name="notification_recipient_id", fields=["recipient", "-id"]),
+            models.Index(
+                name="notification_unread", fields=["recipient"], condition=Q(is_read=False)
+            ),
+        )

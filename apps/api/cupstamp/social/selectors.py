@@ -1,7 +1,9 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, Q, QuerySet
+from django.shortcuts import get_object_or_404
 
+from cupstamp.accounts.models import Profile
 from cupstamp.social.models import Block, Follow
 
 
@@ -22,3 +24,42 @@ def get_blocked_profile_ids(profile_id: UUID) -> QuerySet[Block, UUID]:
     blocked_ids = Block.objects.filter(blocker_id=profile_id).values_list("blocked_id", flat=True)
     blocker_ids = Block.objects.filter(blocked_id=profile_id).values_list("blocker_id", flat=True)
     return blocked_ids.union(blocker_ids, all=True)
+
+
+def build_visible_profile_condition(viewer_id: UUID, relation: str) -> Q:
+    """Match the rows whose profile in the field `relation` is neither suspended nor blocked."""
+    return _build_visibility_condition(viewer_id, prefix=f"{relation}__")
+
+
+def list_visible_profiles(viewer_id: UUID) -> QuerySet[Profile]:
+    is_visible = _build_visibility_condition(viewer_id, prefix="")
+    return Profile.objects.filter(is_visible, handle__isnull=False)
+
+
+def get_visible_profile(viewer_id: UUID, profile_id: UUID) -> Profile:
+    """Raise the same 404 whether the profile is missing or not visible to `viewer_id`."""
+    return get_object_or_404(list_visible_profiles(viewer_id), id=profile_id)
+
+
+def list_blocked_profiles(blocker_id: UUID) -> QuerySet[Profile]:
+    profiles = Profile.objects.filter(incoming_blocks__blocker_id=blocker_id, suspended_at=None)
+    return profiles.annotate(block_id=F("incoming_blocks__id"))
+
+
+def list_followers(viewer_id: UUID, followee_id: UUID, *, is_pending: bool) -> QuerySet[Profile]:
+    profiles = list_visible_profiles(viewer_id).filter(
+        outgoing_follows__followee_id=followee_id, outgoing_follows__is_pending=is_pending
+    )
+    return profiles.annotate(follow_id=F("outgoing_follows__id"))
+
+
+def list_followees(viewer_id: UUID, follower_id: UUID) -> QuerySet[Profile]:
+    profiles = list_visible_profiles(viewer_id).filter(
+        incoming_follows__follower_id=follower_id, incoming_follows__is_pending=False
+    )
+    return profiles.annotate(follow_id=F("incoming_follows__id"))
+
+
+def _build_visibility_condition(viewer_id: UUID, prefix: str) -> Q:
+    is_blocked = Q((f"{prefix}id__in", get_blocked_profile_ids(viewer_id)))
+    return Q((f"{prefix}suspended_at", None)) & ~is_blocked

@@ -1,3 +1,21 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cupstamp.social.activity.views import ActivityView, ReadActivityView, UnreadActivityView
+from cupstamp.social.views import (
+    BlockListView,
+    BlockView,
+    FollowerView,
+    FollowRequestListView,
+    FollowView,
+)
+
+urlpatterns = [
+    path("follows/<uuid:profile_id>", FollowView.as_view()),
+    path("followers/<uuid:profile_id>", FollowerView.as_view()),
+    path("follow-requests", FollowRequestListView.as_view()),
+    path("blocks", BlockListView.as_view()),
+    path("blocks/<uuid:profile_id>", BlockView.as_view()),
+    path("activity", ActivityView.as_view()),
+    path("activity/unread", UnreadActivityView.as_view()),
+    path("activity/read", ReadActivityView.as_view()),
+]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cupstamp.discovery.feeds.views import CommunityFeedView, FollowingFeedView
+
+urlpatterns = [
+    path("feeds/following", FollowingFeedView.as_view()),
+    path("feeds/community", CommunityFeedView.as_view()),
+]

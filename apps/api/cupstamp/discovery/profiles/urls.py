@@ -1,3 +1,19 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cupstamp.discovery.profiles.views import (
+    ProfileFollowersView,
+    ProfileFollowingView,
+    ProfileSearchView,
+    ProfileSuggestionsView,
+    ProfileView,
+    ProfileVisitsView,
+)
+
+urlpatterns = [
+    path("profiles", ProfileSearchView.as_view()),
+    path("profiles/suggestions", ProfileSuggestionsView.as_view()),
+    path("profiles/<uuid:profile_id>", ProfileView.as_view()),
+    path("profiles/<uuid:profile_id>/visits", ProfileVisitsView.as_view()),
+    path("profiles/<uuid:profile_id>/followers", ProfileFollowersView.as_view()),
+    path("profiles/<uuid:profile_id>/following", ProfileFollowingView.as_view()),
+]

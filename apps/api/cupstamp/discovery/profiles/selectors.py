@@ -1,0 +1,107 @@
+from uuid import UUID
+
+from django.db.models import (
+    Case,
+    Count,
+    Exists,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    TextChoices,
+    Value,
+    When,
+)
+from django.db.models.functions import Coalesce, JSONObject
+from django.shortcuts import get_object_or_404
+
+from cupstamp.accounts.models import Profile
+from cupstamp.core.expressions import SubqueryCount
+from cupstamp.core.pagination import PAGE_SIZE, Page, paginate_queryset
+from cupstamp.core.text import fold_text
+from cupstamp.social.models import Follow
+from cupstamp.social.selectors import list_followees, list_followers, list_visible_profiles
+from cupstamp.visits.models import Visit
+
+SUGGESTION_VISIT_COUNT = 200
+
+
+class FollowState(TextChoices):
+    NONE = "none"
+    REQUESTED = "requested"
+    FOLLOWING = "following"
+
+
+def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> Profile:
+    """Load all that `ProfileDetailSerializer` reads. The counts cover what `viewer_id` may see."""
+    followers = list_followers(viewer_id, profile_id, is_pending=False)
+    follows_of_viewer = Follow.objects.filter(
+        follower_id=profile_id, followee_id=viewer_id, is_pending=False
+    )
+    profiles = _annotate_follow_state(list_visible_profiles(viewer_id), viewer_id).annotate(
+        follows_viewer=Exists(follows_of_viewer),
+        follower_count=SubqueryCount(followers.values("id")),
+        following_count=SubqueryCount(list_followees(viewer_id, profile_id).values("id")),
+        passport=_build_passport_subquery(viewer_id, profile_id),
+    )
+    return get_object_or_404(profiles, id=profile_id)
+
+
+def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Profile]:
+    """Find each word of `query` in names and handles. An exact handle comes first."""
+    folded_query = fold_text(query)
+    if not folded_query:
+        return Page([], None)
+    handle = query.lower().removeprefix("@")
+    rank = Case(
+        When(handle=handle, then=0),
+        When(Q(handle__startswith=handle) | Q(search_text__startswith=folded_query), then=1),
+        default=2,
+    )
+    has_words = [Q(search_text__contains=word) for word in folded_query.split()]
+    profiles = list_visible_profiles(viewer_id).filter(*has_words).annotate(rank=rank)
+    return paginate_profiles(profiles, viewer_id, ["rank", "handle"], cursor)
+
+
+def list_suggested_profiles(viewer_id: UUID) -> list[Profile]:
+    """Rank the members whom `viewer_id` does not follow by their share of the latest visits."""
+    latest_visits = Visit.objects.public().order_by("-sequence")[:SUGGESTION_VISIT_COUNT]
+    followee_ids = Follow.objects.filter(follower_id=viewer_id).values("followee_id")
+    profiles = (
+        list_visible_profiles(viewer_id)
+        .filter(visits__in=latest_visits)
+        .exclude(Q(id=viewer_id) | Q(id__in=followee_ids))
+        .annotate(visit_count=Count("visits"), follow_state=Value(FollowState.NONE))
+        .order_by("-visit_count", "handle")
+    )
+    return list(profiles[:PAGE_SIZE])
+
+
+def paginate_profiles(
+    profiles: QuerySet[Profile], viewer_id: UUID, ordering: list[str], cursor: str | None
+) -> Page[Profile]:
+    """Load all that `ProfileRowSerializer` reads in one query."""
+    return paginate_queryset(_annotate_follow_state(profiles, viewer_id), ordering, cursor)
+
+
+def _annotate_follow_state(profiles: QuerySet[Profile], viewer_id: UUID) -> QuerySet[Profile]:
+    state = Case(
+        When(is_pending=True, then=Value(FollowState.REQUESTED)),
+        default=Value(FollowState.FOLLOWING),
+    )
+    follows = Follow.objects.filter(follower_id=viewer_id, followee=OuterRef("id"))
+    return profiles.annotate(
+        follow_state=Coalesce(Subquery(follows.values(state=state)), Value(FollowState.NONE))
+    )
+
+
+def _build_passport_subquery(viewer_id: UUID, profile_id: UUID) -> Subquery:
+    counts = JSONObject(
+        stamp_count=Count("id"),
+        cafe_count=Count("cafe_id", distinct=True),
+        city_count=Count("cafe__city_id", distinct=True),
+        country_count=Count("cafe__country_code", distinct=True),
+    )
+    visits = Visit.objects.visible_to(viewer_id).filter(profile_id=profile_id)
+    # Grouping by a constant makes Django omit GROUP BY, so no visits still give one row of zeros.
+    return Subquery(visits.values(group=Value(1)).annotate(counts=counts).values("counts"))
