@@ -1,0 +1,76 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createApiClient, type ApiClient } from '@/api/client';
+import type { Connectivity } from '@/api/connectivity';
+import { createQueryClient } from '@/api/queryClient';
+import type { DeviceServices } from '@/device';
+import { createLocalData, type LocalData } from '@/offline/localData';
+import { createQueryUpdater } from '@/offline/queryUpdater';
+import { createSyncEngine, type SyncEngine } from '@/offline/syncEngine';
+import { createLiveConnection, type LiveConnection } from '@/realtime/liveConnection';
+import { createAccountStorage, type AccountStorage } from '@/stores/accountStorage';
+
+import type { Credentials } from './credentials';
+
+/** Everything that belongs to one sign-in. Nothing in it is shared with another account. */
+export interface Account {
+  api: ApiClient;
+  connectivity: Connectivity;
+  credentials: Credentials;
+  liveConnection: LiveConnection;
+  localData: LocalData;
+  queryClient: QueryClient;
+  storage: AccountStorage;
+  syncEngine: SyncEngine;
+  deleteStoredData: () => void;
+  close: () => void;
+}
+
+interface AccountOptions {
+  profileId: string;
+  credentials: Credentials;
+  connectivity: Connectivity;
+  device: Pick<DeviceServices, 'apiUrl' | 'photoFiles' | 'storage'>;
+}
+
+export function createAccount(options: AccountOptions): Account {
+  const { profileId, credentials, connectivity, device } = options;
+  const { apiUrl, photoFiles } = device;
+  const api = createApiClient(credentials.sendRequest);
+  const storage = createAccountStorage(device.storage, profileId);
+  const localData = createLocalData(storage, photoFiles);
+  const queryClient = createQueryClient();
+  const observer = createQueryUpdater(queryClient);
+  const syncEngine = createSyncEngine({ api, connectivity, localData, photoFiles, observer });
+  const liveConnection = createLiveConnection(api, apiUrl);
+
+  function deleteStoredData() {
+    for (const key of storage.getAllKeys()) storage.removeItem(key);
+    // An account whose sign-in expired may still have photos in its queue or drafts.
+    const otherValues = device.storage.getAllKeys().map((key) => device.storage.getItem(key));
+    for (const fileName of photoFiles.listFileNames()) {
+      if (!otherValues.some((value) => value?.includes(fileName))) photoFiles.delete(fileName);
+    }
+  }
+
+  function close() {
+    syncEngine.stop();
+    liveConnection.disconnect();
+    credentials.close();
+    storage.close();
+    queryClient.clear();
+  }
+
+  return {
+    api,
+    connectivity,
+    credentials,
+    liveConnection,
+    localData,
+    queryClient,
+    storage,
+    syncEngine,
+    deleteStoredData,
+    close,
+  };
+}

@@ -1,0 +1,123 @@
+import { getStateForAnswer } from './applyMutations';
+import { getVisitId, isUnsynced } from './queue';
+import type { Mutation, MutationOf, Queue, QueueEntry } from './types';
+
+/** Returns a waiting entry with a new id. */
+export type CreateEntry = (mutation: Mutation) => QueueEntry;
+
+/**
+ * Appends `mutation`, and rewrites or removes the unsynced entries that it makes obsolete, so that
+ * their content is never published. A rewritten entry gets a new id: the response to an attempt
+ * that is still in flight then no longer applies to it.
+ */
+export function addMutation(queue: Queue, mutation: Mutation, createEntry: CreateEntry): Queue {
+  switch (mutation.type) {
+    case 'updateVisit':
+      return addVisitUpdate(queue, mutation, createEntry);
+    case 'deleteVisit':
+    case 'deletePhoto':
+    case 'deleteComment':
+      return addDeletion(queue, mutation, createEntry);
+    default:
+      return [...removeSuperseded(queue, mutation), createEntry(mutation)];
+  }
+}
+
+function addVisitUpdate(
+  queue: Queue,
+  update: MutationOf<'updateVisit'>,
+  createEntry: CreateEntry,
+): Queue {
+  const visitEntries = queue.filter(
+    (entry) => isUnsynced(entry) && getVisitId(entry.mutation) === update.visitId,
+  );
+  const rewrittenQueue = queue.map((entry) => {
+    const rewritten = visitEntries.includes(entry) && mergeChanges(entry.mutation, update);
+    return rewritten
+      ? { ...createEntry(rewritten), queuedAt: entry.queuedAt, wasSent: entry.wasSent }
+      : entry;
+  });
+  // The server ignores the fields of a repeated creation, so one that was sent needs the update.
+  const isCovered = visitEntries.some(
+    ({ mutation, wasSent }) =>
+      mutation.type === 'updateVisit' || (mutation.type === 'createVisit' && !wasSent),
+  );
+  return isCovered ? rewrittenQueue : [...rewrittenQueue, createEntry(update)];
+}
+
+function mergeChanges(mutation: Mutation, { changes }: MutationOf<'updateVisit'>): Mutation | null {
+  switch (mutation.type) {
+    case 'createVisit':
+      return { ...mutation, fields: { ...mutation.fields, ...changes } };
+    case 'updateVisit':
+      return { ...mutation, changes: { ...mutation.changes, ...changes } };
+    default:
+      return null;
+  }
+}
+
+type Deletion = MutationOf<'deleteVisit' | 'deletePhoto' | 'deleteComment'>;
+
+function createsTarget(mutation: Mutation, deletion: Deletion): boolean {
+  switch (deletion.type) {
+    case 'deleteVisit':
+      return mutation.type === 'createVisit' && mutation.visitId === deletion.visitId;
+    case 'deletePhoto':
+      return mutation.type === 'addPhoto' && mutation.photo.id === deletion.photoId;
+    case 'deleteComment':
+      return mutation.type === 'addComment' && mutation.commentId === deletion.commentId;
+  }
+}
+
+function addDeletion(queue: Queue, deletion: Deletion, createEntry: CreateEntry): Queue {
+  const remainingQueue = queue.flatMap((entry) => {
+    const { mutation, status } = entry;
+    const isObsolete =
+      deletion.type === 'deleteVisit'
+        ? getVisitId(mutation) === deletion.visitId
+        : createsTarget(mutation, deletion);
+    if (!isObsolete || status === 'accepted') return [entry];
+    if (mutation.type !== 'createVisit' || status === 'rejected') return [];
+    // Deleting a visit leaves the save state that logging it set.
+    const state = getStateForAnswer(mutation.fields.wouldGoBack);
+    return [createEntry({ type: 'saveCafe', cafe: mutation.cafe, state })];
+  });
+  const isUnknownToServer = queue.some(
+    ({ mutation, wasSent }) => !wasSent && createsTarget(mutation, deletion),
+  );
+  return isUnknownToServer ? remainingQueue : [...remainingQueue, createEntry(deletion)];
+}
+
+/** Names the value that `mutation` overwrites whole, if it is such a mutation. */
+function getOverwrittenKey(mutation: Mutation): string | null {
+  switch (mutation.type) {
+    case 'saveCafe':
+      return `saveState:${mutation.cafe.id}`;
+    case 'unsaveCafe':
+      return `saveState:${mutation.cafeId}`;
+    case 'setCafeNote':
+      return `note:${mutation.cafeId}`;
+    case 'setLike':
+      return `like:${mutation.visitId}`;
+    case 'setFollow':
+    case 'setFollower':
+    case 'setBlock':
+      return `${mutation.type}:${mutation.profile.id}`;
+    default:
+      return null;
+  }
+}
+
+/** A waiting entry is removed only from the end of the queue, where nothing depends on it. */
+function removeSuperseded(queue: Queue, mutation: Mutation): Queue {
+  const key = getOverwrittenKey(mutation);
+  if (key === null) return queue;
+  return queue.filter((entry, index) => {
+    const isRepeat =
+      index === queue.length - 1 && isUnsynced(entry) && entry.mutation.type === mutation.type;
+    return !(
+      getOverwrittenKey(entry.mutation) === key &&
+      (isRepeat || entry.status === 'rejected')
+    );
+  });
+}

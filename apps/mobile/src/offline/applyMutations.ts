@@ -1,0 +1,153 @@
+import type { SavedCafe, SaveState } from '@/api/types';
+
+import type { Snapshot } from './snapshot';
+import type {
+  LocalCafe,
+  LocalVisit,
+  Mutation,
+  MutationOf,
+  OwnData,
+  Queue,
+  QueueEntry,
+} from './types';
+
+interface Draft {
+  visits: Map<string, LocalVisit>;
+  savedCafes: Map<string, SavedCafe>;
+  cafes: Map<string, LocalCafe>;
+}
+
+const UNKNOWN_CAFE_FIELDS = {
+  address: null,
+  city: null,
+  cityId: null,
+  countryCode: null,
+  countryName: null,
+  timeZone: null,
+  hoursText: null,
+  hoursValidUntil: null,
+  openIntervals: null,
+  website: null,
+  isClosed: false,
+};
+
+/** These carry the member's own content, which stays visible and editable after a rejection. */
+const CONTENT_TYPES = new Set<Mutation['type']>([
+  'addCafe',
+  'setCafeNote',
+  'createVisit',
+  'updateVisit',
+  'addPhoto',
+]);
+
+const STATE_TYPES = new Set<Mutation['type']>([
+  'saveCafe',
+  'unsaveCafe',
+  'deleteVisit',
+  'deletePhoto',
+]);
+
+export function affectsOwnData({ mutation, status }: QueueEntry): boolean {
+  return (
+    CONTENT_TYPES.has(mutation.type) || (STATE_TYPES.has(mutation.type) && status !== 'rejected')
+  );
+}
+
+/** The member's own data as it will be once the server has applied `queue`. */
+export function applyMutations(snapshot: Snapshot, queue: Queue): OwnData {
+  const entries = queue.filter(affectsOwnData);
+  if (entries.length === 0) return snapshot;
+
+  const draft: Draft = {
+    visits: new Map(snapshot.visits),
+    savedCafes: new Map(snapshot.savedCafes),
+    cafes: new Map(snapshot.cafes),
+  };
+  for (const entry of entries) applyEntry(draft, entry);
+  return { ...draft, isLoaded: snapshot.isLoaded };
+}
+
+// The snapshot may already hold an entry's effect, or may have lost its target to another device.
+function applyEntry(draft: Draft, { mutation, queuedAt }: QueueEntry) {
+  switch (mutation.type) {
+    case 'addCafe':
+      addCafe(draft, mutation.cafe);
+      break;
+    case 'saveCafe':
+      addCafe(draft, mutation.cafe);
+      setSaveState(draft, mutation.cafe.id, mutation.state, queuedAt);
+      break;
+    case 'setCafeNote':
+      updateRow(draft.savedCafes, mutation.cafeId, () => ({ note: mutation.note || null }));
+      break;
+    case 'unsaveCafe':
+      draft.savedCafes.delete(mutation.cafeId);
+      break;
+    case 'createVisit':
+      createVisit(draft, mutation, queuedAt);
+      break;
+    case 'updateVisit':
+      updateVisit(draft, mutation, queuedAt);
+      break;
+    case 'deleteVisit':
+      draft.visits.delete(mutation.visitId);
+      break;
+    case 'addPhoto':
+      updateRow(draft.visits, mutation.visitId, ({ photos }) => {
+        const isStored = photos.some((photo) => photo.id === mutation.photo.id);
+        return { photos: isStored ? photos : [...photos, mutation.photo] };
+      });
+      break;
+    case 'deletePhoto':
+      updateRow(draft.visits, mutation.visitId, ({ photos }) => ({
+        photos: photos.filter((photo) => photo.id !== mutation.photoId),
+      }));
+      break;
+  }
+}
+
+function updateRow<Row>(
+  rows: Map<string, Row>,
+  id: string,
+  getChanges: (row: Row) => Partial<Row>,
+) {
+  const row = rows.get(id);
+  if (row) rows.set(id, { ...row, ...getChanges(row) });
+}
+
+function addCafe(draft: Draft, cafe: MutationOf<'addCafe'>['cafe']) {
+  if (!draft.cafes.has(cafe.id)) draft.cafes.set(cafe.id, { ...UNKNOWN_CAFE_FIELDS, ...cafe });
+}
+
+function setSaveState(draft: Draft, cafeId: string, state: SaveState, updatedAt: string) {
+  const note = draft.savedCafes.get(cafeId)?.note ?? null;
+  draft.savedCafes.set(cafeId, { cafeId, state, note, updatedAt });
+}
+
+export function getStateForAnswer(wouldGoBack: boolean): SaveState {
+  return wouldGoBack ? 'go_back' : 'visited';
+}
+
+function createVisit(draft: Draft, mutation: MutationOf<'createVisit'>, createdAt: string) {
+  const { visitId: id, cafe, fields } = mutation;
+  if (draft.visits.has(id)) return;
+  addCafe(draft, cafe);
+  draft.visits.set(id, { ...fields, id, cafeId: cafe.id, hidden: false, photos: [], createdAt });
+  setSaveState(draft, cafe.id, getStateForAnswer(fields.wouldGoBack), createdAt);
+}
+
+function updateVisit(draft: Draft, mutation: MutationOf<'updateVisit'>, updatedAt: string) {
+  const previous = draft.visits.get(mutation.visitId);
+  if (!previous) return;
+  const visit = { ...previous, ...mutation.changes };
+  draft.visits.set(visit.id, visit);
+  if (visit.wouldGoBack !== previous.wouldGoBack && isLatestVisit(draft, visit)) {
+    setSaveState(draft, visit.cafeId, getStateForAnswer(visit.wouldGoBack), updatedAt);
+  }
+}
+
+function isLatestVisit(draft: Draft, { cafeId, visitedOn }: LocalVisit): boolean {
+  return [...draft.visits.values()].every(
+    (other) => other.cafeId !== cafeId || other.visitedOn <= visitedOn,
+  );
+}

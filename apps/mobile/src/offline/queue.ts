@@ -1,0 +1,93 @@
+import type { Mutation, Queue, QueueEntry, Rejection } from './types';
+
+export const DUPLICATE_VISIT_CODE = 'duplicate_visit';
+
+const RETRY_FIELDS = { status: 'waiting', serverErrorCount: 0, rejection: null } as const;
+
+export function getVisitId(mutation: Mutation): string | null {
+  return 'visitId' in mutation ? mutation.visitId : null;
+}
+
+export function getCafeId(mutation: Mutation): string | null {
+  if ('cafe' in mutation) return mutation.cafe.id;
+  return 'cafeId' in mutation ? mutation.cafeId : null;
+}
+
+export function isUnsynced(entry: QueueEntry): boolean {
+  return entry.status !== 'accepted';
+}
+
+/** Whether `mutation` writes to something that `earlier` creates. */
+function dependsOn(mutation: Mutation, earlier: Mutation): boolean {
+  switch (earlier.type) {
+    case 'addCafe':
+      return getCafeId(mutation) === earlier.cafe.id;
+    case 'saveCafe':
+      return mutation.type === 'setCafeNote' && mutation.cafeId === earlier.cafe.id;
+    case 'createVisit':
+      return getVisitId(mutation) === earlier.visitId;
+    default:
+      return false;
+  }
+}
+
+function mustWaitFor(mutation: Mutation, earlier: Mutation): boolean {
+  // An edit may narrow who sees the photo, and a deletion may free its slot.
+  const affectsUpload = earlier.type === 'updateVisit' || earlier.type === 'deletePhoto';
+  if (mutation.type === 'addPhoto' && affectsUpload) return mutation.visitId === earlier.visitId;
+  return dependsOn(mutation, earlier);
+}
+
+/** The first waiting entry that satisfies `predicate` and that no earlier entry blocks. */
+export function findSendableEntry(
+  queue: Queue,
+  predicate: (entry: QueueEntry) => boolean,
+): QueueEntry | undefined {
+  const entries = queue.filter(isUnsynced);
+  return entries.find(
+    (entry, index) =>
+      entry.status === 'waiting' &&
+      predicate(entry) &&
+      !entries.slice(0, index).some((earlier) => mustWaitFor(entry.mutation, earlier.mutation)),
+  );
+}
+
+/** The later entries that cannot succeed without the entry `entryId`, directly or indirectly. */
+export function findDependents(queue: Queue, entryId: number): QueueEntry[] {
+  const chain: QueueEntry[] = [];
+  for (const entry of queue) {
+    const isDependent = chain.some((earlier) => dependsOn(entry.mutation, earlier.mutation));
+    if (entry.id === entryId || isDependent) chain.push(entry);
+  }
+  return chain.slice(1);
+}
+
+export function updateEntry(queue: Queue, entryId: number, changes: Partial<QueueEntry>): Queue {
+  return queue.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry));
+}
+
+/** A visit that is deleted or moved frees its date, so visits that collided are tried again. */
+export function acceptEntry(queue: Queue, { id, mutation }: QueueEntry): Queue {
+  const freesDate =
+    mutation.type === 'deleteVisit' ||
+    (mutation.type === 'updateVisit' && 'visitedOn' in mutation.changes);
+  return updateEntry(queue, id, { status: 'accepted' }).map((entry) =>
+    freesDate && entry.rejection?.code === DUPLICATE_VISIT_CODE
+      ? { ...entry, ...RETRY_FIELDS }
+      : entry,
+  );
+}
+
+export function rejectEntry(queue: Queue, entryId: number, rejection: Rejection): Queue {
+  return updateEntry(queue, entryId, { status: 'rejected', rejection });
+}
+
+export function retryEntry(queue: Queue, entryId: number): Queue {
+  return updateEntry(queue, entryId, RETRY_FIELDS);
+}
+
+/** Removes the entry `entryId` with its dependents. */
+export function discardEntry(queue: Queue, entryId: number): Queue {
+  const dependents = findDependents(queue, entryId);
+  return queue.filter((entry) => entry.id !== entryId && !dependents.includes(entry));
+}

@@ -1,0 +1,78 @@
+import { watchConnectivity } from '@/api/connectivity';
+
+import { addMutation } from './addMutation';
+import type { QueueTransform } from './localData';
+import { pullChanges, refreshStaleCafes } from './pull';
+import { pushPhotos, pushWrites } from './push';
+import { createRetryingTask } from './retryingTask';
+import type { SyncContext } from './syncContext';
+import type { Mutation } from './types';
+
+export interface SyncEngine {
+  /** Stores all of `mutations` or none, and sends them as soon as it can. */
+  enqueue: (...mutations: Mutation[]) => void;
+  /** Changes the queue and sends whatever has become sendable. */
+  editQueue: (transform: QueueTransform) => void;
+  /** Sends the queue, then reads the server's changes. Never rejects, and waits for no photo. */
+  syncNow: () => Promise<void>;
+  /** Reads the server's changes without waiting for the queue. Never rejects. */
+  pullNow: () => Promise<void>;
+  start: () => void;
+  stop: () => void;
+}
+
+/** Writes, photos, changes and cafés are separate tasks, so that none of them delays another. */
+export function createSyncEngine(context: SyncContext): SyncEngine {
+  const { connectivity, localData } = context;
+
+  const cafeTask = createRetryingTask(() => refreshStaleCafes(context));
+  const pullTask = createRetryingTask(async () => {
+    await pullChanges(context);
+    void cafeTask.run();
+  });
+  const photoTask = createRetryingTask(() => pushPhotos(context, () => void pullTask.run()));
+  const writeTask = createRetryingTask(() =>
+    pushWrites(context).finally(() => {
+      void photoTask.run();
+      lastPull = pullTask.run();
+    }),
+  );
+  const tasks = [writeTask, photoTask, pullTask, cafeTask];
+  let lastPull = Promise.resolve();
+
+  async function syncNow() {
+    await writeTask.run();
+    await lastPull;
+  }
+
+  function editQueue(transform: QueueTransform) {
+    localData.updateQueue(transform);
+    void syncNow();
+  }
+
+  function handleConnectivityChange(isOnline: boolean) {
+    // While offline, the pull is the probe that notices the server's return.
+    if (isOnline) void syncNow();
+    else pullTask.schedule();
+  }
+
+  let stopWatching: (() => void) | undefined;
+
+  return {
+    enqueue: (...mutations) =>
+      editQueue((queue, createEntry) =>
+        mutations.reduce((result, mutation) => addMutation(result, mutation, createEntry), queue),
+      ),
+    editQueue,
+    syncNow,
+    pullNow: pullTask.run,
+    start() {
+      for (const task of tasks) task.setEnabled(true);
+      stopWatching = watchConnectivity(connectivity, handleConnectivityChange);
+    },
+    stop() {
+      for (const task of tasks) task.setEnabled(false);
+      stopWatching?.();
+    },
+  };
+}
