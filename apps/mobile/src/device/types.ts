@@ -15,6 +15,8 @@ export interface PermissionService {
 export interface LocationService extends PermissionService {
   /** Whether location is switched on for the whole phone. */
   isEnabled: () => Promise<boolean>;
+  /** Opens the system settings as close to that switch as the platform allows. */
+  openSettings: () => Promise<void>;
   /** May never settle indoors; the caller sets the timeout. */
   getCurrentPosition: () => Promise<Coordinates>;
   getLastKnownPosition: () => Promise<Coordinates | null>;

@@ -41,6 +41,7 @@ export function createFakeDevice({
     location: {
       ...createFakePermission(locationPermission),
       isEnabled: mockAsync(true),
+      openSettings: mockAsync(undefined),
       getCurrentPosition: mockAsync(position),
       getLastKnownPosition: mockAsync(null),
     },

@@ -1,0 +1,24 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import type { RemoteFile } from '../types';
+
+export async function shareText(text: string): Promise<void> {
+  await Share.share({ message: text });
+}
+
+export async function shareView(view: View, baseName: string): Promise<void> {
+  // The library's temporary file has a random name, which the recipient would see.
+  const image = await captureRef(view, { format: 'png', result: 'base64' });
+  const file = new File(Paths.cache, `${baseName}.png`);
+  file.write(image, { encoding: 'base64' });
+  await shareAsync(file.uri, { mimeType: 'image/png' });
+}
+
+export async function shareRemoteFile({ url, headers, fileName, mimeType }: RemoteFile) {
+  const destination = new File(Paths.cache, fileName);
+  const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
+  await shareAsync(file.uri, { mimeType });
+}
