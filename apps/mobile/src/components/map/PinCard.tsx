@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button, Card, Touchable } from '@/components/ui';
+import type { MapEntry } from '@/map/mapEntries';
+import { createStyles } from '@/theme';
+
+import { EntrySummary } from './EntrySummary';
+
+export function PinCard({ entry }: { entry: MapEntry }) {
+  const styles = useStyles();
+  const openCafe = () => router.push(`/cafes/${entry.id}`);
+  return (
+    <Card isFloating style={styles.card}>
+      <Touchable role="link" onPress={openCafe}>
+        <EntrySummary entry={entry} locationText={entry.city} nameVariant="subtitle" />
+      </Touchable>
+      <View style={styles.actions}>
+        <Button
+          label="View café"
+          variant="secondary"
+          size="small"
+          onPress={openCafe}
+          style={styles.action}
+        />
+        <Button
+          label="Log visit"
+          icon="stamper"
+          size="small"
+          onPress={() => router.push(`/cafes/${entry.id}/log-visit`)}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { padding: 14 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+}));

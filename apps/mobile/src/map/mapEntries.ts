@@ -1,0 +1,71 @@
+import type { SaveState } from '@/api/types';
+import type { Coordinates } from '@/device';
+import { foldText } from '@/lib/text';
+import type { LocalCafe, LocalVisit, OwnData } from '@/offline/types';
+
+import { getDistanceMeters } from './regions';
+
+/** A saved café with everything that the Map tab shows of it. */
+export interface MapEntry extends LocalCafe {
+  state: SaveState;
+  note: string | null;
+  lastVisit: LocalVisit | null;
+}
+
+export interface CityGroup {
+  key: string;
+  title: string;
+  entries: MapEntry[];
+}
+
+/** Returns the most recently saved or visited café first. */
+export function getMapEntries({ savedCafes, cafes, visits }: OwnData): MapEntry[] {
+  const lastVisits = new Map<string, LocalVisit>();
+  for (const visit of visits.values()) {
+    const lastVisitedOn = lastVisits.get(visit.cafeId)?.visitedOn ?? '';
+    if (visit.visitedOn > lastVisitedOn) lastVisits.set(visit.cafeId, visit);
+  }
+
+  return [...savedCafes.values()]
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
+    .flatMap(({ cafeId, state, note }) => {
+      const cafe = cafes.get(cafeId);
+      return cafe ? { ...cafe, state, note, lastVisit: lastVisits.get(cafeId) ?? null } : [];
+    });
+}
+
+export function countEntriesByState(entries: readonly MapEntry[]): Record<SaveState, number> {
+  const counts = { visited: 0, want_to_try: 0, go_back: 0 };
+  for (const { state } of entries) counts[state] += 1;
+  return counts;
+}
+
+/** Keeps the entries whose name, address, city, country and note contain every word of `query`. */
+export function searchEntries(entries: readonly MapEntry[], query: string): readonly MapEntry[] {
+  const foldedQuery = foldText(query);
+  if (!foldedQuery) return entries;
+
+  const words = foldedQuery.split(' ');
+  return entries.filter(({ name, address, city, countryName, note }) => {
+    const text = foldText([name, address, city, countryName, note].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export function sortByDistance(entries: readonly MapEntry[], origin: Coordinates): MapEntry[] {
+  return [...entries].sort((a, b) => getDistanceMeters(origin, a) - getDistanceMeters(origin, b));
+}
+
+/** Cities are ordered by their first entry. */
+export function groupEntriesByCity(entries: readonly MapEntry[]): CityGroup[] {
+  const groups = new Map<string, CityGroup>();
+  for (const entry of entries) {
+    const key = `city-${entry.cityId ?? 'pending'}`;
+    // A café that was added offline has no city until it is synced.
+    const title = entry.city ? [entry.city, entry.countryName].join(', ') : 'Just added';
+    const group = groups.get(key) ?? { key, title, entries: [] };
+    group.entries.push(entry);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
