@@ -17,7 +17,7 @@ def get_visible_visit(viewer_id: UUID, visit_id: UUID) -> Visit:
 
 def find_own_visit(profile_id: UUID, visit_id: UUID) -> Visit | None:
     """Return None for an unused id. Raise a 410 for a deleted id, a 404 for another member's."""
-    visit = Visit.objects.filter(id=visit_id).first()
+    visit = _annotate_photos(Visit.objects.filter(id=visit_id), Photo.objects.all()).first()
     if visit is None:
         reject_deleted_id(profile_id, Tombstone.Kind.VISIT, visit_id)
     elif visit.profile_id != profile_id:
@@ -26,6 +26,7 @@ def find_own_visit(profile_id: UUID, visit_id: UUID) -> Visit | None:
 
 
 def get_own_visit(profile_id: UUID, visit_id: UUID) -> Visit:
+    """Return the visit, ready for `OwnVisitSerializer`."""
     visit = find_own_visit(profile_id, visit_id)
     if visit is None:
         raise NotFound

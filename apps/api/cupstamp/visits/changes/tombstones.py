@@ -2,8 +2,19 @@ from uuid import UUID
 
 from rest_framework.exceptions import NotFound
 
+from cupstamp.accounts.models import Profile
 from cupstamp.core.errors import DeletedError
+from cupstamp.visits.changes.revisions import advance_revision
 from cupstamp.visits.models import Tombstone
+
+
+def create_tombstone(locked_profile: Profile, kind: Tombstone.Kind, object_id: UUID) -> Tombstone:
+    return Tombstone.objects.create(
+        profile=locked_profile,
+        kind=kind,
+        object_id=object_id,
+        revision=advance_revision(locked_profile),
+    )
 
 
 def reject_deleted_id(profile_id: UUID, kind: Tombstone.Kind, object_id: UUID) -> None:

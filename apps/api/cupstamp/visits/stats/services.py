@@ -1,4 +1,4 @@
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from django.db import transaction
@@ -13,14 +13,10 @@ MIN_VISITOR_COUNT = 3
 
 
 @transaction.atomic
-def recompute_cafe_stats(cafe_ids: Iterable[UUID]) -> None:
-    store_cafe_stats(lock_cafes(cafe_ids))
-
-
 def recompute_visited_cafe_stats(profile_id: UUID) -> None:
     """Call after suspending or reinstating `profile_id`, in the same transaction."""
     visits = Visit.objects.filter(IS_PUBLIC, profile_id=profile_id)
-    recompute_cafe_stats(visits.values_list("cafe_id", flat=True))
+    store_cafe_stats(lock_cafes(visits.values_list("cafe_id", flat=True)))
 
 
 def store_cafe_stats(locked_cafe_ids: Collection[UUID]) -> None:
