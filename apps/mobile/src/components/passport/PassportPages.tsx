@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+
+import { Card, EmptyState, List } from '@/components/ui';
+import { useSyncNow } from '@/offline/hooks';
+import { buildPassportRows } from '@/passport/passportRows';
+import { countPassport, type StampedVisit } from '@/passport/stamps';
+import { createStyles } from '@/theme';
+
+import { PassportCover } from './PassportCover';
+import { PassportPageRow } from './PassportPageRow';
+
+export function UnstampedPage() {
+  const styles = useStyles();
+  return (
+    <Card style={styles.unstampedPage}>
+      <EmptyState
+        icon="stamper"
+        title="No stamps yet"
+        message="Every café you visit leaves one here."
+        action={{ label: 'Log your first visit', onPress: () => router.navigate('/explore') }}
+      />
+    </Card>
+  );
+}
+
+export function PassportPages({ stamps }: { stamps: StampedVisit[] }) {
+  const syncNow = useSyncNow();
+  return (
+    <List
+      data={buildPassportRows(stamps)}
+      keyExtractor={(row) => row.id}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <PassportPageRow row={item} />}
+      separator="none"
+      ListHeaderComponent={<PassportCover counts={countPassport(stamps)} />}
+      ListEmptyComponent={UnstampedPage}
+      onRefresh={syncNow}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  unstampedPage: { marginTop: spacing.md, paddingVertical: '14%' },
+}));
