@@ -24,6 +24,6 @@ class PhotoUploadSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     file = serializers.FileField(help_text="A JPEG of at most 10 MB and 50 megapixels.")
 
-    def validate_file(self, file: UploadedFile) -> UploadedFile:
+    def validate_file(self, file: "UploadedFile[bytes]") -> "UploadedFile[bytes]":
         validate_upload_size(len(file))
         return file

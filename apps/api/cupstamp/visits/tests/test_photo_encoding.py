@@ -1,0 +1,61 @@
+import random
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from cupstamp.visits.photos.encoding import encode_photo
+from cupstamp.visits.tests.api_requests import encode_image
+
+
+def encode_upload(image=None, **options):
+    return encode_photo(BytesIO(encode_image(image, **options)))
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((4000, 3000), (1600, 1200)), ((1500, 2000), (1200, 1600)), ((800, 600), (800, 600))],
+)
+def test_long_edge_is_at_most_1600_pixels(size, expected_size):
+    encoded = encode_upload(Image.new("RGB", size))
+
+    assert Image.open(BytesIO(encoded.full)).size == expected_size
+
+
+def test_photo_is_turned_upright():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    encoded = encode_upload(Image.new("RGB", (80, 60)), exif=exif)
+
+    assert (encoded.width, encoded.height) == (60, 80)
+
+
+@pytest.mark.parametrize("size", ["full", "thumbnail"])
+def test_metadata_is_stripped(size):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Artist] = "secret"
+
+    encoded = encode_upload(exif=exif, comment="secret", xmp=b"secret", icc_profile=b"secret")
+
+    assert b"secret" not in getattr(encoded, size)
+
+
+@pytest.mark.parametrize("mode", ["L", "CMYK"])
+def test_other_colour_modes_become_rgb(mode):
+    encoded = encode_upload(Image.new(mode, (80, 60)))
+
+    assert Image.open(BytesIO(encoded.full)).mode == "RGB"
+
+
+def test_thumbnail_of_a_smooth_photo_fills_a_feed_card():
+    encoded = encode_upload(Image.radial_gradient("L").resize((1600, 1200)))
+
+    assert Image.open(BytesIO(encoded.thumbnail)).size == (1024, 768)
+
+
+@pytest.mark.parametrize("edge", [480, 1600])
+def test_thumbnail_of_noise_is_at_most_60_kilobytes(edge):
+    noise = Image.frombytes("RGB", (edge, edge), random.Random(1).randbytes(edge * edge * 3))
+
+    assert len(encode_upload(noise, quality=95).thumbnail) <= 60_000
