@@ -6,6 +6,7 @@ import pytest
 from channels.layers import get_channel_layer
 from django.db import connection
 from django.test import TestCase
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from cupstamp.accounts.sessions import create_session, issue_tokens
@@ -26,6 +27,13 @@ class JsonClient(APIClient):
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stop the clock. `clock.shift(timedelta)` moves it."""
+    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
+    return time_machine
 
 
 @pytest.fixture

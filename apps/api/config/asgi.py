@@ -5,4 +5,8 @@ from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+http_application = get_asgi_application()
+
+from cupstamp.realtime.routing import socket_router  # noqa: E402 (models need Django set up)
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": socket_router})

@@ -10,6 +10,8 @@ DATABASES["default"]["TEST"] = {"NAME": f"test_cupstamp_{secrets.token_hex(4)}"}
 # Concurrency tests give each of their threads its own connection.
 del DATABASES["default"]["OPTIONS"]["pool"]
 
+HOURLY_SIGN_INS_PER_IP = 20
+
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True

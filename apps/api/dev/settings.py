@@ -21,6 +21,10 @@ DATABASES = build_databases(
     env.str("DATABASE_URL", default="postgres:///cupstamp"), base.DATABASE_POOL_SIZE
 )
 
+REST_FRAMEWORK = {**base.REST_FRAMEWORK, "NUM_PROXIES": 0}
+# End-to-end runs sign every member in from one address.
+HOURLY_SIGN_INS_PER_IP = env.int("HOURLY_SIGN_INS_PER_IP", default=2000)
+
 vars().update(env.email_url("EMAIL_URL", default="smtp://127.0.0.1:1025"))
 DEFAULT_FROM_EMAIL = "Cupstamp <hello@cupstamp.example>"
 

@@ -33,6 +33,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "cupstamp.core.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
 ]
@@ -41,6 +42,8 @@ ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 WSGI_APPLICATION = "config.wsgi.application"
 ASGI_APPLICATION = "config.asgi.application"
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -53,11 +56,27 @@ MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 
 EMAIL_TIMEOUT = 10
 
+# A café's Wi-Fi or a mobile carrier puts many members behind one address.
+HOURLY_SIGN_INS_PER_IP = env.int("HOURLY_SIGN_INS_PER_IP", default=60)
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"redacting": {"class": "cupstamp.core.logs.RedactingFormatter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": env.str("LOG_LEVEL", default="INFO")},
+    "loggers": {
+        # RequestLogMiddleware replaces these loggers' lines for each request, which hold the URL.
+        "django.request": {"level": "ERROR"},
+        "django.channels.server": {"level": "CRITICAL"},
+    },
+}
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["cupstamp.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["cupstamp.accounts.permissions.IsOnboardedOrReadOnly"],
     "DEFAULT_THROTTLE_CLASSES": ["cupstamp.accounts.throttles.WriteThrottle"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["cupstamp.core.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "cupstamp.core.negotiation.FirstRendererNegotiation",
     "DEFAULT_METADATA_CLASS": None,
@@ -68,9 +87,10 @@ REST_FRAMEWORK = {
     "UNAUTHENTICATED_USER": None,
 }
 
+SESSION_LIFETIME = timedelta(days=90)
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
-    "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
+    "REFRESH_TOKEN_LIFETIME": SESSION_LIFETIME,
 }
 
 SPECTACULAR_SETTINGS = {

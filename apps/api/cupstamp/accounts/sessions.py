@@ -4,14 +4,18 @@ A refresh token stays valid after use, so a lost response signs nobody out. Revo
 the session, which every request looks up.
 """
 
+from contextlib import suppress
 from dataclasses import dataclass
+from datetime import datetime
 
+from django.conf import settings
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from cupstamp.accounts.models import Profile, Session
+from cupstamp.accounts.sockets import publish_account_change
 
 SESSION_ID_CLAIM = "sid"
 
@@ -28,9 +32,7 @@ class TokenPair:
 
 
 def create_session(profile: Profile) -> Session:
-    return Session.objects.create(
-        profile=profile, expires_at=timezone.now() + RefreshToken.lifetime
-    )
+    return Session.objects.create(profile=profile, expires_at=_compute_expiry())
 
 
 def issue_tokens(session: Session) -> TokenPair:
@@ -43,8 +45,22 @@ def get_session_by_access_token(access_token: str) -> Session:
     return _get_session(AccessToken, access_token)
 
 
-def get_session_by_refresh_token(refresh_token: str) -> Session:
-    return _get_session(RefreshToken, refresh_token)
+def refresh_session(refresh_token: str) -> TokenPair:
+    session = _get_session(RefreshToken, refresh_token)
+    Session.objects.filter(id=session.id).update(expires_at=_compute_expiry())
+    return issue_tokens(session)
+
+
+def revoke_session(refresh_token: str) -> None:
+    """Sign one device out. A session that is already gone is no error."""
+    with suppress(SessionExpiredError):
+        session = _get_session(RefreshToken, refresh_token)
+        session.delete()
+        publish_account_change(session.profile_id)
+
+
+def _compute_expiry() -> datetime:
+    return timezone.now() + settings.SESSION_LIFETIME
 
 
 def _get_session(token_class: type[Token], encoded_token: str) -> Session:

@@ -1,4 +1,3 @@
-import math
 from typing import Any
 
 from rest_framework import serializers
@@ -18,21 +17,11 @@ class OptionalTextField(serializers.CharField):
         return super().get_attribute(instance) or None
 
 
-class FiniteFloatField(serializers.FloatField):
-    """Rejects NaN, which passes both `min_value` and `max_value`."""
-
-    def to_internal_value(self, data: Any) -> float:
-        value = super().to_internal_value(data)
-        if not math.isfinite(value):
-            self.fail("invalid")
-        return value
-
-
-class LatitudeField(FiniteFloatField):
+class LatitudeField(serializers.FloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-90, max_value=90, **kwargs)
 
 
-class LongitudeField(FiniteFloatField):
+class LongitudeField(serializers.FloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-180, max_value=180, **kwargs)

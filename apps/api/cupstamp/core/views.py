@@ -12,6 +12,10 @@ class PublicView(APIView):
     authentication_classes = ()
     permission_classes = ()
 
+    def get_authenticate_header(self, request: Request) -> str:
+        # DRF turns a 401 into a 403 unless the view names an authentication scheme.
+        return "Bearer"
+
 
 class HealthSerializer(CamelCaseSerializer):
     status = serializers.CharField()

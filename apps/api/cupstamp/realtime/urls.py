@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cupstamp.realtime.views import SocketTicketView
+
+urlpatterns = [path("realtime/tickets", SocketTicketView.as_view())]
