@@ -3,6 +3,461 @@ info:
   title: Cupstamp API
   version: 1.0.0
 paths:
+  /activity:
+    get:
+      operationId: getActivity
+      description: Lists the follows, requests, likes and comments that the caller
+        got, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - activity
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /activity/read:
+    post:
+      operationId: postReadActivity
+      description: Marks the notifications up to `latestId` as read.
+      tags:
+      - activity
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadActivityRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /activity/unread:
+    get:
+      operationId: getUnreadActivity
+      tags:
+      - activity
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadActivity'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /auth/email/request:
+    post:
+      operationId: requestCode
+      description: Sends a sign-in code. The answer does not show whether the address
+        has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /auth/email/verify:
+    post:
+      operationId: verifyCode
+      description: Starts a session. The first sign-in of an address creates its profile.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      description: Issues new tokens and extends the session. Safe to repeat.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes the session's tokens and closes its socket. Safe to repeat.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /blocks:
+    get:
+      operationId: getBlockList
+      description: Lists the members whom the caller blocked, newest block first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - blocks
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileSummaryPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /blocks/{profile_id}:
+    put:
+      operationId: putBlock
+      description: Removes both follows and hides each member from the other.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    delete:
+      operationId: deleteBlock
+      description: Unblocks the member. The follows are not restored.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /cafes:
+    get:
+      operationId: getCafes
+      description: Lists the given cafés in one page, in any order, without those
+        that are not found.
+      parameters:
+      - in: query
+        name: ids
+        schema:
+          type: string
+          minLength: 1
+        description: At most 50 comma-separated ids.
+        required: true
+      tags:
+      - cafes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CafeWithHoursPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    post:
+      operationId: postCafes
+      description: |-
+        Adds a café that only its creator sees until they log a visit that others may see.
+
+        A repeated id returns the stored café.
+      tags:
+      - cafes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCafeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CafeWithHours'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CafeWithHours'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /cafes/{cafe_id}:
+    get:
+      operationId: getCafe
+      description: Returns a café with its stats and its open intervals for 14 days.
+      parameters:
+      - in: path
+        name: cafe_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cafes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CafeDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /cafes/{cafe_id}/photos:
+    get:
+      operationId: getCafePhotos
+      description: Lists the photos of the visits to a café that are not private,
+        latest visit first.
+      parameters:
+      - in: path
+        name: cafe_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - cafes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CafePhotoPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /cafes/{cafe_id}/stats:
     get:
       operationId: getCafeStats
@@ -37,6 +492,301 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /cafes/{cafe_id}/visits:
+    get:
+      operationId: getCafeVisits
+      description: Lists the visits to a café, most recently logged first.
+      parameters:
+      - in: path
+        name: cafe_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - cafes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /comments/{comment_id}:
+    delete:
+      operationId: deleteComment
+      description: For the comment's author and the visit's owner.
+      parameters:
+      - in: path
+        name: comment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /feeds/community:
+    get:
+      operationId: getCommunityFeed
+      description: Lists everyone's public visits, last logged first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - feeds
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedVisitPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /feeds/following:
+    get:
+      operationId: getFollowingFeed
+      description: Lists the visits of the members whom the caller follows, last logged
+        first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - feeds
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedVisitPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /follow-requests:
+    get:
+      operationId: getFollowRequestList
+      description: Lists the members who wait for approval, newest request first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - follow-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileSummaryPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /followers/{profile_id}:
+    put:
+      operationId: putFollower
+      description: Approves the member's request. Changes nothing if there is none.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - followers
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    delete:
+      operationId: deleteFollower
+      description: Removes the follower, or declines the request.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - followers
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /follows/{profile_id}:
+    put:
+      operationId: putFollow
+      description: Follows the member, or asks to if they approve new followers.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - follows
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    delete:
+      operationId: deleteFollow
+      description: Unfollows the member, or withdraws the request.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - follows
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /health:
     get:
       operationId: getHealth
@@ -50,6 +800,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    patch:
+      operationId: patchMe
+      description: Edits the profile. Setting a name and a handle completes onboarding.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
           description: ''
         4XX:
           content:
@@ -156,6 +963,428 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /places/nearest-cities:
+    get:
+      operationId: getNearestCities
+      description: Lists the three nearest cities that have cafés.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - places
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NearbyCityPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /places/search:
+    get:
+      operationId: getPlaceSearch
+      description: |-
+        Lists the cafés within 25 km, nearest first. `q` alone also finds cafés further away.
+
+        With `openNow`, a page can be short or empty although `next` is not null.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: Optional in a search by `q` alone.
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description: Optional in a search by `q` alone.
+      - in: query
+        name: openNow
+        schema:
+          type: boolean
+          default: false
+        description: Only cafés known to be open.
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+        description: Words of the name.
+      - in: query
+        name: recommended
+        schema:
+          type: boolean
+          default: false
+        description: Only cafés that a followee would go back to.
+      tags:
+      - places
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlacePage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /places/similar:
+    get:
+      operationId: getSimilarCafes
+      description: Lists up to three cafés with a similar name within 300 m, or any
+        name within 25 m.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+        required: true
+      tags:
+      - places
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CafePage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /profiles:
+    get:
+      operationId: getProfileSearch
+      description: Finds members by name or handle, without case or accents.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: Part of a name or handle.
+        required: true
+      tags:
+      - profiles
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileRowPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /profiles/{profile_id}:
+    get:
+      operationId: getProfile
+      description: The counts cover only the visits and members that the caller may
+        see.
+      parameters:
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /profiles/{profile_id}/followers:
+    get:
+      operationId: getProfileFollowers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileRowPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /profiles/{profile_id}/following:
+    get:
+      operationId: getProfileFollowing
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileRowPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /profiles/{profile_id}/visits:
+    get:
+      operationId: getProfileVisits
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedVisitPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /profiles/suggestions:
+    get:
+      operationId: getProfileSuggestions
+      description: Lists active members whom the caller does not follow, on one page.
+      tags:
+      - profiles
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileRowPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /realtime/tickets:
+    post:
+      operationId: postSocketTicket
+      description: Issues a ticket that opens `/realtime?ticket=` once, within 30
+        seconds.
+      tags:
+      - realtime
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketTicket'
           description: ''
         4XX:
           content:
@@ -422,6 +1651,184 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /visits/{visit_id}/comments:
+    get:
+      operationId: getCommentList
+      description: Lists the visit's comments, oldest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    post:
+      operationId: postCommentList
+      description: A repeated `id` answers 200 with the stored comment, or 410 if
+        it was deleted.
+      parameters:
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCommentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /visits/{visit_id}/interactions:
+    get:
+      operationId: getInteractions
+      description: Counts the visit's likes and comments.
+      parameters:
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Interactions'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /visits/{visit_id}/like:
+    put:
+      operationId: putLike
+      parameters:
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    delete:
+      operationId: deleteLike
+      parameters:
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /visits/{visit_id}/photos:
     post:
       operationId: postVisitPhotos
@@ -578,6 +1985,140 @@ components:
       - name
       - timeZone
       - website
+    CafeDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+          nullable: true
+        city:
+          type: string
+        cityId:
+          type: integer
+        countryCode:
+          type: string
+        countryName:
+          type: string
+        timeZone:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        hoursText:
+          type: string
+          nullable: true
+        website:
+          type: string
+          nullable: true
+        isClosed:
+          type: boolean
+        openIntervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenInterval'
+          nullable: true
+          readOnly: true
+        hoursValidUntil:
+          type: string
+          format: date-time
+          readOnly: true
+        stats:
+          allOf:
+          - $ref: '#/components/schemas/CafeStats'
+          readOnly: true
+        recommendation:
+          allOf:
+          - $ref: '#/components/schemas/Recommendation'
+          nullable: true
+          readOnly: true
+      required:
+      - address
+      - city
+      - cityId
+      - countryCode
+      - countryName
+      - hoursText
+      - hoursValidUntil
+      - id
+      - isClosed
+      - lat
+      - lng
+      - name
+      - openIntervals
+      - recommendation
+      - stats
+      - timeZone
+      - website
+    CafePage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Cafe'
+      required:
+      - next
+      - results
+    CafePhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        storageKey:
+          type: string
+          format: uuid
+        width:
+          type: integer
+        height:
+          type: integer
+        hidden:
+          type: boolean
+        visitId:
+          type: string
+          format: uuid
+        visitedOn:
+          type: string
+          format: date
+        profile:
+          $ref: '#/components/schemas/ProfileSummary'
+      required:
+      - height
+      - hidden
+      - id
+      - profile
+      - storageKey
+      - visitId
+      - visitedOn
+      - width
+    CafePhotoPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CafePhoto'
+      required:
+      - next
+      - results
     CafeStats:
       type: object
       description: Everything but the count is null below three visitors.
@@ -661,6 +2202,21 @@ components:
       - openIntervals
       - timeZone
       - website
+    CafeWithHoursPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CafeWithHours'
+      required:
+      - next
+      - results
     Changes:
       type: object
       properties:
@@ -700,6 +2256,140 @@ components:
       - revision
       - savedCafes
       - visits
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        profile:
+          $ref: '#/components/schemas/ProfileSummary'
+        text:
+          type: string
+        hidden:
+          type: boolean
+          description: Only its author sees a hidden comment.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - hidden
+      - id
+      - profile
+      - text
+    CommentPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+      required:
+      - next
+      - results
+    EmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    FeedVisit:
+      type: object
+      description: A visit with the counts of its likes and comments.
+      properties:
+        visitedOn:
+          type: string
+          format: date
+        drink:
+          type: string
+          nullable: true
+          maxLength: 40
+        cupScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+        roomScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+        wouldGoBack:
+          type: boolean
+        note:
+          type: string
+          nullable: true
+          maxLength: 500
+        visibility:
+          $ref: '#/components/schemas/VisibilityEnum'
+        id:
+          type: string
+          format: uuid
+        cafeId:
+          type: string
+          format: uuid
+        hidden:
+          type: boolean
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        cafe:
+          $ref: '#/components/schemas/Cafe'
+        profile:
+          $ref: '#/components/schemas/ProfileSummary'
+        likeCount:
+          type: integer
+        commentCount:
+          type: integer
+        isLiked:
+          type: boolean
+      required:
+      - cafe
+      - cafeId
+      - commentCount
+      - cupScore
+      - drink
+      - hidden
+      - id
+      - isLiked
+      - likeCount
+      - note
+      - photos
+      - profile
+      - roomScore
+      - visibility
+      - visitedOn
+      - wouldGoBack
+    FeedVisitPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedVisit'
+      required:
+      - next
+      - results
+    FollowStateEnum:
+      enum:
+      - none
+      - requested
+      - following
+      type: string
     Health:
       type: object
       properties:
@@ -707,6 +2397,155 @@ components:
           type: string
       required:
       - status
+    Interactions:
+      type: object
+      properties:
+        likeCount:
+          type: integer
+        commentCount:
+          type: integer
+        isLiked:
+          type: boolean
+      required:
+      - commentCount
+      - isLiked
+      - likeCount
+    KindEnum:
+      enum:
+      - follow
+      - follow_request
+      - follow_approval
+      - like
+      - comment
+      type: string
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+          nullable: true
+          description: Null before onboarding.
+        handle:
+          type: string
+          nullable: true
+          description: Null before onboarding.
+        isModerator:
+          type: boolean
+        approvesFollowers:
+          type: boolean
+      required:
+      - approvesFollowers
+      - displayName
+      - email
+      - handle
+      - id
+      - isModerator
+    NearbyCity:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        city:
+          type: string
+          description: For a district, its city.
+        region:
+          type: string
+          nullable: true
+        countryCode:
+          type: string
+        countryName:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        cafeCount:
+          type: integer
+        address:
+          type: string
+          nullable: true
+          description: Always null for a city.
+        hoursText:
+          type: string
+          nullable: true
+          description: Always null for a city.
+        distanceMeters:
+          type: integer
+      required:
+      - address
+      - cafeCount
+      - city
+      - countryCode
+      - countryName
+      - distanceMeters
+      - hoursText
+      - id
+      - lat
+      - lng
+      - name
+      - region
+    NearbyCityPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NearbyCity'
+      required:
+      - next
+      - results
+    NewCafeRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - lat
+      - lng
+      - name
+    NewCommentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - id
+      - text
     NewVisitRequest:
       type: object
       properties:
@@ -747,6 +2586,56 @@ components:
       - visibility
       - visitedOn
       - wouldGoBack
+    Notification:
+      type: object
+      properties:
+        id:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/KindEnum'
+        actor:
+          $ref: '#/components/schemas/ProfileSummary'
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set for likes and comments.
+        cafeName:
+          type: string
+          nullable: true
+          description: Set for likes and comments.
+        commentText:
+          type: string
+          nullable: true
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actor
+      - cafeName
+      - commentText
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - visitId
+    NotificationPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - next
+      - results
     OpenInterval:
       type: object
       properties:
@@ -815,6 +2704,36 @@ components:
       - visibility
       - visitedOn
       - wouldGoBack
+    PassportCounts:
+      type: object
+      properties:
+        stampCount:
+          type: integer
+        cafeCount:
+          type: integer
+        cityCount:
+          type: integer
+        countryCount:
+          type: integer
+      required:
+      - cafeCount
+      - cityCount
+      - countryCount
+      - stampCount
+    PatchedMeUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 30
+        handle:
+          type: string
+          minLength: 1
+          description: Case and a leading @ are ignored.
+          pattern: ^[a-z0-9_]{3,20}$
+        approvesFollowers:
+          type: boolean
     PatchedPrivateNoteRequest:
       type: object
       properties:
@@ -882,6 +2801,172 @@ components:
       required:
       - file
       - id
+    Place:
+      type: object
+      description: A café in search results. Its open intervals cover 7 days.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+          nullable: true
+        city:
+          type: string
+        cityId:
+          type: integer
+        countryCode:
+          type: string
+        countryName:
+          type: string
+        timeZone:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        hoursText:
+          type: string
+          nullable: true
+        website:
+          type: string
+          nullable: true
+        isClosed:
+          type: boolean
+        openIntervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenInterval'
+          nullable: true
+          readOnly: true
+        hoursValidUntil:
+          type: string
+          format: date-time
+          readOnly: true
+        stats:
+          allOf:
+          - $ref: '#/components/schemas/CafeStats'
+          readOnly: true
+        recommendation:
+          allOf:
+          - $ref: '#/components/schemas/Recommendation'
+          nullable: true
+          readOnly: true
+        distanceMeters:
+          type: integer
+          nullable: true
+          description: Null in a search without a position.
+        coverPhoto:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+          readOnly: true
+      required:
+      - address
+      - city
+      - cityId
+      - countryCode
+      - countryName
+      - coverPhoto
+      - distanceMeters
+      - hoursText
+      - hoursValidUntil
+      - id
+      - isClosed
+      - lat
+      - lng
+      - name
+      - openIntervals
+      - recommendation
+      - stats
+      - timeZone
+      - website
+    PlacePage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+      required:
+      - next
+      - results
+    ProfileDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        handle:
+          type: string
+        followState:
+          $ref: '#/components/schemas/FollowStateEnum'
+        approvesFollowers:
+          type: boolean
+        followsViewer:
+          type: boolean
+        followerCount:
+          type: integer
+        followingCount:
+          type: integer
+        passport:
+          $ref: '#/components/schemas/PassportCounts'
+      required:
+      - approvesFollowers
+      - displayName
+      - followState
+      - followerCount
+      - followingCount
+      - followsViewer
+      - handle
+      - id
+      - passport
+    ProfileRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        handle:
+          type: string
+        followState:
+          $ref: '#/components/schemas/FollowStateEnum'
+        approvesFollowers:
+          type: boolean
+      required:
+      - approvesFollowers
+      - displayName
+      - followState
+      - handle
+      - id
+    ProfileRowPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileRow'
+      required:
+      - next
+      - results
     ProfileSummary:
       type: object
       properties:
@@ -896,6 +2981,53 @@ components:
       - displayName
       - handle
       - id
+    ProfileSummaryPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileSummary'
+      required:
+      - next
+      - results
+    ReadActivityRequest:
+      type: object
+      properties:
+        latestId:
+          type: integer
+          minimum: 1
+          description: The id of the newest notification that the member has seen.
+      required:
+      - latestId
+    Recommendation:
+      type: object
+      description: The followees whose latest visit that the viewer may see says that
+        they would go back.
+      properties:
+        followeeCount:
+          type: integer
+        followees:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileSummary'
+          description: The three most recent visitors.
+      required:
+      - followeeCount
+      - followees
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
     SaveStateRequest:
       type: object
       properties:
@@ -923,12 +3055,53 @@ components:
       - note
       - state
       - updatedAt
+    SocketTicket:
+      type: object
+      properties:
+        ticket:
+          type: string
+          format: uuid
+      required:
+      - ticket
     StateEnum:
       enum:
       - want_to_try
       - visited
       - go_back
       type: string
+    TokenPair:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+    UnreadActivity:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: Spaces are ignored.
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
     VisibilityEnum:
       enum:
       - public
@@ -991,6 +3164,21 @@ components:
       - visibility
       - visitedOn
       - wouldGoBack
+    VisitPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+      required:
+      - next
+      - results
   securitySchemes:
     bearerAuth:
       type: http
