@@ -1,5 +1,7 @@
 import { useShallow } from 'zustand/shallow';
 
+import type { ProfileSummary } from '@/api/types';
+
 import { useLocalState } from './hooks';
 import { applyLike, type LikeState } from './queryUpdater';
 import { getVisitId } from './queue';
@@ -10,6 +12,8 @@ export interface PendingRelations {
   follows: ReadonlyMap<string, boolean>;
   followers: ReadonlyMap<string, boolean>;
   blocks: ReadonlyMap<string, boolean>;
+  /** The members whose value in `blocks` is true. */
+  blockedProfiles: ProfileSummary[];
 }
 
 export interface PendingComment {
@@ -42,16 +46,19 @@ export function usePendingRelations(): PendingRelations {
   const follows = new Map<string, boolean>();
   const followers = new Map<string, boolean>();
   const blocks = new Map<string, boolean>();
+  const profiles = new Map<string, ProfileSummary>();
   for (const { mutation } of entries) {
     if (mutation.type === 'setFollow') follows.set(mutation.profile.id, mutation.isFollowing);
     if (mutation.type === 'setFollower') followers.set(mutation.profile.id, mutation.isApproved);
     if (mutation.type === 'setBlock') blocks.set(mutation.profile.id, mutation.isBlocked);
     if (mutation.type === 'setBlock' && mutation.isBlocked) {
+      profiles.set(mutation.profile.id, mutation.profile);
       follows.set(mutation.profile.id, false);
       followers.set(mutation.profile.id, false);
     }
   }
-  return { follows, followers, blocks };
+  const blockedProfiles = [...profiles.values()].filter((profile) => blocks.get(profile.id));
+  return { follows, followers, blocks, blockedProfiles };
 }
 
 export function useLikeState(visitId: string, fetchedState: LikeState): LikeState {

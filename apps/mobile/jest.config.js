@@ -1,0 +1,38 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@shopify/flash-list',
+  'expo',
+  'kdbush',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+function createProject({ watchPlugins, ...preset }, platform, testFiles) {
+  // Tests run the code as the app ships it, through React Compiler.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...preset,
+    testMatch: [`<rootDir>/**/__tests__/${testFiles}`],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+/** Screen tests (.tsx) run on both platforms, and logic tests (.ts) once. */
+module.exports = {
+  projects: [
+    createProject(iosPreset, 'ios', '*.test.{ts,tsx}'),
+    createProject(androidPreset, 'android', '*.test.tsx'),
+  ],
+  // With an empty cache, the first screen test compiles the whole app.
+  testTimeout: 120_000,
+};
