@@ -908,6 +908,80 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /moderation/cafes/{cafe_id}:
+    get:
+      operationId: getCafeCorrection
+      description: Also returns a member's private café, while that member's report
+        on it is open.
+      parameters:
+      - in: path
+        name: cafe_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cafe'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    patch:
+      operationId: patchCafeCorrection
+      description: Corrects or closes the café and settles its open reports. Visits
+        and stamps stay.
+      parameters:
+      - in: path
+        name: cafe_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCafeCorrectionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cafe'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /photos/{storage_key}:
     get:
       operationId: getPhoto
@@ -1386,6 +1460,209 @@ paths:
               schema:
                 $ref: '#/components/schemas/SocketTicket'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /reports:
+    get:
+      operationId: getReportList
+      description: 'For moderators: lists the open reports, grouped by target, oldest
+        first.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        description: The `next` value of the previous page.
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportGroupPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    post:
+      operationId: postReportList
+      description: Hides nothing by itself. Reporting a target again answers 200 with
+        the open report.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /reports/{report_id}/dismiss:
+    post:
+      operationId: postDismissReport
+      description: Settles all open reports on the target and leaves it as it is.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /reports/{report_id}/hide:
+    post:
+      operationId: postHideReportedContent
+      description: Hides the visit, photo or comment, and settles all open reports
+        on it.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /reports/{report_id}/photo:
+    get:
+      operationId: getReportedPhoto
+      description: Serves the reported photo while the report is open, whatever its
+        visit's visibility.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /reports/{report_id}/suspend:
+    post:
+      operationId: postSuspendReportedAuthor
+      description: Suspends the target's author, and settles all open reports on the
+        target.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -2546,6 +2823,24 @@ components:
       required:
       - id
       - text
+    NewReportRequest:
+      type: object
+      properties:
+        targetType:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        details:
+          type: string
+          nullable: true
+          maxLength: 500
+      required:
+      - reason
+      - targetId
+      - targetType
     NewVisitRequest:
       type: object
       properties:
@@ -2720,6 +3015,41 @@ components:
       - cityCount
       - countryCount
       - stampCount
+    PatchedCafeCorrectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        address:
+          type: string
+          nullable: true
+          maxLength: 255
+        hoursText:
+          type: string
+          nullable: true
+          maxLength: 255
+        website:
+          nullable: true
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 255
+          - type: string
+            maxLength: 0
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        isClosed:
+          type: boolean
     PatchedMeUpdateRequest:
       type: object
       properties:
@@ -3005,6 +3335,26 @@ components:
           description: The id of the newest notification that the member has seen.
       required:
       - latestId
+    ReasonCount:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        reportCount:
+          type: integer
+      required:
+      - reason
+      - reportCount
+    ReasonEnum:
+      enum:
+      - spam
+      - offensive
+      - not_a_visit
+      - closed
+      - duplicate
+      - wrong
+      - other
+      type: string
     Recommendation:
       type: object
       description: The followees whose latest visit that the viewer may see says that
@@ -3028,6 +3378,96 @@ components:
           minLength: 1
       required:
       - refreshToken
+    Report:
+      type: object
+      properties:
+        targetType:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        details:
+          type: string
+          nullable: true
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - reason
+      - targetId
+      - targetType
+    ReportGroup:
+      type: object
+      description: The open reports on one target. It does not name the reporters.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The oldest report's id.
+        targetType:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        targetId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        author:
+          allOf:
+          - $ref: '#/components/schemas/ProfileSummary'
+          nullable: true
+        cafe:
+          allOf:
+          - $ref: '#/components/schemas/Cafe'
+          nullable: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        reportedTexts:
+          type: array
+          items:
+            type: string
+          description: Each version of the text that was reported.
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReasonCount'
+        details:
+          type: array
+          items:
+            type: string
+          description: What the reporters added.
+      required:
+      - author
+      - cafe
+      - createdAt
+      - details
+      - id
+      - photo
+      - reasons
+      - reportedTexts
+      - targetId
+      - targetType
+    ReportGroupPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportGroup'
+      required:
+      - next
+      - results
     SaveStateRequest:
       type: object
       properties:
@@ -3068,6 +3508,14 @@ components:
       - want_to_try
       - visited
       - go_back
+      type: string
+    TargetTypeEnum:
+      enum:
+      - visit
+      - photo
+      - comment
+      - profile
+      - cafe
       type: string
     TokenPair:
       type: object
