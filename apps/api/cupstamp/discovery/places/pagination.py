@@ -1,0 +1,80 @@
+"""Keyset pagination by (distance, id), over an index that orders by distance alone."""
+
+from collections.abc import Callable, Iterator
+from typing import NamedTuple
+
+from django.db.models import F, Q
+
+from cupstamp.cafes.models import Cafe, CafeQuerySet
+from cupstamp.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
+from cupstamp.discovery.places.area import SearchArea
+
+FILTERED_BATCH_SIZE = 100
+MAX_SCANNED_ROW_COUNT = 450
+
+
+class SortKey(NamedTuple):
+    distance_meters: float
+    cafe_id: str
+
+
+def paginate_by_distance(
+    cafes: CafeQuerySet,
+    area: SearchArea,
+    cursor: str | None,
+    predicate: Callable[[Cafe], bool] | None = None,
+) -> Page[Cafe]:
+    """Return the page after `cursor`, of the cafés in `area` that satisfy `predicate`.
+
+    One call tests at most MAX_SCANNED_ROW_COUNT cafés, so a page before the last can be short.
+    """
+    scope = f"places:{area.lat},{area.lng}"
+    last_key = SortKey(*decode_cursor(scope, cursor)) if cursor else None
+    batch_size = FILTERED_BATCH_SIZE if predicate else PAGE_SIZE + 1
+
+    results: list[Cafe] = []
+    for scanned_count, cafe in enumerate(_iterate_cafes(cafes, area, last_key, batch_size)):
+        if last_key and (len(results) == PAGE_SIZE or scanned_count == MAX_SCANNED_ROW_COUNT):
+            return Page(results, encode_cursor(scope, list(last_key)))
+        last_key = _get_sort_key(cafe)
+        if predicate is None or predicate(cafe):
+            results.append(cafe)
+    return Page(results, None)
+
+
+def _iterate_cafes(
+    cafes: CafeQuerySet, area: SearchArea, last_key: SortKey | None, batch_size: int
+) -> Iterator[Cafe]:
+    while True:
+        batch = _fetch_batch(cafes, area, last_key, batch_size)
+        yield from batch
+        if len(batch) < batch_size:
+            return
+        last_key = _get_sort_key(batch[-1])
+
+
+def _fetch_batch(
+    cafes: CafeQuerySet, area: SearchArea, last_key: SortKey | None, size: int
+) -> list[Cafe]:
+    is_unread = _build_keyset_condition(last_key)
+    rows = list(cafes.nearest(*area).filter(is_unread)[: size + 1])
+
+    distances = [_get_sort_key(cafe).distance_meters for cafe in rows[size - 1 :]]
+    if len(distances) == 2 and distances[0] == distances[1]:
+        # The limit split a tie at an arbitrary row. Sorting by id is slow, so it is done only
+        # here, and only out to the tie; the extra metre absorbs rounding.
+        cafes_up_to_tie = cafes.nearest(area.lat, area.lng, distances[0] + 1)
+        rows = list(cafes_up_to_tie.filter(is_unread).order_by(F("distance_meters"), "id")[:size])
+    return sorted(rows, key=_get_sort_key)[:size]
+
+
+def _build_keyset_condition(last_key: SortKey | None) -> Q:
+    if last_key is None:
+        return Q()
+    distance, cafe_id = last_key
+    return Q(distance_meters__gte=distance) & (Q(distance_meters__gt=distance) | Q(id__gt=cafe_id))
+
+
+def _get_sort_key(cafe: Cafe) -> SortKey:
+    # django-stubs does not know the annotation that `nearest` adds.
+    return SortKey(cafe.distance_meters, str(cafe.id))  # type: ignore[attr-defined]

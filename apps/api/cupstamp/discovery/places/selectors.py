@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from django.contrib.postgres.search import TrigramWordSimilarity
+from django.db.models import F, Q
+from django.shortcuts import get_object_or_404
+
+from cupstamp.cafes.models import Cafe, CafeQuerySet, City
+from cupstamp.core.pagination import Page, paginate_queryset
+from cupstamp.core.text import fold_text
+from cupstamp.visits.models import Visit
+from cupstamp.visits.selectors import select_visit_details
+
+SUGGESTION_COUNT = 3
+SIMILAR_NAME_RADIUS_METERS = 300
+SAME_BUILDING_RADIUS_METERS = 25
+MIN_NAME_SIMILARITY = 0.5
+
+
+def get_visible_cafe(viewer_id: UUID, cafe_id: UUID) -> Cafe:
+    """Raise the same 404 whether the café is missing or private to another member."""
+    return get_object_or_404(Cafe.objects.visible_to(viewer_id).select_related("stats"), id=cafe_id)
+
+
+def select_explorable_cafes(viewer_id: UUID) -> CafeQuerySet:
+    return Cafe.objects.visible_to(viewer_id).filter(is_closed=False)
+
+
+def list_cafes_by_id(viewer_id: UUID, cafe_ids: list[UUID]) -> list[Cafe]:
+    return list(Cafe.objects.visible_to(viewer_id).filter(id__in=cafe_ids))
+
+
+def list_cafe_visits(viewer_id: UUID, cafe_id: UUID, cursor: str | None) -> Page[Visit]:
+    visits = Visit.objects.visible_to(viewer_id).filter(cafe_id=cafe_id, hidden=False)
+    return paginate_queryset(select_visit_details(visits), ["-sequence"], cursor)
+
+
+def list_similar_cafes(viewer_id: UUID, name: str, lat: float, lng: float) -> list[Cafe]:
+    """Return the cafés that a new one with this name and position may duplicate, best first."""
+    is_similar = Q(similarity__gte=MIN_NAME_SIMILARITY) | Q(
+        distance_meters__lte=SAME_BUILDING_RADIUS_METERS
+    )
+    cafes = (
+        select_explorable_cafes(viewer_id)
+        .nearest(lat, lng, SIMILAR_NAME_RADIUS_METERS)
+        .annotate(similarity=TrigramWordSimilarity(fold_text(name), "search_text"))
+        .filter(is_similar)
+        .order_by(F("similarity").desc(), F("distance_meters"))
+    )
+    return list(cafes[:SUGGESTION_COUNT])
+
+
+def list_nearest_cities(lat: float, lng: float) -> list[City]:
+    return list(City.objects.with_cafes().nearest(lat, lng)[:SUGGESTION_COUNT])

@@ -1,0 +1,77 @@
+import pytest
+
+from cupstamp.accounts.tests.factories import ProfileFactory
+from cupstamp.cafes.tests.factories import CafeFactory
+from cupstamp.discovery.places.tests.helpers import (
+    create_cafe_north,
+    fetch_all_pages,
+    get_names,
+    search_places,
+)
+
+
+@pytest.mark.parametrize(
+    ("query", "name"),
+    [
+        ("bewleys", "Bewley's"),
+        ("CAFE REG", "Café Regatta"),
+        ("regatta café", "Café Regatta"),
+        ("珈琲", "猿田彦珈琲 本店"),
+    ],
+)
+def test_name_matches_without_case_accents_or_word_order(api_client, query, name):
+    CafeFactory(name=name)
+    CafeFactory(name="Other")
+
+    assert get_names(search_places(api_client, q=query)) == [name]
+
+
+@pytest.mark.parametrize("query", ["%", "_", "☕"])
+def test_query_without_letters_matches_nothing(api_client, query):
+    CafeFactory()
+
+    assert get_names(search_places(api_client, q=query)) == []
+
+
+def test_matches_in_other_cities_follow_the_nearby_ones(api_client):
+    create_cafe_north(900_000, name="Kaph Lapland")
+    create_cafe_north(160_000, name="Kaph Tampere")
+    create_cafe_north(500, name="Kaph Helsinki")
+
+    names = get_names(search_places(api_client, q="kaph"))
+
+    assert names == ["Kaph Helsinki", "Kaph Tampere", "Kaph Lapland"]
+
+
+def test_matches_in_other_cities_fill_the_last_page(api_client):
+    CafeFactory.create_batch(21, name="Kaph")
+    create_cafe_north(160_000, name="Kaph Tampere")
+
+    last_page = fetch_all_pages(api_client, q="kaph")[-1]
+
+    assert get_names(last_page) == ["Kaph", "Kaph Tampere"]
+
+
+def test_two_characters_match_the_start_of_a_name_in_another_city(api_client):
+    create_cafe_north(900_000, name="珈琲館")
+
+    assert get_names(search_places(api_client, q="珈琲")) == ["珈琲館"]
+
+
+def test_private_and_closed_cafes_in_other_cities_do_not_match(api_client):
+    create_cafe_north(900_000, name="Kaph", private_to=ProfileFactory())
+    create_cafe_north(900_000, name="Kaph", is_closed=True)
+
+    assert get_names(search_places(api_client, q="kaph")) == []
+
+
+def test_search_without_a_position_lists_the_shortest_name_first(api_client):
+    CafeFactory(name="A Kaph of Coffee")
+    CafeFactory(name="Kaph")
+
+    rows = api_client.get("/places/search", {"q": "kaph"}).json()["results"]
+
+    assert [(row["name"], row["distanceMeters"]) for row in rows] == [
+        ("Kaph", None),
+        ("A Kaph of Coffee", None),
+    ]
