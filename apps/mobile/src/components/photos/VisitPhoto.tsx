@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { usePhotoSource, type PhotoSize } from '@/api/usePhotoSource';
+import { Icon, Tag } from '@/components/ui';
+import { isPendingPhoto, type LocalPhoto } from '@/offline/types';
+import { createStyles } from '@/theme';
+
+interface VisitPhotoProps {
+  photo: LocalPhoto;
+  size?: PhotoSize;
+  /** The name for screen readers. Omit it inside a control that has its own. */
+  label?: string;
+  isStatusHidden?: boolean;
+  /** Sets the size and the corner radius. The photo is cropped to fill it. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function getPhotoStatus(photo: LocalPhoto): string | null {
+  if (isPendingPhoto(photo)) return 'photo pending';
+  return photo.hidden ? 'hidden from others' : null;
+}
+
+export function VisitPhoto({
+  photo,
+  size = 'thumbnail',
+  label,
+  isStatusHidden = false,
+  style,
+}: VisitPhotoProps) {
+  const styles = useStyles();
+  const { source, onError } = usePhotoSource(photo, size);
+  const status = isStatusHidden ? null : getPhotoStatus(photo);
+  return (
+    <View style={[styles.frame, style]}>
+      <Icon name="image-outline" size={24} color="textTertiary" style={styles.placeholder} />
+      <Image
+        source={source}
+        onError={onError}
+        recyclingKey={photo.id}
+        transition={150}
+        accessible={label !== undefined}
+        accessibilityLabel={label ?? ''}
+        style={StyleSheet.absoluteFill}
+      />
+      {status !== null && (
+        <View style={styles.status}>
+          <Tag label={status} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
+  placeholder: { opacity: 0.5 },
+  status: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
+}));
