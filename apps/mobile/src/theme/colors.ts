@@ -20,6 +20,10 @@ export const lightColors = {
   success: '#2C663C',
   danger: '#B0261E',
   dangerSurface: '#F9E2DD',
+  passportCoverStart: '#4A2A18',
+  passportCoverEnd: '#24130A',
+  onPassportCover: '#F6DFA8',
+  onPassportCoverMuted: '#D9B978',
   scrim: 'rgba(36, 22, 14, 0.45)',
 };
 
@@ -48,6 +52,10 @@ export const darkColors: Colors = {
   success: '#7CC48A',
   danger: '#FF8A7D',
   dangerSurface: '#3D1C18',
+  passportCoverStart: '#5A331C',
+  passportCoverEnd: '#2A160B',
+  onPassportCover: '#F6DFA8',
+  onPassportCoverMuted: '#D9B978',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

@@ -12,6 +12,7 @@ const FORM_ROUTES = [
   'visits/[visitId]/edit',
   'report',
   'settings/edit-profile',
+  'share',
 ];
 
 /** Puts the tabs under a deep-linked screen. */

@@ -1,6 +1,7 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { ActivityIndicator, View, type DimensionValue } from 'react-native';
 
+import { useTimeout } from '@/lib/useTimeout';
 import { createStyles, useTheme } from '@/theme';
 
 const SLOW_REQUEST_MS = 1500;
@@ -21,11 +22,7 @@ export function LoadingState({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isSlow, setIsSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(() => setIsSlow(true), SLOW_REQUEST_MS);
 
   return (
     <View accessible role="progressbar" aria-label="Loading" aria-busy style={styles.container}>
