@@ -4,8 +4,7 @@ import type { Coordinates, MapRegion } from '@/device';
 
 import { getDistanceMeters, getLongitudeScale, getRegionContaining } from './regions';
 
-/** With the marker of the user's position, the map holds at most 200. */
-const MAX_CLUSTER_COUNT = 199;
+const MAX_CLUSTER_COUNT = 200;
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 44;
 /** Items that still overlap at this zoom level are spread around their shared position. */

@@ -1,5 +1,6 @@
 import type { SaveState } from '@/api/types';
 import type { Coordinates } from '@/device';
+import { groupBy } from '@/lib/groupBy';
 import { foldText } from '@/lib/text';
 import type { LocalCafe, LocalVisit, OwnData } from '@/offline/types';
 
@@ -56,16 +57,11 @@ export function sortByDistance(entries: readonly MapEntry[], origin: Coordinates
   return [...entries].sort((a, b) => getDistanceMeters(origin, a) - getDistanceMeters(origin, b));
 }
 
-/** Cities are ordered by their first entry. */
 export function groupEntriesByCity(entries: readonly MapEntry[]): CityGroup[] {
-  const groups = new Map<string, CityGroup>();
-  for (const entry of entries) {
-    const key = `city-${entry.cityId ?? 'pending'}`;
+  return [...groupBy(entries, ({ cityId }) => cityId).values()].map((cityEntries) => {
+    const [{ cityId, city, countryName }] = cityEntries;
     // A café that was added offline has no city until it is synced.
-    const title = entry.city ? [entry.city, entry.countryName].join(', ') : 'Just added';
-    const group = groups.get(key) ?? { key, title, entries: [] };
-    group.entries.push(entry);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+    const title = city ? [city, countryName].join(', ') : 'Just added';
+    return { key: `city-${String(cityId)}`, title, entries: cityEntries };
+  });
 }

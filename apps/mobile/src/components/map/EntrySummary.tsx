@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
+import { CafeMonogram } from '@/components/stamps/CafeMonogram';
 import { Icon, Scores, Tag, Text } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
@@ -28,7 +28,7 @@ export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryP
 
   return (
     <View style={styles.summary}>
-      <CafeThumbnail cafe={entry} photo={lastVisit?.photos[0]} />
+      <CafeMonogram cafe={entry} size={72} />
       <View style={styles.details}>
         <Text variant={nameVariant} numberOfLines={2}>
           {name}

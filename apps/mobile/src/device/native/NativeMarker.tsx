@@ -1,6 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
+
+import { useTimeout } from '@/lib/useTimeout';
 
 import type { MapMarker } from '../mapTypes';
 
@@ -12,11 +14,7 @@ const DRAW_TIMEOUT_MS = 500;
 export function NativeMarker({ marker }: { marker: MapMarker }) {
   const { position, label, content, isSelected, onPress } = marker;
   const [isDrawn, setIsDrawn] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDrawn(true), DRAW_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(() => setIsDrawn(true), DRAW_TIMEOUT_MS);
 
   return (
     <Marker
