@@ -34,6 +34,14 @@ class Comment(models.Model):
 class CommentTombstone(models.Model):
     """Records a deletion, so that a replayed write cannot undo it."""
 
-    comment_id = models.UUIDField(primary_key=True)
-    visit = models.ForeignKey(Visit, models.CASCADE, related_name="comment_tombstones")
-    profile = models.ForeignKey(Profile, models.CASCADE, related_name="comment_tombstones")
+    profile = models.ForeignKey(
+        Profile, models.CASCADE, related_name="comment_tombstones", db_index=False
+    )
+    comment_id = models.UUIDField()
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(
+                name="comment_tombstone_unique_comment", fields=["profile", "comment_id"]
+            ),
+        )

@@ -36,7 +36,7 @@ def create_comment(
 ) -> tuple[Comment, bool]:
     """Return the comment and whether it was created."""
     visit = _lock_visible_visit(profile_id, visit_id)
-    if CommentTombstone.objects.filter(comment_id=comment_id).exists():
+    if CommentTombstone.objects.filter(profile_id=profile_id, comment_id=comment_id).exists():
         raise DeletedError("This comment was deleted.")
     comment, is_created = Comment.objects.get_or_create(
         id=comment_id, defaults={"visit": visit, "profile_id": profile_id, "text": text}
@@ -55,12 +55,12 @@ def delete_comment(profile_id: UUID, comment_id: UUID) -> None:
     """Only the comment's author and the visit's owner may delete it."""
     comment = Comment.objects.filter(id=comment_id).select_related("visit").first()
     if comment is None:
+        # The request that creates the comment may still be in transit.
+        CommentTombstone.objects.get_or_create(profile_id=profile_id, comment_id=comment_id)
         return
     if profile_id not in (comment.profile_id, comment.visit.profile_id):
         raise NotFound
-    CommentTombstone.objects.get_or_create(
-        comment_id=comment_id, visit_id=comment.visit_id, profile_id=comment.profile_id
-    )
+    CommentTombstone.objects.get_or_create(profile_id=comment.profile_id, comment_id=comment_id)
     comment.delete()
     publish_event(comment.visit.profile_id, "activity")
 

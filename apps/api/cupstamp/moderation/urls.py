@@ -1,3 +1,19 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cupstamp.moderation.views import (
+    CafeCorrectionView,
+    DismissReportView,
+    HideReportedContentView,
+    ReportedPhotoView,
+    ReportListView,
+    SuspendReportedAuthorView,
+)
+
+urlpatterns = [
+    path("reports", ReportListView.as_view()),
+    path("reports/<uuid:report_id>/photo", ReportedPhotoView.as_view()),
+    path("reports/<uuid:report_id>/hide", HideReportedContentView.as_view()),
+    path("reports/<uuid:report_id>/dismiss", DismissReportView.as_view()),
+    path("reports/<uuid:report_id>/suspend", SuspendReportedAuthorView.as_view()),
+    path("moderation/cafes/<uuid:cafe_id>", CafeCorrectionView.as_view()),
+]

@@ -99,8 +99,8 @@ def _build_passport_subquery(viewer_id: UUID, profile_id: UUID) -> Subquery:
     counts = JSONObject(
         stamp_count=Count("id"),
         cafe_count=Count("cafe_id", distinct=True),
-        city_count=Count("cafe__city_id", distinct=True),
-        country_count=Count("cafe__country_code", distinct=True),
+        city_count=Count("stamp__city_id", distinct=True),
+        country_count=Count("stamp__country_code", distinct=True),
     )
     visits = Visit.objects.visible_to(viewer_id).filter(profile_id=profile_id)
     # Grouping by a constant makes Django omit GROUP BY, so no visits still give one row of zeros.

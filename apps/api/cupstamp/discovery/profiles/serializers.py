@@ -12,6 +12,7 @@ class ProfileSearchQuerySerializer(PageQuerySerializer):
 
 class ProfileRowSerializer(ProfileSummarySerializer):
     follow_state = serializers.ChoiceField(FollowState.choices)
+    approves_followers = serializers.BooleanField()
 
 
 class ProfileRowPageSerializer(PageSerializer):
@@ -26,7 +27,6 @@ class PassportCountsSerializer(CamelCaseSerializer):
 
 
 class ProfileDetailSerializer(ProfileRowSerializer):
-    approves_followers = serializers.BooleanField()
     follows_viewer = serializers.BooleanField()
     follower_count = serializers.IntegerField()
     following_count = serializers.IntegerField()

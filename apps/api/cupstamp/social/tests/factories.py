@@ -1,7 +1,7 @@
 import factory
 
 from cupstamp.accounts.tests.factories import ProfileFactory
-from cupstamp.social.models import Block, Follow
+from cupstamp.social.models import Block, Follow, Notification, NotificationKind
 
 
 class FollowFactory(factory.django.DjangoModelFactory):
@@ -18,3 +18,12 @@ class BlockFactory(factory.django.DjangoModelFactory):
 
     blocker = factory.SubFactory(ProfileFactory)
     blocked = factory.SubFactory(ProfileFactory)
+
+
+class NotificationFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Notification
+
+    recipient = factory.SubFactory(ProfileFactory)
+    actor = factory.SubFactory(ProfileFactory)
+    kind = NotificationKind.FOLLOW

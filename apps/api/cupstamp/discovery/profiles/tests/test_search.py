@@ -1,0 +1,70 @@
+import pytest
+
+from cupstamp.accounts.tests.factories import ProfileFactory
+from cupstamp.social.tests.factories import BlockFactory, FollowFactory
+from cupstamp.visits.tests.factories import VisitFactory
+
+
+def list_handles(client, path, **query):
+    return [row["handle"] for row in client.get(path, query).json()["results"]]
+
+
+@pytest.mark.parametrize(
+    ("display_name", "query"),
+    [
+        ("Inês Costa", "INES"),
+        ("Ines Costa", "inês"),
+        ("Inês Costa", "costa in"),
+        ("Inês Costa", "@flat_white"),
+        ("Łukasz", "lukasz"),
+        ("新井 智", "新井"),
+    ],
+)
+def test_search_ignores_case_accents_and_word_order(api_client, display_name, query):
+    ProfileFactory(display_name=display_name, handle="flat_white")
+
+    assert list_handles(api_client, "/profiles", q=query) == ["flat_white"]
+
+
+def test_search_ranks_the_exact_handle_then_prefixes(api_client):
+    ProfileFactory(display_name="Tamara", handle="a_contains")
+    ProfileFactory(display_name="Mara Lindqvist", handle="b_prefix")
+    ProfileFactory(display_name="Someone", handle="mara")
+
+    assert list_handles(api_client, "/profiles", q="Mara") == ["mara", "b_prefix", "a_contains"]
+
+
+@pytest.mark.parametrize("query", ["%", "_", "@"])
+def test_search_for_punctuation_finds_nobody(api_client, query):
+    assert list_handles(api_client, "/profiles", q=query) == []
+
+
+def test_search_omits_blocked_and_suspended_members(api_client, profile):
+    BlockFactory(blocker=profile, blocked__display_name="Barista")
+    BlockFactory(blocked=profile, blocker__display_name="Barista")
+    ProfileFactory(display_name="Barista", is_suspended=True)
+
+    assert list_handles(api_client, "/profiles", q="barista") == []
+
+
+def test_suggestions_put_the_most_active_member_first(api_client):
+    VisitFactory.create_batch(2, profile=ProfileFactory(handle="regular"))
+    VisitFactory(profile__handle="occasional")
+
+    assert list_handles(api_client, "/profiles/suggestions") == ["regular", "occasional"]
+
+
+def test_suggestions_omit_the_viewer_and_members_related_to_them(api_client, profile):
+    VisitFactory(profile=profile)
+    VisitFactory(profile=FollowFactory(follower=profile).followee)
+    VisitFactory(profile=FollowFactory(follower=profile, is_pending=True).followee)
+    VisitFactory(profile=BlockFactory(blocked=profile).blocker)
+
+    assert list_handles(api_client, "/profiles/suggestions") == []
+
+
+@pytest.mark.parametrize("visibility", ["followers", "private"])
+def test_suggestions_reveal_no_restricted_visit(api_client, visibility):
+    VisitFactory(visibility=visibility)
+
+    assert list_handles(api_client, "/profiles/suggestions") == []
