@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type RefObject } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,15 +22,18 @@ export interface ListProps<Row> extends Omit<
   separator?: keyof typeof SEPARATORS;
   /** Enables pull to refresh. The spinner shows until the promise resolves. */
   onRefresh?: () => Promise<unknown>;
-  ref?: Ref<FlashListRef<Row>>;
+  ref?: RefObject<FlashListRef<Row> | null>;
 }
 
 /** A virtualised list with the screen's side padding and the bottom inset. */
-export function List<Row>({ separator = 'line', onRefresh, ...props }: ListProps<Row>) {
+export function List<Row>({ separator = 'line', onRefresh, ref, ...props }: ListProps<Row>) {
   const styles = useStyles();
   const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const defaultRef = useRef<FlashListRef<Row>>(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
 
   async function refreshRows() {
     setIsRefreshing(true);
@@ -39,6 +43,7 @@ export function List<Row>({ separator = 'line', onRefresh, ...props }: ListProps
 
   return (
     <FlashList
+      ref={listRef}
       ItemSeparatorComponent={SEPARATORS[separator]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
