@@ -1,5 +1,3 @@
-import { format } from 'node:util';
-
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('react-native-worklets', () =>
@@ -31,7 +29,7 @@ const consoleMessages: string[] = [];
 
 beforeEach(() => {
   for (const method of ['error', 'warn'] as const) {
-    console[method] = (...values: unknown[]) => consoleMessages.push(format(...values));
+    console[method] = (...values: unknown[]) => consoleMessages.push(values.map(String).join(' '));
   }
 });
 

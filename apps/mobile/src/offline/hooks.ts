@@ -4,6 +4,7 @@ import type { RequestError } from '@/api/errors';
 import { useAccount } from '@/auth/useAccount';
 
 import type { LocalState } from './localData';
+import { listPendingChanges } from './queue';
 import type { SyncEngine } from './syncEngine';
 import type { OwnData, QueueEntry } from './types';
 
@@ -35,7 +36,9 @@ export function useSyncNow(): SyncEngine['syncNow'] {
 }
 
 function useEntryCount(status: QueueEntry['status']): number {
-  return useLocalState(({ queue }) => queue.filter((entry) => entry.status === status).length);
+  return useLocalState(
+    ({ queue }) => listPendingChanges(queue).filter((entry) => entry.status === status).length,
+  );
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -5,7 +5,7 @@ import type { RequestError } from '@/api/errors';
 import type { KeyValueStorage, PhotoFileStore } from '@/device';
 import { createStoredValue } from '@/stores/storedValue';
 
-import type { CreateEntry } from './addMutation';
+import type { CreateEntry } from './addMutations';
 import { affectsOwnData, applyMutations } from './applyMutations';
 import { EMPTY_SNAPSHOT, type Snapshot, type SnapshotPatch } from './snapshot';
 import { createSnapshotStorage } from './snapshotStorage';

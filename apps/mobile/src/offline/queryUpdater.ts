@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import type { ApiPath } from '@/api/client';
 import { invalidatePaths, matchPaths } from '@/api/queryKeys';
 import { isPagedData } from '@/api/queryPersistence';
 import type { Page, Schemas } from '@/api/types';
@@ -11,7 +12,17 @@ type FeedVisit = Schemas['FeedVisit'];
 
 export type LikeState = Pick<FeedVisit, 'isLiked' | 'likeCount'>;
 
-const FEED_VISIT_PATHS = ['/feeds', '/profiles/{profileId}/visits'];
+const FEED_VISIT_PATHS: ApiPath<'get'>[] = [
+  '/feeds/community',
+  '/feeds/following',
+  '/profiles/{profile_id}/visits',
+];
+
+export const INTERACTION_PATHS: ApiPath<'get'>[] = [
+  '/visits/{visit_id}/comments',
+  '/visits/{visit_id}/interactions',
+];
+
 const VISIT_PATHS = ['/cafes', '/places', '/feeds', '/profiles', '/visits', '/activity'];
 
 /** Follows and blocks decide what the member may see, wherever visits or members show. */
@@ -23,9 +34,9 @@ const AFFECTED_PATHS: Partial<Record<Mutation['type'], string[]>> = {
   setFollow: RELATION_PATHS,
   setFollower: RELATION_PATHS,
   setBlock: RELATION_PATHS,
-  setLike: ['/visits/{id}/'],
-  addComment: ['/visits/{id}/'],
-  deleteComment: ['/visits/{id}/', '/activity'],
+  setLike: INTERACTION_PATHS,
+  addComment: INTERACTION_PATHS,
+  deleteComment: [...INTERACTION_PATHS, '/activity'],
   report: ['/reports'],
 };
 

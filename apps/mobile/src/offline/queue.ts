@@ -17,6 +17,17 @@ export function isUnsynced(entry: QueueEntry): boolean {
   return entry.status !== 'accepted';
 }
 
+/** The unsynced entries as the member counts them: a new visit and its photos are one change. */
+export function listPendingChanges(queue: Queue): QueueEntry[] {
+  const entries = queue.filter(isUnsynced);
+  const newVisitIds = new Set(
+    entries.map(({ mutation }) => (mutation.type === 'createVisit' ? mutation.visitId : null)),
+  );
+  return entries.filter(
+    ({ mutation }) => mutation.type !== 'addPhoto' || !newVisitIds.has(mutation.visitId),
+  );
+}
+
 /** Whether `mutation` writes to something that `earlier` creates. */
 function dependsOn(mutation: Mutation, earlier: Mutation): boolean {
   switch (earlier.type) {

@@ -24,65 +24,68 @@ export function sendMutation(
     case 'addCafe':
       return api.post('/cafes', { body: mutation.cafe });
     case 'saveCafe':
-      return api.put('/saved-cafes/{cafeId}', {
-        path: { cafeId: mutation.cafe.id },
+      return api.put('/saved-cafes/{cafe_id}', {
+        path: { cafe_id: mutation.cafe.id },
         body: { state: mutation.state },
       });
     case 'setCafeNote':
-      return api.patch('/saved-cafes/{cafeId}', {
-        path: { cafeId: mutation.cafeId },
+      return api.patch('/saved-cafes/{cafe_id}', {
+        path: { cafe_id: mutation.cafeId },
         body: { note: mutation.note },
       });
     case 'unsaveCafe':
-      return api.delete('/saved-cafes/{cafeId}', { path: { cafeId: mutation.cafeId } });
+      return api.delete('/saved-cafes/{cafe_id}', { path: { cafe_id: mutation.cafeId } });
     case 'createVisit':
       return api.post('/visits', {
         body: { ...mutation.fields, id: mutation.visitId, cafeId: mutation.cafe.id },
       });
     case 'updateVisit':
-      return api.patch('/visits/{id}', { path: { id: mutation.visitId }, body: mutation.changes });
+      return api.patch('/visits/{visit_id}', {
+        path: { visit_id: mutation.visitId },
+        body: mutation.changes,
+      });
     case 'deleteVisit':
-      return api.delete('/visits/{id}', { path: { id: mutation.visitId } });
+      return api.delete('/visits/{visit_id}', { path: { visit_id: mutation.visitId } });
     case 'addPhoto':
-      return api.post('/visits/{id}/photos', {
-        path: { id: mutation.visitId },
+      return api.post('/visits/{visit_id}/photos', {
+        path: { visit_id: mutation.visitId },
         body: createPhotoForm(mutation.photo, photoFiles),
       });
     case 'deletePhoto':
-      return api.delete('/visits/{id}/photos/{photoId}', {
-        path: { id: mutation.visitId, photoId: mutation.photoId },
+      return api.delete('/visits/{visit_id}/photos/{photo_id}', {
+        path: { visit_id: mutation.visitId, photo_id: mutation.photoId },
       });
     case 'setFollow': {
-      const options = { path: { profileId: mutation.profile.id } };
+      const options = { path: { profile_id: mutation.profile.id } };
       return mutation.isFollowing
-        ? api.put('/follows/{profileId}', options)
-        : api.delete('/follows/{profileId}', options);
+        ? api.put('/follows/{profile_id}', options)
+        : api.delete('/follows/{profile_id}', options);
     }
     case 'setFollower': {
-      const options = { path: { profileId: mutation.profile.id } };
+      const options = { path: { profile_id: mutation.profile.id } };
       return mutation.isApproved
-        ? api.put('/followers/{profileId}', options)
-        : api.delete('/followers/{profileId}', options);
+        ? api.put('/followers/{profile_id}', options)
+        : api.delete('/followers/{profile_id}', options);
     }
     case 'setBlock': {
-      const options = { path: { profileId: mutation.profile.id } };
+      const options = { path: { profile_id: mutation.profile.id } };
       return mutation.isBlocked
-        ? api.put('/blocks/{profileId}', options)
-        : api.delete('/blocks/{profileId}', options);
+        ? api.put('/blocks/{profile_id}', options)
+        : api.delete('/blocks/{profile_id}', options);
     }
     case 'setLike': {
-      const options = { path: { id: mutation.visitId } };
+      const options = { path: { visit_id: mutation.visitId } };
       return mutation.isLiked
-        ? api.put('/visits/{id}/like', options)
-        : api.delete('/visits/{id}/like', options);
+        ? api.put('/visits/{visit_id}/like', options)
+        : api.delete('/visits/{visit_id}/like', options);
     }
     case 'addComment':
-      return api.post('/visits/{id}/comments', {
-        path: { id: mutation.visitId },
+      return api.post('/visits/{visit_id}/comments', {
+        path: { visit_id: mutation.visitId },
         body: { id: mutation.commentId, text: mutation.text },
       });
     case 'deleteComment':
-      return api.delete('/comments/{id}', { path: { id: mutation.commentId } });
+      return api.delete('/comments/{comment_id}', { path: { comment_id: mutation.commentId } });
     case 'report':
       return api.post('/reports', { body: mutation.report });
   }

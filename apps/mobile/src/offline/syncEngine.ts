@@ -1,9 +1,10 @@
 import { watchConnectivity } from '@/api/connectivity';
 
-import { addMutation } from './addMutation';
+import { addMutations } from './addMutations';
 import type { QueueTransform } from './localData';
 import { pullChanges, refreshStaleCafes } from './pull';
 import { pushPhotos, pushWrites } from './push';
+import { discardEntry, retryEntry } from './queue';
 import { createRetryingTask } from './retryingTask';
 import type { SyncContext } from './syncContext';
 import type { Mutation } from './types';
@@ -11,8 +12,9 @@ import type { Mutation } from './types';
 export interface SyncEngine {
   /** Stores all of `mutations` or none, and sends them as soon as it can. */
   enqueue: (...mutations: Mutation[]) => void;
-  /** Changes the queue and sends whatever has become sendable. */
-  editQueue: (transform: QueueTransform) => void;
+  retryEntry: (entryId: number) => void;
+  /** Removes the entry with its dependents, and queues `replacements` in the same write. */
+  discardEntry: (entryId: number, replacements?: Mutation[]) => void;
   /** Sends the queue, then reads the server's changes. Never rejects, and waits for no photo. */
   syncNow: () => Promise<void>;
   /** Reads the server's changes without waiting for the queue. Never rejects. */
@@ -60,10 +62,12 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   return {
     enqueue: (...mutations) =>
+      editQueue((queue, createEntry) => addMutations(queue, mutations, createEntry)),
+    retryEntry: (entryId) => editQueue((queue) => retryEntry(queue, entryId)),
+    discardEntry: (entryId, replacements = []) =>
       editQueue((queue, createEntry) =>
-        mutations.reduce((result, mutation) => addMutation(result, mutation, createEntry), queue),
+        addMutations(discardEntry(queue, entryId), replacements, createEntry),
       ),
-    editQueue,
     syncNow,
     pullNow: pullTask.run,
     start() {

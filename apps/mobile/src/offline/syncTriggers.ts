@@ -6,7 +6,7 @@ import { invalidatePaths } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
 import type { LiveTopic } from '@/realtime/liveConnection';
 
-import { RELATION_PATHS } from './queryUpdater';
+import { INTERACTION_PATHS, RELATION_PATHS } from './queryUpdater';
 
 /** Catches changes whose live event was lost, or never sent because the socket is down. */
 const POLL_INTERVAL_MS = 60_000;
@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 60_000;
 /** The `feed` topic refetches nothing: the feed offers its new rows instead of inserting them. */
 const TOPIC_PATHS: Partial<Record<LiveTopic, string[]>> = {
   connected: ['/activity'],
-  activity: ['/activity', '/follow-requests', '/visits/{id}/'],
+  activity: ['/activity', '/follow-requests', ...INTERACTION_PATHS],
   people: RELATION_PATHS,
   me: ['/profiles'],
   imports: ['/imports'],

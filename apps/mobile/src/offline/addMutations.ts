@@ -6,11 +6,15 @@ import type { Mutation, MutationOf, Queue, QueueEntry } from './types';
 export type CreateEntry = (mutation: Mutation) => QueueEntry;
 
 /**
- * Appends `mutation`, and rewrites or removes the unsynced entries that it makes obsolete, so that
+ * Appends `mutations`, and rewrites or removes the unsynced entries that they make obsolete, so that
  * their content is never published. A rewritten entry gets a new id: the response to an attempt
  * that is still in flight then no longer applies to it.
  */
-export function addMutation(queue: Queue, mutation: Mutation, createEntry: CreateEntry): Queue {
+export function addMutations(queue: Queue, mutations: Mutation[], createEntry: CreateEntry): Queue {
+  return mutations.reduce((result, mutation) => addMutation(result, mutation, createEntry), queue);
+}
+
+function addMutation(queue: Queue, mutation: Mutation, createEntry: CreateEntry): Queue {
   switch (mutation.type) {
     case 'updateVisit':
       return addVisitUpdate(queue, mutation, createEntry);
