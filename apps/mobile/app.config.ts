@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'com.cupstamp.app';
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLORS = { light: '#F7F1E7', dark: '#15100C' };
 
 export default function createConfig(): ExpoConfig {
@@ -22,12 +23,12 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APPLICATION_ID,
-      buildNumber: '1',
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
-      versionCode: 1,
+      versionCode: BUILD_NUMBER,
       // A restored backup would replay an outdated mutation queue.
       allowBackup: false,
       adaptiveIcon: {
