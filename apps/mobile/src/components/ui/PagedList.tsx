@@ -15,17 +15,19 @@ interface PagedListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem'
   renderRow: (row: Row) => ReactElement;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
+  footer?: ReactNode;
   skeleton: ReactElement;
   empty: ReactElement;
   errorTitle: string;
 }
 
 /** Renders an infinite query with its loading, error, empty, paging and refreshing states. */
-export function PagedList<Row extends { id: string }>({
+export function PagedList<Row extends { id: string | number }>({
   query,
   rows,
   renderRow,
   header,
+  footer,
   skeleton,
   empty,
   errorTitle,
@@ -50,7 +52,7 @@ export function PagedList<Row extends { id: string }>({
   return (
     <List
       data={rows ?? query.data ?? []}
-      keyExtractor={(row) => row.id}
+      keyExtractor={(row) => String(row.id)}
       renderItem={({ item }) => renderRow(item)}
       onRefresh={query.refetch}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
@@ -79,6 +81,7 @@ export function PagedList<Row extends { id: string }>({
           {query.isFetchNextPageError && !query.isFetching && (
             <RetryBanner message="The rest didn’t load." onRetry={loadNextPage} />
           )}
+          {footer}
         </>
       }
       {...props}
