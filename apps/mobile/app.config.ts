@@ -7,8 +7,9 @@ const BUILD_NUMBER = 1;
 const BACKGROUND_COLORS = { light: '#F7F1E7', dark: '#15100C' };
 
 export default function createConfig(): ExpoConfig {
-  const { API_URL: apiUrl, GOOGLE_MAPS_API_KEY: mapsKey, NODE_ENV: mode } = process.env;
-  if (mode === 'production' && !apiUrl?.startsWith('https://')) {
+  const apiUrl = process.env.API_URL;
+  const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
     throw new Error(`A release build requires an https:// API_URL; received "${apiUrl ?? ''}".`);
   }
 

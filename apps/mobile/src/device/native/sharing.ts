@@ -11,7 +11,7 @@ export async function shareText(text: string): Promise<void> {
 
 export async function shareView(view: View, baseName: string): Promise<void> {
   // The library's temporary file has a random name, which the recipient would see.
-  const image = await captureRef(view, { format: 'png', result: 'base64' });
+  const image = await captureRef({ current: view }, { format: 'png', result: 'base64' });
   const file = new File(Paths.cache, `${baseName}.png`);
   file.write(image, { encoding: 'base64' });
   await shareAsync(file.uri, { mimeType: 'image/png' });
