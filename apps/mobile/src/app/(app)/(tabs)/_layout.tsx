@@ -2,9 +2,11 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { BottomTabs } from '@/components/navigation/BottomTabs';
 import { useSyncStatus } from '@/offline/hooks';
+import { useDraftRecovery } from '@/visits/useDraftRecovery';
 
 export default function TabsLayout() {
   const { rejectedCount } = useSyncStatus();
+  useDraftRecovery();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabs {...props} />}>
       <Tabs.Screen name="index" options={{ title: 'Map' }} />
