@@ -1,0 +1,52 @@
+import { useReportGroups } from '@/api/reports';
+import { SyncBanner } from '@/components/offline/SyncBanner';
+import { ReportCard } from '@/components/reports/ReportCard';
+import {
+  BackHeader,
+  EmptyState,
+  LoadingState,
+  PagedList,
+  Screen,
+  SkeletonBlock,
+  Toolbar,
+} from '@/components/ui';
+import { useNow } from '@/hours/useNow';
+import { useTheme } from '@/theme';
+
+export default function ReportsScreen() {
+  const { radius } = useTheme();
+  const now = useNow();
+  const query = useReportGroups();
+  return (
+    <Screen>
+      <BackHeader title="Reports" />
+      <Toolbar>
+        <SyncBanner />
+      </Toolbar>
+      <PagedList
+        query={query}
+        renderRow={(group) => <ReportCard group={group} now={now} />}
+        separator="gap"
+        skeleton={
+          <LoadingState>
+            <SkeletonBlock height={260} radius={radius.card} />
+            <SkeletonBlock height={220} radius={radius.card} />
+          </LoadingState>
+        }
+        empty={
+          <EmptyState
+            icon="shield-check-outline"
+            title="No open reports"
+            message="What members report shows up here, oldest first."
+            action={{
+              label: 'Check again',
+              isLoading: query.isFetching,
+              onPress: () => void query.refetch(),
+            }}
+          />
+        }
+        errorTitle="The reports didn’t load"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { ActivityNotification } from '@/api/activity';
+import { Avatar, Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { formatElapsedTime } from '@/feed/elapsedTime';
+import { createStyles } from '@/theme';
+
+import { FollowRequestActions } from './FollowRequestActions';
+
+const AVATAR_SIZE = 44;
+
+const KINDS: Record<ActivityNotification['kind'], { icon: IconName; text: string }> = {
+  follow: { icon: 'account-plus', text: 'started following you' },
+  follow_request: { icon: 'account-clock', text: 'asked to follow you' },
+  follow_approval: { icon: 'account-check', text: 'approved your follow request' },
+  like: { icon: 'thumb-up', text: 'liked your visit to' },
+  comment: { icon: 'comment', text: 'commented on your visit to' },
+};
+
+interface NotificationRowProps {
+  notification: ActivityNotification;
+  isNew: boolean;
+  now: Date;
+}
+
+export function NotificationRow({ notification, isNew, now }: NotificationRowProps) {
+  const styles = useStyles();
+  const { actor, cafeName, commentText, kind, visitId } = notification;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        onPress={() => router.push(visitId ? `/visits/${visitId}` : `/members/${actor.id}`)}
+        style={styles.content}
+      >
+        <View>
+          <Avatar profile={actor} size={AVATAR_SIZE} />
+          <View style={styles.kind}>
+            <Icon name={KINDS[kind].icon} size={12} color="accent" />
+          </View>
+        </View>
+        <View style={styles.texts}>
+          <Text variant="callout" color="textSecondary">
+            <Text variant="calloutStrong">{actor.displayName}</Text> {KINDS[kind].text}
+            {cafeName !== null && <Text variant="calloutStrong"> {cafeName}</Text>}
+          </Text>
+          {commentText !== null && (
+            <Text variant="callout" numberOfLines={3}>
+              “{commentText}”
+            </Text>
+          )}
+          <Text variant="caption" color="textTertiary">
+            {isNew && (
+              <Text variant="captionStrong" color="accent">
+                {'New · '}
+              </Text>
+            )}
+            {formatElapsedTime(notification.createdAt, now)}
+          </Text>
+        </View>
+        {isNew && <View style={styles.unreadDot} />}
+      </Touchable>
+      {kind === 'follow_request' && (
+        <View style={styles.actions}>
+          <FollowRequestActions profile={actor} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
+  content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  kind: {
+    position: 'absolute',
+    right: -6,
+    bottom: -4,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.accentSurface,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  unreadDot: {
+    width: 8,
+    height: 8,
+    marginTop: 7,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+  actions: { marginLeft: AVATAR_SIZE + spacing.lg },
+}));

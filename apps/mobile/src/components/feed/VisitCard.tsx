@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { FeedVisit } from '@/api/feeds';
+import { useMe } from '@/auth/useAccount';
+import { InteractionBar } from '@/components/interactions/InteractionBar';
+import { Card, GoBackTag, Scores, Tag, Text, Touchable } from '@/components/ui';
+import { useCommentCount } from '@/offline/overlays';
+import { createStyles } from '@/theme';
+
+import { SaveCafeButton } from './SaveCafeButton';
+import { VisitCardHeader } from './VisitCardHeader';
+import { VisitCardPhotos } from './VisitCardPhotos';
+
+export function VisitCard({ visit }: { visit: FeedVisit }) {
+  const styles = useStyles();
+  const { cafe } = visit;
+  const isOwnVisit = useMe().id === visit.profile.id;
+  const commentCount = useCommentCount(visit.id, visit.commentCount);
+
+  return (
+    <Card role="article" style={styles.card}>
+      <VisitCardHeader visit={visit} isOwnVisit={isOwnVisit} />
+      {visit.photos.length > 0 && <VisitCardPhotos visit={visit} isOwnVisit={isOwnVisit} />}
+      <View>
+        <Touchable onPress={() => router.push(`/cafes/${cafe.id}`)} style={styles.body}>
+          <View style={styles.cafe}>
+            <Text variant="subtitle" numberOfLines={3}>
+              {cafe.name}
+            </Text>
+            <Text variant="caption" color="textTertiary">
+              {cafe.city}, {cafe.countryName}
+            </Text>
+          </View>
+          <Scores
+            cup={visit.cupScore}
+            room={visit.roomScore}
+            tag={<GoBackTag wouldGoBack={visit.wouldGoBack} />}
+          />
+          {visit.note !== null && (
+            <Text variant="callout" color="textSecondary">
+              {visit.note}
+            </Text>
+          )}
+        </Touchable>
+        {/* A sibling of the body, because a screen reader cannot reach a button inside another. */}
+        <SaveCafeButton cafe={cafe} style={styles.bookmark} />
+      </View>
+      <View style={styles.footer}>
+        <InteractionBar
+          visitId={visit.id}
+          interactions={{ ...visit, commentCount }}
+          onPressComments={() => router.push(`/visits/${visit.id}`)}
+        />
+        <View>
+          <AudienceTag visit={visit} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+function AudienceTag({ visit }: { visit: FeedVisit }) {
+  if (visit.hidden) return <Tag label="Hidden" icon="eye-off-outline" tone="danger" />;
+  if (visit.visibility === 'private') return <Tag label="Private" icon="lock-outline" />;
+  if (visit.visibility === 'followers')
+    return <Tag label="Followers" icon="account-multiple-outline" />;
+  return null;
+}
+
+const useStyles = createStyles(({ colors, size, spacing }) => ({
+  card: { gap: 10, paddingTop: spacing.md, paddingBottom: spacing.xxs },
+  body: { gap: spacing.sm },
+  cafe: { paddingRight: size.touchTarget },
+  bookmark: { position: 'absolute', top: 0, right: -10 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: spacing.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
