@@ -9,6 +9,7 @@ import { useDevice } from '@/device';
 import { useEnqueue } from '@/offline/hooks';
 import { usePendingRelations } from '@/offline/overlays';
 
+import { FollowRequestSection } from './FollowRequestSection';
 import { MemberRow } from './MemberRow';
 
 export function OwnFollowerList({ query }: { query: PagedQuery<ProfileRow> }) {
@@ -43,6 +44,7 @@ export function OwnFollowerList({ query }: { query: PagedQuery<ProfileRow> }) {
           />
         </MemberRow>
       )}
+      header={<FollowRequestSection />}
       skeleton={<RowsSkeleton leading="avatar" />}
       empty={
         <EmptyState

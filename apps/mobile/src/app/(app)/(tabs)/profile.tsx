@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useProfile } from '@/api/profiles';
 import { useMe } from '@/auth/useAccount';
+import { ActivityButton } from '@/components/activity/ActivityButton';
 import { OwnDataBoundary } from '@/components/offline/OwnDataBoundary';
 import { OwnProfileHeader } from '@/components/profiles/OwnProfileHeader';
 import { OwnVisitRow } from '@/components/profiles/OwnVisitRow';
@@ -21,11 +22,7 @@ export default function ProfileScreen() {
         title="Profile"
         actions={
           <>
-            <IconButton
-              icon="bell-outline"
-              label="Activity"
-              onPress={() => router.push('/activity')}
-            />
+            <ActivityButton />
             <IconButton
               icon="cog-outline"
               label="Settings"

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+
+import type { ProfileSummary } from '@/api/types';
+import { useMe } from '@/auth/useAccount';
+import { IconButton, showActionMenu } from '@/components/ui';
+
+import { useBlockProfile } from './useBlockProfile';
+
+export function MemberMenuButton({ profile }: { profile: ProfileSummary }) {
+  const me = useMe();
+  const blockProfile = useBlockProfile();
+
+  function openMenu() {
+    showActionMenu({
+      title: profile.displayName,
+      actions: [
+        {
+          label: 'Report member',
+          icon: 'flag-outline',
+          onPress: () =>
+            router.push({
+              pathname: '/report',
+              params: { targetType: 'profile', targetId: profile.id },
+            }),
+        },
+        {
+          label: 'Block member',
+          icon: 'account-cancel-outline',
+          isDestructive: true,
+          onPress: () => void blockProfile(profile),
+        },
+      ],
+    });
+  }
+
+  if (profile.id === me.id) return null;
+  return <IconButton icon="dots-horizontal" label="Profile options" onPress={openMenu} />;
+}
