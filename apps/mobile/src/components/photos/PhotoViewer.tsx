@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text, useAnnouncement } from '@/components/ui';
 import type { LocalPhoto } from '@/offline/types';
+import { openReportForm } from '@/reports/openReportForm';
 import { createStyles, themes } from '@/theme';
 
 import { PhotoPager } from './PhotoPager';
@@ -37,9 +37,9 @@ export function PhotoViewer<Photo extends LocalPhoto>({
   useAnnouncement(counter);
   if (!photo) return null;
 
-  function reportPhoto(targetId: string) {
+  function reportPhoto(photoId: string) {
     onClose();
-    router.push({ pathname: '/report', params: { targetType: 'photo', targetId } });
+    openReportForm('photo', photoId);
   }
 
   return (

@@ -16,7 +16,7 @@ interface VisitPhotoProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function getPhotoStatus(photo: LocalPhoto): string | null {
+function getPhotoStatus(photo: LocalPhoto): string | null {
   if (isPendingPhoto(photo)) return 'photo pending';
   return photo.hidden ? 'hidden from others' : null;
 }

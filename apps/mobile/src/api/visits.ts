@@ -1,0 +1,8 @@
+import { useApiQuery } from './queries';
+import type { Schemas } from './types';
+
+export type Visit = Schemas['Visit'];
+
+export function useVisitQuery(visitId: string) {
+  return useApiQuery('/visits/{visitId}', { path: { visitId } });
+}

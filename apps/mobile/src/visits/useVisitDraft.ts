@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+
+import { useDiscardConfirmation } from '@/components/ui';
+import { useDevice } from '@/device';
+import { useVisitDraftStore, type VisitFormPath } from '@/stores/visitDrafts';
+
+import { hasDraftChanges, type VisitDraft } from './visitDraft';
+import type { VisitFormValues } from './visitForm';
+
+interface VisitDraftOptions {
+  path: VisitFormPath;
+  original: VisitFormValues;
+  emptyDraft: VisitDraft;
+  discardTitle: string;
+}
+
+/** A form's draft: stored on every change, restored on mount, and discarded only on confirmation. */
+export function useVisitDraft({ path, original, emptyDraft, discardTitle }: VisitDraftOptions) {
+  const { photoFiles } = useDevice();
+  const getDraft = useVisitDraftStore((state) => state.getDraft);
+  const storeDraft = useVisitDraftStore((state) => state.storeDraft);
+  const removeDraft = useVisitDraftStore((state) => state.removeDraft);
+  const [restoredDraft] = useState(() => getDraft(path));
+  const [draft, setDraft] = useState(restoredDraft ?? emptyDraft);
+  const hasChanges = hasDraftChanges(draft, original);
+
+  useEffect(() => {
+    if (hasChanges || draft.isAwaitingPhotos) storeDraft(path, draft);
+    else removeDraft(path);
+  }, [draft, hasChanges, path, removeDraft, storeDraft]);
+
+  const { skipConfirmation } = useDiscardConfirmation(hasChanges, {
+    title: discardTitle,
+    onDiscard: () => {
+      removeDraft(path);
+      for (const photo of draft.addedPhotos) photoFiles.delete(photo.fileName);
+    },
+  });
+
+  /** Call once the queue holds the draft's content and owns its photo files. */
+  function releaseDraft() {
+    removeDraft(path);
+    skipConfirmation();
+  }
+
+  return { draft, setDraft, isRestored: restoredDraft !== undefined, releaseDraft };
+}
