@@ -94,9 +94,9 @@ function MenuSheet({ title, actions }: Menu) {
               {title}
             </Text>
             <MenuGroup>
-              {actions.map((action) => (
+              {actions.map((action, index) => (
                 <MenuRow
-                  key={action.label}
+                  key={index}
                   {...action}
                   trailingIcon={null}
                   onPress={() => {
