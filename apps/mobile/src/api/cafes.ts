@@ -1,0 +1,20 @@
+import { useApiQuery, usePagedQuery } from './queries';
+import type { Schemas } from './types';
+
+export type CafeDetail = Schemas['CafeDetail'];
+export type CafePhoto = Schemas['CafePhoto'];
+export type CafeStats = Schemas['CafeStats'];
+export type CafeVisit = Schemas['Visit'];
+export type Recommendation = Schemas['Recommendation'];
+
+export function useCafeDetail(cafeId: string, enabled: boolean) {
+  return useApiQuery('/cafes/{cafeId}', { path: { cafeId } }, { enabled });
+}
+
+export function useCafeVisits(cafeId: string, enabled: boolean) {
+  return usePagedQuery('/cafes/{cafeId}/visits', { path: { cafeId } }, { enabled });
+}
+
+export function useCafePhotos(cafeId: string, enabled: boolean) {
+  return usePagedQuery('/cafes/{cafeId}/photos', { path: { cafeId } }, { enabled });
+}

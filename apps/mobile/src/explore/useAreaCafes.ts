@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+
+import { usePlaces, type Place, type PlaceFilters } from '@/api/places';
+import type { PagedQuery } from '@/api/queries';
+import type { KnownCafe } from '@/cafes/knownCafes';
+import { useKnownCafes } from '@/cafes/useCafe';
+import { useExploreStore } from '@/stores/exploreStore';
+
+import { applyFilters, findCafesNear } from './localSearch';
+import { SEARCH_RADIUS_METERS, type SearchArea } from './searchArea';
+
+/** Returns the server's cafés around `area`, and until it answers, those on the phone. */
+export function useAreaCafes(area: SearchArea, filters: PlaceFilters, now: Date) {
+  const query = usePlaces(area, filters);
+  const knownCafes = useKnownCafes();
+  const rememberPlaces = useExploreStore((state) => state.rememberPlaces);
+
+  useEffect(() => {
+    if (query.data) rememberPlaces(query.data);
+  }, [query.data, rememberPlaces]);
+
+  const cafes: KnownCafe[] =
+    query.data ?? applyFilters(findCafesNear(knownCafes, area, SEARCH_RADIUS_METERS), filters, now);
+  return { query, cafes };
+}
+
+/** Fetches pages for as long as `needsMoreRows`. One is not enough: "Open now" pages can be empty. */
+export function useAutoPaging(query: PagedQuery<Place>, needsMoreRows: boolean): void {
+  const { hasNextPage, isFetching, isError, dataUpdatedAt, fetchNextPage } = query;
+  useEffect(() => {
+    if (needsMoreRows && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [needsMoreRows, hasNextPage, isFetching, isError, dataUpdatedAt, fetchNextPage]);
+}
