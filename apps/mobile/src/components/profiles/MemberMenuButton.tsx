@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-
 import type { ProfileSummary } from '@/api/types';
 import { useMe } from '@/auth/useAccount';
 import { IconButton, showActionMenu } from '@/components/ui';
+import { openReportForm } from '@/reports/openReportForm';
 
 import { useBlockProfile } from './useBlockProfile';
 
@@ -17,11 +16,7 @@ export function MemberMenuButton({ profile }: { profile: ProfileSummary }) {
         {
           label: 'Report member',
           icon: 'flag-outline',
-          onPress: () =>
-            router.push({
-              pathname: '/report',
-              params: { targetType: 'profile', targetId: profile.id },
-            }),
+          onPress: () => openReportForm('profile', profile.id),
         },
         {
           label: 'Block member',
