@@ -4,5 +4,5 @@ import type { Schemas } from './types';
 export type Visit = Schemas['Visit'];
 
 export function useVisitQuery(visitId: string) {
-  return useApiQuery('/visits/{visitId}', { path: { visitId } });
+  return useApiQuery('/visits/{visit_id}', { path: { visit_id: visitId } });
 }

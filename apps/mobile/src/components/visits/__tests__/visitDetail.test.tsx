@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { buildCafe, buildPhoto, buildProfile, buildVisit } from '@/testing/builders';
 import { buildError, buildPage, NO_RESPONSE } from '@/testing/fakeHttp';
@@ -101,7 +101,8 @@ describe('another member’s visit', () => {
 
     await pressButton('Report visit');
 
-    expect(screen).toHavePathnameWithParams('/report?targetType=visit&targetId=visit-1');
+    expect(screen).toHavePathname('/report');
+    expect(screen.getSearchParams()).toMatchObject({ targetType: 'visit', targetId: 'visit-1' });
   });
 
   it('reports the photo that the viewer shows', async () => {
@@ -111,6 +112,7 @@ describe('another member’s visit', () => {
 
     await pressButton('Report photo');
 
-    expect(screen).toHavePathnameWithParams('/report?targetType=photo&targetId=photo-2');
+    expect(screen).toHavePathname('/report');
+    expect(screen.getSearchParams()).toMatchObject({ targetType: 'photo', targetId: 'photo-2' });
   });
 });
