@@ -787,6 +787,43 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /geocode:
+    get:
+      operationId: getGeocode
+      description: Lists the best-matching cities and districts whose name starts
+        with `q`.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: Such as "lodz" or "Paris, France".
+        required: true
+      tags:
+      - geocode
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CityPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /health:
     get:
       operationId: getHealth
@@ -2533,6 +2570,66 @@ components:
       - revision
       - savedCafes
       - visits
+    City:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        city:
+          type: string
+          description: For a district, its city.
+        region:
+          type: string
+          nullable: true
+        countryCode:
+          type: string
+        countryName:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        cafeCount:
+          type: integer
+        address:
+          type: string
+          nullable: true
+          description: Always null for a city.
+        hoursText:
+          type: string
+          nullable: true
+          description: Always null for a city.
+      required:
+      - address
+      - cafeCount
+      - city
+      - countryCode
+      - countryName
+      - hoursText
+      - id
+      - lat
+      - lng
+      - name
+      - region
+    CityPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/City'
+      required:
+      - next
+      - results
     Comment:
       type: object
       properties:
