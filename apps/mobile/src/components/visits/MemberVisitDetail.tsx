@@ -22,7 +22,7 @@ import { openReportForm } from '@/reports/openReportForm';
 import { createStyles, useTheme } from '@/theme';
 
 import { VisitDetail } from './VisitDetail';
-import { STAMP_SIZE, VisitHeading } from './VisitHeading';
+import { STAMP_SIZE } from './VisitHeading';
 import { VisitUnavailable } from './VisitUnavailable';
 
 /** A visit that is not in the viewer's own data, read from the server. */
