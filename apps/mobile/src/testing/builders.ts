@@ -1,3 +1,4 @@
+import type { FeedVisit } from '@/api/feeds';
 import type { CafeWithHours, Me, OwnVisit, Photo, ProfileSummary, SavedCafe } from '@/api/types';
 import type { PendingPhoto, VisitFields } from '@/offline/types';
 
@@ -78,4 +79,13 @@ export const buildPendingPhoto = createBuilder<PendingPhoto>({
   fileName: 'photo-1.jpg',
   width: 1600,
   height: 1200,
+});
+
+export const buildFeedVisit = createBuilder<FeedVisit>({
+  ...buildVisit(),
+  cafe: buildCafe(),
+  profile: buildProfile(),
+  likeCount: 0,
+  commentCount: 0,
+  isLiked: false,
 });

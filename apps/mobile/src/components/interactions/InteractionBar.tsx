@@ -1,11 +1,10 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useDevice } from '@/device';
 import { formatCount } from '@/lib/plural';
 import { useEnqueue } from '@/offline/hooks';
 import { useLikeState } from '@/offline/overlays';
-import { createStyles } from '@/theme';
 
 import { CountButton } from './CountButton';
 
@@ -13,16 +12,9 @@ interface InteractionBarProps {
   visitId: string;
   interactions: Schemas['Interactions'];
   onPressComments: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function InteractionBar({
-  visitId,
-  interactions,
-  onPressComments,
-  style,
-}: InteractionBarProps) {
-  const styles = useStyles();
+export function InteractionBar({ visitId, interactions, onPressComments }: InteractionBarProps) {
   const enqueue = useEnqueue();
   const { haptics } = useDevice();
   const { isLiked, likeCount } = useLikeState(visitId, interactions);
@@ -33,7 +25,7 @@ export function InteractionBar({
   }
 
   return (
-    <View style={[styles.bar, style]}>
+    <View style={styles.bar}>
       {/* Not a heart: that glyph means "go back". */}
       <CountButton
         icon={isLiked ? 'thumb-up' : 'thumb-up-outline'}
@@ -54,6 +46,6 @@ export function InteractionBar({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap' },
-}));
+});

@@ -19,6 +19,8 @@ interface PagedListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem'
   skeleton: ReactElement;
   empty: ReactElement;
   errorTitle: string;
+  /** Shows a failure as a banner, for a list whose `header` is the screen's main content. */
+  isErrorCompact?: boolean;
 }
 
 /** Renders an infinite query with its loading, error, empty, paging and refreshing states. */
@@ -31,6 +33,7 @@ export function PagedList<Row extends { id: string | number }>({
   skeleton,
   empty,
   errorTitle,
+  isErrorCompact = false,
   ...props
 }: PagedListProps<Row>) {
   const styles = useStyles();
@@ -46,6 +49,9 @@ export function PagedList<Row extends { id: string | number }>({
   function renderPlaceholder() {
     if (query.data) return empty;
     if (!query.error) return skeleton;
+    if (isErrorCompact) {
+      return <RetryBanner message={errorTitle} onRetry={() => void query.refetch()} />;
+    }
     return <ErrorState title={errorTitle} error={query.error} onRetry={query.refetch} />;
   }
 

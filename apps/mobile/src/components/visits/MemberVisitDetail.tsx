@@ -31,8 +31,8 @@ export function MemberVisitDetail({ visitId }: { visitId: string }) {
   const { blocks } = usePendingRelations();
   const { data: visit, error, refetch } = useVisitQuery(visitId);
   // Started here, so that they share the visit's round trip.
-  useInteractions(visitId, true);
-  useComments(visitId, true);
+  useInteractions(visitId);
+  useComments(visitId);
 
   // Checked first, because the cache still holds a visit that is no longer visible.
   if (error?.status === 404 || (visit && blocks.get(visit.profile.id))) {
