@@ -3,6 +3,8 @@ import { pickByHash } from '@/lib/hash';
 import { canDrawOnArc } from './arcLayout';
 
 const STRAIGHT_SHAPES = ['arch', 'rectangle', 'oval'] as const;
+/** The circle is listed twice, to make up for the names that cannot take it. */
+const ALL_SHAPES = ['circle', 'circle', ...STRAIGHT_SHAPES] as const;
 const GLYPHS = [
   'coffee',
   'kettle-pour-over',
@@ -13,7 +15,7 @@ const GLYPHS = [
 ] as const;
 const ROTATIONS_IN_DEGREES = [-8, -6, -4, -2, 3, 5, 7] as const;
 
-export type StampShape = 'circle' | (typeof STRAIGHT_SHAPES)[number];
+export type StampShape = (typeof ALL_SHAPES)[number];
 export type StampGlyph = (typeof GLYPHS)[number];
 
 export interface StampCafe {
@@ -23,10 +25,8 @@ export interface StampCafe {
   city: string | null;
 }
 
-/** Half of the names that fit on an arc take the circle, since many names do not fit. */
 export function pickStampShape(cafe: Pick<StampCafe, 'id' | 'name'>): StampShape {
-  const isCircle = canDrawOnArc(cafe.name) && pickByHash(`circle:${cafe.id}`, [true, false]);
-  return isCircle ? 'circle' : pickByHash(`shape:${cafe.id}`, STRAIGHT_SHAPES);
+  return pickByHash(`shape:${cafe.id}`, canDrawOnArc(cafe.name) ? ALL_SHAPES : STRAIGHT_SHAPES);
 }
 
 export function pickStampGlyph(cafeId: string): StampGlyph {

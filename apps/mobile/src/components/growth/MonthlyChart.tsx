@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Text } from '@/components/ui';
@@ -8,14 +9,16 @@ import { createStyles, useTheme, type ColorName } from '@/theme';
 
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 3;
+const VISIBLE_MONTH_COUNT = 12;
 
 interface BarProps extends MonthlyCount {
   maxCount: number;
+  minWidth: number;
   color: ColorName;
   hasYearLabel: boolean;
 }
 
-function Bar({ month, count, maxCount, color, hasYearLabel }: BarProps) {
+function Bar({ month, count, maxCount, minWidth, color, hasYearLabel }: BarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const date = parseCalendarDate(`${month}-01`);
@@ -28,7 +31,7 @@ function Bar({ month, count, maxCount, color, hasYearLabel }: BarProps) {
       accessible
       role="img"
       aria-label={`${format(date, 'MMMM yyyy')}: ${count}`}
-      style={styles.column}
+      style={[styles.column, { minWidth }]}
     >
       {count > 0 && (
         <Text variant="labelStrong" style={styles.label}>
@@ -47,18 +50,21 @@ function Bar({ month, count, maxCount, color, hasYearLabel }: BarProps) {
 
 /** A bar for each month. It opens at the latest month and scrolls back to the first. */
 export function MonthlyChart({ counts, color }: { counts: MonthlyCount[]; color: ColorName }) {
+  const [chartWidth, setChartWidth] = useState(0);
   const maxCount = Math.max(1, ...counts.map(({ count }) => count));
   return (
     <FlatList
       horizontal
       inverted
-      initialNumToRender={14}
+      initialNumToRender={VISIBLE_MONTH_COUNT}
+      onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
       data={[...counts].reverse()}
       keyExtractor={({ month }) => month}
       renderItem={({ item }) => (
         <Bar
           {...item}
           maxCount={maxCount}
+          minWidth={chartWidth / VISIBLE_MONTH_COUNT}
           color={color}
           hasYearLabel={item === counts[0] || item.month.endsWith('-01')}
         />
@@ -70,12 +76,11 @@ export function MonthlyChart({ counts, color }: { counts: MonthlyCount[]; color:
 const useStyles = createStyles(({ spacing }) => ({
   column: {
     flexGrow: 1,
-    minWidth: 26,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
   },
-  bar: { width: 18, borderRadius: 5 },
+  bar: { width: 16, borderRadius: 5 },
   label: { letterSpacing: 0 },
 }));

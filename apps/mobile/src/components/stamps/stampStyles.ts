@@ -12,7 +12,7 @@ export function buildStampStyles({ colors, fonts }: Theme, color: string, unit: 
     height: height * unit,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: stroke * unit,
+    borderWidth: Math.ceil(stroke * unit),
     borderColor: color,
   });
   const defineText = (fontFamily: string, fontSize: number): TextStyle => ({
@@ -29,11 +29,11 @@ export function buildStampStyles({ colors, fonts }: Theme, color: string, unit: 
   });
 
   return StyleSheet.create({
-    circle: { ...defineOutline(98, 98, 1.9), borderRadius: 49 * unit },
+    circle: { ...defineOutline(98, 98, 1.8), borderRadius: 49 * unit },
     circleInner: { ...defineOutline(60, 60, 0.9), borderRadius: 30 * unit },
-    arch: { ...defineOutline(82, 96, 1.9), ...defineArch(41, 8) },
+    arch: { ...defineOutline(82, 96, 1.8), ...defineArch(41, 8) },
     archInner: { ...defineOutline(74, 88, 0.8), ...defineArch(37, 4.5), gap: 1.5 * unit },
-    rectangle: { ...defineOutline(96, 78, 1.9), borderRadius: 9 * unit },
+    rectangle: { ...defineOutline(96, 78, 1.8), borderRadius: 9 * unit },
     rectangleInner: { ...defineOutline(88, 70, 0.8), borderRadius: 5 * unit, gap: 2 * unit },
     oval: {
       ...defineOutline(100, 78, 1.7),
@@ -59,7 +59,7 @@ export function buildStampStyles({ colors, fonts }: Theme, color: string, unit: 
       alignItems: 'center',
       gap: 3 * unit,
       paddingTop: 2 * unit,
-      borderTopWidth: 0.8 * unit,
+      borderTopWidth: Math.ceil(0.8 * unit),
       borderTopColor: color,
     },
     dateBadge: { paddingHorizontal: 3 * unit, borderRadius: 2.5 * unit, backgroundColor: color },
