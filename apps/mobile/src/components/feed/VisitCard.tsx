@@ -7,6 +7,7 @@ import { InteractionBar } from '@/components/interactions/InteractionBar';
 import { Card, GoBackTag, Scores, Tag, Text, Touchable } from '@/components/ui';
 import { useCommentCount } from '@/offline/overlays';
 import { createStyles } from '@/theme';
+import { VISIBILITY_OPTIONS } from '@/visits/labels';
 
 import { SaveCafeButton } from './SaveCafeButton';
 import { VisitCardHeader } from './VisitCardHeader';
@@ -62,10 +63,9 @@ export function VisitCard({ visit }: { visit: FeedVisit }) {
 
 function AudienceTag({ visit }: { visit: FeedVisit }) {
   if (visit.hidden) return <Tag label="Hidden" icon="eye-off-outline" tone="danger" />;
-  if (visit.visibility === 'private') return <Tag label="Private" icon="lock-outline" />;
-  if (visit.visibility === 'followers')
-    return <Tag label="Followers" icon="account-multiple-outline" />;
-  return null;
+  if (visit.visibility === 'public') return null;
+  const { label, icon } = VISIBILITY_OPTIONS[visit.visibility];
+  return <Tag label={label} icon={icon} />;
 }
 
 const useStyles = createStyles(({ colors, size, spacing }) => ({

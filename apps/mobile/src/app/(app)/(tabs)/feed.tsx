@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useUnreadActivityCount } from '@/api/activity';
 import type { FeedKind } from '@/api/feeds';
+import { ActivityButton } from '@/components/activity/ActivityButton';
 import { FeedList } from '@/components/feed/FeedList';
 import { SyncBanner } from '@/components/offline/SyncBanner';
 import {
@@ -21,7 +21,6 @@ const FEEDS: Segment<FeedKind>[] = [
 
 export default function FeedScreen() {
   const [kind, setKind] = useState<FeedKind>('following');
-  const unreadCount = useUnreadActivityCount();
   return (
     <Screen>
       <TitleHeader
@@ -33,12 +32,7 @@ export default function FeedScreen() {
               label="Search members"
               onPress={() => router.push('/members/search')}
             />
-            <IconButton
-              icon="bell-outline"
-              label={unreadCount > 0 ? `Activity, ${unreadCount} unread` : 'Activity'}
-              hasBadge={unreadCount > 0}
-              onPress={() => router.push('/activity')}
-            />
+            <ActivityButton />
           </>
         }
       />
