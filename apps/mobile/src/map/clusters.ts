@@ -6,7 +6,7 @@ import { getDistanceMeters, getLongitudeScale, getRegionContaining } from './reg
 
 const MAX_CLUSTER_COUNT = 200;
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 33;
 /** Items that still overlap at this zoom level are spread around their shared position. */
 const MAX_ZOOM = 18;
 const SPREAD_SPACING = 30;

@@ -6,7 +6,7 @@ const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 /** The Mercator projection ends here. */
 const MAX_LATITUDE = 85;
 /** Leaves room around the outermost positions for their pins and the map's controls. */
-const PADDING_FACTOR = 1.35;
+const PADDING_FACTORS = { lat: 1.5, lng: 1.25 };
 
 export const WORLD_REGION: MapRegion = { lat: 30, lng: 10, latDelta: 90, lngDelta: 90 };
 
@@ -43,10 +43,12 @@ export function getRegionContaining(
   const center = { lat: (south + north) / 2, lng: wrapLongitude(west + width / 2) };
   const minRegion = getRegionAround(center, minSpanMeters);
   const maxLatDelta = 2 * (MAX_LATITUDE - Math.abs(center.lat));
+  const latDelta = Math.min(maxLatDelta, (north - south) * PADDING_FACTORS.lat);
+  const lngDelta = Math.min(360, width * PADDING_FACTORS.lng);
   return {
     ...center,
-    latDelta: Math.max(minRegion.latDelta, Math.min(maxLatDelta, (north - south) * PADDING_FACTOR)),
-    lngDelta: Math.max(minRegion.lngDelta, Math.min(360, width * PADDING_FACTOR)),
+    latDelta: Math.max(minRegion.latDelta, latDelta),
+    lngDelta: Math.max(minRegion.lngDelta, lngDelta),
   };
 }
 

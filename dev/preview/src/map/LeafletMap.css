@@ -17,6 +17,7 @@
   position: absolute;
   top: 0;
   left: 0;
+  z-index: 0;
   transform-origin: 0 0;
 }
 
@@ -52,4 +53,9 @@
 /* Shows movement in cities for which the backdrop has no streets. */
 .preview-map-grid .leaflet-tile {
   background: radial-gradient(var(--border) 1.5px, transparent 2px) 0 0 / 32px 32px;
+}
+
+/* Fades the streets out where the extract ends. */
+.preview-map-edge {
+  filter: blur(10px);
 }

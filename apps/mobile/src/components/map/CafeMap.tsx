@@ -73,8 +73,8 @@ export function CafeMap({
       content: <CafePin name={cafe.name} state={cafe.state} isSelected={isSelected} />,
       isSelected,
       onPress: () => {
-        if (!onSelectCafe) return;
-        onSelectCafe(cafe.id);
+        onSelectCafe?.(isSelected ? null : cafe.id);
+        if (isSelected || hasCenterPin) return;
         const lat = position.lat - region.latDelta * SELECTED_PIN_OFFSET;
         animateToRegion({ ...region, lat, lng: position.lng });
       },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CafeMonogram } from '@/components/stamps/CafeMonogram';
+import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
 import { Icon, Scores, Tag, Text } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
@@ -28,9 +28,9 @@ export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryP
 
   return (
     <View style={styles.summary}>
-      <CafeMonogram cafe={entry} size={72} />
+      <CafeThumbnail cafe={entry} photo={lastVisit?.photos[0]} />
       <View style={styles.details}>
-        <Text variant={nameVariant} numberOfLines={2}>
+        <Text variant={nameVariant} align="left" numberOfLines={2}>
           {name}
         </Text>
         {detailText !== '' && (

@@ -1,6 +1,5 @@
 import { ScrollView, View } from 'react-native';
 
-import type { SaveState } from '@/api/types';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { formatCount } from '@/lib/plural';
 import { SAVE_STATE_LABELS, SAVE_STATES } from '@/map/saveStates';
@@ -21,7 +20,7 @@ export function StateChips({ filter, isFloating }: { filter: StateFilter; isFloa
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, isFloating && styles.floatingRowContent]}
     >
       {SAVE_STATES.map((state) => {
         const isShown = !filter.hiddenStates.includes(state);
@@ -56,7 +55,8 @@ export function StateChips({ filter, isFloating }: { filter: StateFilter; isFloa
 
 const useStyles = createStyles(({ colors, floatingShadow, radius, size, spacing }) => ({
   row: { flexGrow: 0, flexShrink: 0, marginBottom: -SHADOW_EXTENT },
-  rowContent: { gap: 6, paddingHorizontal: 14, paddingBottom: SHADOW_EXTENT },
+  rowContent: { gap: 6, paddingHorizontal: spacing.screen, paddingBottom: SHADOW_EXTENT },
+  floatingRowContent: { paddingHorizontal: SHADOW_EXTENT },
   touchTarget: { minHeight: size.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,
