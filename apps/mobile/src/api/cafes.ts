@@ -8,13 +8,13 @@ export type CafeVisit = Schemas['Visit'];
 export type Recommendation = Schemas['Recommendation'];
 
 export function useCafeDetail(cafeId: string, enabled: boolean) {
-  return useApiQuery('/cafes/{cafeId}', { path: { cafeId } }, { enabled });
+  return useApiQuery('/cafes/{cafe_id}', { path: { cafe_id: cafeId } }, { enabled });
 }
 
 export function useCafeVisits(cafeId: string, enabled: boolean) {
-  return usePagedQuery('/cafes/{cafeId}/visits', { path: { cafeId } }, { enabled });
+  return usePagedQuery('/cafes/{cafe_id}/visits', { path: { cafe_id: cafeId } }, { enabled });
 }
 
 export function useCafePhotos(cafeId: string, enabled: boolean) {
-  return usePagedQuery('/cafes/{cafeId}/photos', { path: { cafeId } }, { enabled });
+  return usePagedQuery('/cafes/{cafe_id}/photos', { path: { cafe_id: cafeId } }, { enabled });
 }

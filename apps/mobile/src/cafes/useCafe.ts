@@ -34,11 +34,11 @@ export function useKnownCafes(): KnownCafe[] {
 function findCafeOfCachedVisit(queryClient: QueryClient, cafeId: string): KnownCafe | undefined {
   const listedVisits = queryClient
     .getQueriesData<{ pages: Page<CafeVisit>[] }>(
-      matchPaths(['/feeds', '/profiles/{profileId}/visits']),
+      matchPaths(['/feeds', '/profiles/{profile_id}/visits']),
     )
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.results) ?? []);
   const openedVisits = queryClient
-    .getQueriesData<CafeVisit>({ queryKey: queryKeys.path('/visits/{visitId}') })
+    .getQueriesData<CafeVisit>({ queryKey: queryKeys.path('/visits/{visit_id}') })
     .flatMap(([, visit]) => visit ?? []);
 
   const cafe = [...openedVisits, ...listedVisits].find((visit) => visit.cafeId === cafeId)?.cafe;

@@ -1,0 +1,44 @@
+import { getPinPosition, getStartRegion, parseCoordinates, validateCafeName } from '../newCafe';
+
+const HELSINKI = { lat: 60.1695, lng: 24.9354 };
+const BERLIN = { lat: 52.52, lng: 13.41 };
+
+describe('parseCoordinates', () => {
+  it.each(['60.1695, 24.9354', ' 60.1695,24.9354 ', '(60.1695, 24.9354)', '60,1695, 24,9354'])(
+    'reads "%s"',
+    (text) => {
+      expect(parseCoordinates(text)).toEqual(HELSINKI);
+    },
+  );
+
+  it('reads the southern and western hemispheres', () => {
+    expect(parseCoordinates('-34.9, -56.2')).toEqual({ lat: -34.9, lng: -56.2 });
+  });
+
+  it.each(['', 'Helsinki', '60.1695', '60,16', '91.0, 24.9', '60.1, 181.0'])(
+    'rejects "%s"',
+    (text) => {
+      expect(parseCoordinates(text)).toBeNull();
+    },
+  );
+});
+
+describe('validateCafeName', () => {
+  it.each([
+    ['blank', '  ', 'Enter the café’s name.'],
+    ['81 letters', 'a'.repeat(81), 'Use at most 80 characters.'],
+    ['80 emoji', '🥐'.repeat(80), null],
+  ])('checks a name that is %s', (_, name, expected) => {
+    expect(validateCafeName(name)).toBe(expected);
+  });
+});
+
+describe('getStartRegion', () => {
+  it("starts with the pin at the member's position", () => {
+    expect(getPinPosition(getStartRegion(HELSINKI, null))).toEqual(HELSINKI);
+  });
+
+  it('does not take the centre of a searched city for the pin', () => {
+    expect(getPinPosition(getStartRegion(HELSINKI, BERLIN))).toBeNull();
+  });
+});

@@ -1,0 +1,42 @@
+import { buildProfile } from '@/testing/builders';
+import { buildPlace } from '@/testing/placeBuilders';
+
+import { applyFilters, findCafesByName, findCafesNear } from '../localSearch';
+
+const getNames = (cafes) => cafes.map((cafe) => cafe.name);
+
+it('finds the cafés within the radius, nearest first', () => {
+  const cafes = [
+    buildPlace({ name: '900 m', lat: 60.008, lng: 25 }),
+    buildPlace({ name: '1100 m', lat: 60.01, lng: 25 }),
+    buildPlace({ name: '100 m', lat: 60.001, lng: 25 }),
+  ];
+
+  expect(getNames(findCafesNear(cafes, { lat: 60, lng: 25 }, 1000))).toEqual(['100 m', '900 m']);
+});
+
+it('finds a name without case, accents or word order', () => {
+  const cafes = [buildPlace({ name: 'Bewley’s Café' }), buildPlace({ name: 'Kaph' })];
+
+  expect(getNames(findCafesByName(cafes, 'cafe bewleys'))).toEqual(['Bewley’s Café']);
+});
+
+it.each([
+  [{ openNow: true, recommended: false }, ['Open', 'Both']],
+  [{ openNow: false, recommended: true }, ['Recommended', 'Both']],
+  [{ openNow: true, recommended: true }, ['Both']],
+])('applies the filters %j', (filters, expected) => {
+  const openIntervals = [
+    { opensAt: '2025-03-14T08:00:00+02:00', closesAt: '2025-03-14T18:00:00+02:00' },
+  ];
+  const recommendation = { followeeCount: 1, followees: [buildProfile()] };
+  const cafes = [
+    buildPlace({ name: 'Open', openIntervals }),
+    buildPlace({ name: 'Recommended', recommendation }),
+    buildPlace({ name: 'Both', openIntervals, recommendation }),
+  ];
+
+  expect(getNames(applyFilters(cafes, filters, new Date('2025-03-14T10:00:00Z')))).toEqual(
+    expected,
+  );
+});

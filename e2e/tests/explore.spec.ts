@@ -1,0 +1,63 @@
+import { expect, test } from '../support/fixtures';
+import { addCafe, logVisit } from '../support/records';
+
+const PORTO = { lat: 41.1496, lng: -8.611 };
+
+test('acceptance 9: with location denied, a city search returns cafés', async ({
+  member,
+  openApp,
+}) => {
+  const page = await openApp(member, '/explore', { device: { locationPermission: 'blocked' } });
+  await expect(page.getByText('Turn on location to see cafés near you')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('Helsinki');
+  await page.getByRole('button', { name: /^Helsinki Uusimaa, Finland/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Helsinki' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /\d+ (m|ft) / }).first()).toBeVisible();
+});
+
+test('a café in another city is found by its name', async ({ member, openApp }) => {
+  const cafe = await addCafe(member);
+  const page = await openApp(member, '/explore');
+
+  await page.getByRole('searchbox').fill(cafe.name);
+
+  await expect(page.getByRole('button', { name: cafe.name })).toContainText('Lisbon');
+});
+
+test('"People I follow" keeps the cafés that a followee would go back to', async ({
+  member,
+  createMember,
+  openApp,
+}) => {
+  const followee = await createMember({ displayName: 'Noa Berg' });
+  await member.api.put('/follows/{profile_id}', { path: { profile_id: followee.me.id } });
+  const likedCafe = await addCafe(followee, PORTO);
+  const dislikedCafe = await addCafe(followee, PORTO);
+  await logVisit(followee, likedCafe, { wouldGoBack: true });
+  await logVisit(followee, dislikedCafe, { wouldGoBack: false });
+  const page = await openApp(member, '/explore', { device: { position: PORTO } });
+  await expect(page.getByText(dislikedCafe.name)).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'People I follow' }).click();
+
+  await expect(page.getByText(dislikedCafe.name)).toBeHidden();
+  await expect(page.getByRole('button', { name: likedCafe.name })).toContainText(
+    'Noa would go back',
+  );
+});
+
+test('an added café gets its city and is ready for a visit', async ({ member, openApp }) => {
+  const page = await openApp(member, '/explore', {
+    device: { position: { lat: 69.65, lng: 18.96 } },
+  });
+  await page.getByRole('button', { name: 'Add a café' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Nordlys Kaffe');
+
+  await page.getByRole('button', { name: 'Add café' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Nordlys Kaffe' })).toBeVisible();
+  await expect(page.getByText('Tromsø', { exact: true }).last()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Log visit' })).toBeVisible();
+});
