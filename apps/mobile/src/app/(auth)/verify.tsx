@@ -5,18 +5,31 @@ import { useVerifyCode } from '@/auth/hooks';
 import { CODE_LENGTH, CodeInput } from '@/components/auth/CodeInput';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { BackHeader, Button, InlineError, ScrollScreen, Text } from '@/components/ui';
+import { createStyles } from '@/theme';
 
 export default function VerifyScreen() {
+  const styles = useStyles();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const verifyCode = useVerifyCode();
   const [code, setCode] = useState('');
 
+  function submitCode(fullCode: string) {
+    // A rejected code is cleared, so that the next one can be typed or pasted at once.
+    verifyCode.mutate(
+      { email, code: fullCode },
+      {
+        onError: (error) => {
+          if (error.status === 400) setCode('');
+        },
+      },
+    );
+  }
+
   function changeCode(nextCode: string) {
-    // A code allows five attempts, so a seventh digit must not submit the same six again.
-    if (nextCode === code || verifyCode.isPending) return;
+    if (verifyCode.isPending) return;
     setCode(nextCode);
     verifyCode.reset();
-    if (nextCode.length === CODE_LENGTH) verifyCode.mutate({ email, code: nextCode });
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
   }
 
   if (!email) return <Redirect href="/sign-in" />;
@@ -28,15 +41,15 @@ export default function VerifyScreen() {
           label={verifyCode.error?.isOffline ? 'Retry' : 'Sign in'}
           disabled={code.length < CODE_LENGTH}
           isLoading={verifyCode.isPending}
-          onPress={() => verifyCode.mutate({ email, code })}
+          onPress={() => submitCode(code)}
         />
       }
     >
       <Text role="heading" variant="display">
         Check your e-mail
       </Text>
-      <Text color="textSecondary">
-        Enter the 6-digit code we sent to <Text variant="bodyStrong">{email}</Text>. It works for 10
+      <Text color="textSecondary" style={styles.instructions}>
+        We sent a 6-digit code to <Text variant="bodyStrong">{email}</Text>. It works for 10
         minutes.
       </Text>
       <CodeInput code={code} isInvalid={verifyCode.error?.status === 400} onChange={changeCode} />
@@ -45,3 +58,7 @@ export default function VerifyScreen() {
     </ScrollScreen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  instructions: { marginBottom: spacing.md },
+}));

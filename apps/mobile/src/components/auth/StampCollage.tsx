@@ -32,7 +32,7 @@ const STAMPS = [
     name: 'Quiosque do Miradouro',
     city: 'Lisbon',
     visitedOn: '2027-01-05',
-    left: 138,
+    left: 134,
     top: 150,
     size: 124,
   },

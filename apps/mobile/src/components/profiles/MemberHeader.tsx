@@ -73,7 +73,7 @@ export function MemberSkeleton() {
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { gap: spacing.lg, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  flexible: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  flexible: { flexGrow: 1, gap: spacing.sm },
   skeleton: { paddingHorizontal: spacing.screen },
 }));

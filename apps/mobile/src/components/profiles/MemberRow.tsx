@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ProfileSummary } from '@/api/types';
 import { Avatar, Text, Touchable } from '@/components/ui';
 import { createStyles } from '@/theme';
+
+/** With less width than this, multiplied by the text scale, the actions wrap under the name. */
+const MIN_IDENTITY_WIDTH = 140;
 
 interface MemberRowProps extends PropsWithChildren {
   profile: ProfileSummary;
@@ -14,6 +17,8 @@ interface MemberRowProps extends PropsWithChildren {
 /** A member's avatar, name and handle, followed by the actions in `children`. */
 export function MemberRow({ profile, opensProfile = true, children }: MemberRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const identityStyle = [styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }];
   const identity = (
     <>
       <Avatar profile={profile} size={44} />
@@ -30,11 +35,11 @@ export function MemberRow({ profile, opensProfile = true, children }: MemberRowP
   return (
     <View style={styles.row}>
       {opensProfile ? (
-        <Touchable onPress={() => router.push(`/members/${profile.id}`)} style={styles.identity}>
+        <Touchable onPress={() => router.push(`/members/${profile.id}`)} style={identityStyle}>
           {identity}
         </Touchable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       )}
       {children}
     </View>
@@ -42,7 +47,6 @@ export function MemberRow({ profile, opensProfile = true, children }: MemberRowP
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  // The actions wrap under the name at large text sizes.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -53,8 +57,7 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   identity: {
     flexGrow: 1,
-    flexBasis: 140,
-    minWidth: 0,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

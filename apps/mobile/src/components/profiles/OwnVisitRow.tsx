@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { CafeMonogram } from '@/components/stamps/CafeMonogram';
+import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
 import { Scores, Tag, Text, Touchable } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
+import { isPendingPhoto } from '@/offline/types';
 import type { StampedVisit } from '@/passport/stamps';
 import { createStyles } from '@/theme';
 
@@ -14,7 +15,10 @@ export function OwnVisitRow({ visit, cafe }: StampedVisit) {
   const details = [visit.drink, cafe.city, AUDIENCE_LABELS[visit.visibility]].filter(Boolean);
   return (
     <Touchable onPress={() => router.push(`/visits/${visit.id}`)} style={styles.row}>
-      <CafeMonogram cafe={cafe} size={68} />
+      <CafeThumbnail
+        cafe={cafe}
+        photo={visit.photos.find((photo) => isPendingPhoto(photo) || !photo.hidden)}
+      />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>

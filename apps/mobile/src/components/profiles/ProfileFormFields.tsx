@@ -26,7 +26,7 @@ export function ProfileFormFields({ form, onSubmit }: { form: ProfileForm; onSub
         ref={handleInputRef}
         label="Handle"
         icon="at"
-        hint="Friends find you by it. 3 to 20 letters, digits or underscores."
+        hint="3 to 20 letters, digits or underscores."
         value={form.values.handle}
         error={form.errors.handle}
         onChangeText={(text) => form.setField('handle', text)}

@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ProfileSummary } from '@/api/types';
 import { Avatar, Text, Touchable } from '@/components/ui';
@@ -7,6 +7,9 @@ import { formatNumber, pluralizeNoun } from '@/lib/plural';
 import { createStyles } from '@/theme';
 
 export const PROFILE_AVATAR_SIZE = 72;
+/** With less width than this, multiplied by the text scale, the details wrap under the avatar. */
+const MIN_DETAILS_WIDTH = 170;
+const LONG_NAME_LENGTH = 20;
 
 interface ProfileIdentityProps {
   profile: ProfileSummary;
@@ -23,11 +26,13 @@ export function ProfileIdentity({
   followsViewer,
 }: ProfileIdentityProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isNameLong = profile.displayName.length > LONG_NAME_LENGTH;
   return (
     <View style={styles.row}>
       <Avatar profile={profile} size={PROFILE_AVATAR_SIZE} />
-      <View style={styles.details}>
-        <Text role="heading" variant="headline">
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+        <Text role="heading" variant={isNameLong ? 'subtitle' : 'headline'}>
           {profile.displayName}
         </Text>
         <Text variant="callout" color="textSecondary">
@@ -64,8 +69,8 @@ function CountLink({ count, noun, href }: { count?: number; noun: string; href: 
 }
 
 const useStyles = createStyles(({ size, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  details: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  details: { flexGrow: 1, flexShrink: 1 },
   // The negative margin keeps full-height touch targets from spreading the three lines apart.
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginVertical: -10 },
   countLink: { minHeight: size.touchTarget, justifyContent: 'center' },

@@ -19,7 +19,7 @@ export function useBlockProfile(): (profile: ProfileSummary) => Promise<void> {
     });
     if (!isConfirmed) return;
     enqueue({ type: 'setBlock', profile: { id, displayName, handle }, isBlocked: true });
-    showToast(`${displayName} is blocked. You can undo this in Settings.`);
+    showToast(`You blocked ${displayName}. You can undo this in Settings.`);
     navigateBack();
   };
 }

@@ -33,7 +33,7 @@ export function useProfileForm(savedFields?: ProfileFields) {
 
   function submitForm(onSuccess?: () => void) {
     setHasSubmitted(true);
-    if (validationErrors.displayName || validationErrors.handle) return;
+    if (validationErrors.displayName || validationErrors.handle || updateMe.isPending) return;
     updateMe.mutate(fields, { onSuccess });
   }
 

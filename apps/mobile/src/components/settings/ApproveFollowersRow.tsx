@@ -10,7 +10,7 @@ export function ApproveFollowersRow() {
     <SwitchRow
       icon="account-lock-outline"
       label="Approve new followers"
-      description="People ask before they can follow you."
+      description="People have to ask first"
       value={pendingValue ?? me.approvesFollowers}
       disabled={updateMe.isPending}
       onChange={(approvesFollowers) =>

@@ -4,7 +4,7 @@ import { Card, Icon, Text, type IconName } from '@/components/ui';
 import { createStyles } from '@/theme';
 
 const DELETED_DATA: { icon: IconName; label: string }[] = [
-  { icon: 'passport', label: 'Your passport, with every visit and stamp' },
+  { icon: 'passport', label: 'Your passport, visits and stamps' },
   { icon: 'map-marker-outline', label: 'Your saved cafés and their notes' },
   { icon: 'image-outline', label: 'Your photos, likes and comments' },
   { icon: 'account-multiple-outline', label: 'Your profile, followers and follows' },
@@ -31,6 +31,6 @@ export function DeletionSummary() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 }));

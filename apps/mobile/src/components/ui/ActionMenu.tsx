@@ -130,6 +130,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
   handle: {

@@ -1,11 +1,12 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -75,7 +76,6 @@ interface SwitchRowProps extends RowContentProps {
 
 export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -85,14 +85,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       style={styles.row}
     >
       <RowContent {...content} />
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={value}
-          trackColor={{ false: colors.textTertiary, true: colors.accent }}
-          ios_backgroundColor={colors.textTertiary}
-          thumbColor={colors.onVisited}
-        />
-      </View>
+      <SwitchIndicator isOn={value} />
     </Touchable>
   );
 }
@@ -122,5 +115,4 @@ const useStyles = createStyles(({ size, spacing }) => ({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  switch: { pointerEvents: 'none' },
 }));

@@ -41,7 +41,7 @@ export function Footer({ style, ...props }: ViewProps) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footerContent: {
     gap: spacing.sm,

@@ -7,8 +7,8 @@ import { createStyles } from '@/theme';
 
 import { Footer, Screen, type ScreenProps } from './Screen';
 
-/** Space under the focused field, for its counter and its error. */
-const FOCUSED_FIELD_MARGIN = 64;
+/** Space under the focused field, for its counter, its error or the button that follows it. */
+const FOCUSED_FIELD_MARGIN = 96;
 
 interface ScrollScreenProps extends ScreenProps {
   header?: ReactNode;

@@ -9,13 +9,14 @@ const MAX_FONT_SIZE = 46;
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
+  /** Defaults to left, so that a right-to-left name lines up with the rest of its row. */
   align?: 'left' | 'center' | 'right';
 }
 
 export function Text({
   variant = 'body',
   color = 'textPrimary',
-  align,
+  align = 'left',
   style,
   ...props
 }: TextProps) {

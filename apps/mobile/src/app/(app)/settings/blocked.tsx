@@ -21,7 +21,7 @@ export default function BlockedMembersScreen() {
 
   function unblockProfile(profile: ProfileSummary) {
     enqueue({ type: 'setBlock', profile, isBlocked: false });
-    showToast(`${profile.displayName} is unblocked.`);
+    showToast(`You unblocked ${profile.displayName}.`);
   }
 
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildMe } from '@/testing/builders';
-import { buildError } from '@/testing/fakeHttp';
+import { buildError, NO_RESPONSE } from '@/testing/fakeHttp';
 import { advanceTime, renderRoute } from '@/testing/renderRoute';
 import { pressButton, typeText } from '@/testing/userActions';
 
@@ -113,10 +113,18 @@ describe('entering the code', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('That code isn’t right.');
   });
 
+  it('clears a wrong code', async () => {
+    await renderRoute(VERIFY_PATH, { isSignedIn: false, responses: wrongCodeResponses });
+
+    await typeText('6-digit code', '000000');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
   it('spends no attempt on a seventh digit', async () => {
     const { http } = await renderRoute(VERIFY_PATH, {
       isSignedIn: false,
-      responses: wrongCodeResponses,
+      responses: { 'POST /auth/email/verify': NO_RESPONSE },
     });
     await typeText('6-digit code', '000000');
 
