@@ -22,7 +22,6 @@ export interface Account {
   queryClient: QueryClient;
   storage: AccountStorage;
   syncEngine: SyncEngine;
-  deleteStoredData: () => void;
   close: () => void;
 }
 
@@ -44,15 +43,6 @@ export function createAccount(options: AccountOptions): Account {
   const syncEngine = createSyncEngine({ api, connectivity, localData, photoFiles, observer });
   const liveConnection = createLiveConnection(api, apiUrl);
 
-  function deleteStoredData() {
-    for (const key of storage.getAllKeys()) storage.removeItem(key);
-    // An account whose sign-in expired may still have photos in its queue or drafts.
-    const otherValues = device.storage.getAllKeys().map((key) => device.storage.getItem(key));
-    for (const fileName of photoFiles.listFileNames()) {
-      if (!otherValues.some((value) => value?.includes(fileName))) photoFiles.delete(fileName);
-    }
-  }
-
   function close() {
     syncEngine.stop();
     liveConnection.disconnect();
@@ -70,7 +60,18 @@ export function createAccount(options: AccountOptions): Account {
     queryClient,
     storage,
     syncEngine,
-    deleteStoredData,
     close,
   };
+}
+
+export function deleteAccountData(device: AccountOptions['device'], profileId: string): void {
+  const { photoFiles, storage } = device;
+  const accountStorage = createAccountStorage(storage, profileId);
+  for (const key of accountStorage.getAllKeys()) accountStorage.removeItem(key);
+
+  // Another account, whose sign-in expired, may still have photos in its queue or drafts.
+  const otherValues = storage.getAllKeys().map((key) => storage.getItem(key));
+  for (const fileName of photoFiles.listFileNames()) {
+    if (!otherValues.some((value) => value?.includes(fileName))) photoFiles.delete(fileName);
+  }
 }

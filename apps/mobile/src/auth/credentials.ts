@@ -19,7 +19,7 @@ export interface Credentials {
   sendRequest: SendRequest;
   /** Renews the access token if it has expired, for requests that bypass `sendRequest`. */
   checkAccessToken: () => void;
-  /** Makes every later request, and every response still in flight, fail. */
+  /** Makes every later request fail. */
   close: () => void;
 }
 
@@ -99,7 +99,7 @@ export function createCredentials(options: CredentialsOptions): Credentials {
   const sendRequest: SendRequest = async (request) => {
     function sendWithTokens({ accessToken }: Tokens) {
       assertOpen();
-      return transport({ ...request, accessToken }).finally(assertOpen);
+      return transport({ ...request, accessToken });
     }
 
     const tokens = store.getState().tokens ?? (await loadTokens());

@@ -9,7 +9,7 @@ import type { Me } from '@/api/types';
 import type { DeviceServices } from '@/device';
 import { createStoredValue } from '@/stores/storedValue';
 
-import { createAccount, type Account } from './account';
+import { createAccount, deleteAccountData, type Account } from './account';
 import { createCredentials, deleteTokens, saveTokens, type Tokens } from './credentials';
 
 export const ME_KEY = 'me';
@@ -43,9 +43,12 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
   const store = createStore<SessionState>(() => ({ me: null, account: null, isExpired: false }));
   // A code works once, so its tokens are kept for a retry if the rest of the sign-in fails.
   let lastVerification: { body: CodeVerification; tokens: Tokens } | null = null;
+  // Deleting an account can expire its sign-in just before `signOut` is called.
+  let lastProfileId: string | null = null;
 
   function openAccount(me: Me) {
     const profileId = me.id;
+    lastProfileId = profileId;
     const onExpire = () => closeAccount({ isExpired: true });
     const credentials = createCredentials({ profileId, transport, secureStorage, onExpire });
     const account = createAccount({ profileId, credentials, connectivity, device });
@@ -60,7 +63,8 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
   }
 
   function saveMe(me: Me | undefined) {
-    if (!me || shallow(me, store.getState().me)) return;
+    const currentMe = store.getState().me;
+    if (!me || me.id !== currentMe?.id || shallow(me, currentMe)) return;
     storedMe.write(me);
     store.setState({ me });
   }
@@ -83,7 +87,7 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
   function signOut() {
     const { account } = store.getState();
     const refreshToken = account?.credentials.store.getState().tokens?.refreshToken;
-    account?.deleteStoredData();
+    if (lastProfileId) deleteAccountData(device, lastProfileId);
     closeAccount({ isExpired: false });
     if (refreshToken) {
       // Offline, the server's session is left to expire; its only tokens are already deleted.

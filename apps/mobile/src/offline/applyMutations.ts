@@ -8,6 +8,7 @@ import type {
   MutationOf,
   OwnData,
   Queue,
+  QueuedCafe,
   QueueEntry,
 } from './types';
 
@@ -115,7 +116,7 @@ function updateRow<Row>(
   if (row) rows.set(id, { ...row, ...getChanges(row) });
 }
 
-function addCafe(draft: Draft, cafe: MutationOf<'addCafe'>['cafe']) {
+function addCafe(draft: Draft, cafe: QueuedCafe) {
   if (!draft.cafes.has(cafe.id)) draft.cafes.set(cafe.id, { ...UNKNOWN_CAFE_FIELDS, ...cafe });
 }
 

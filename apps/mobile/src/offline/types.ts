@@ -29,17 +29,18 @@ export type VisitFields = Pick<
   'visitedOn' | 'drink' | 'cupScore' | 'roomScore' | 'wouldGoBack' | 'note' | 'visibility'
 >;
 
-type HoursField = 'openIntervals' | 'hoursValidUntil';
 type ServerDerivedField =
-  HoursField | 'city' | 'cityId' | 'countryCode' | 'countryName' | 'timeZone';
+  'city' | 'cityId' | 'countryCode' | 'countryName' | 'timeZone' | 'hoursValidUntil';
 
 /** The fields that the server derives are null for a café that it has not returned yet. */
 export type LocalCafe = Omit<CafeWithHours, ServerDerivedField> & {
   [Field in ServerDerivedField]: CafeWithHours[Field] | null;
 };
 
+type NewCafe = Pick<LocalCafe, 'id' | 'name' | 'lat' | 'lng'>;
+
 /** Travels with a mutation, so that the café shows before the server has confirmed the write. */
-export type QueuedCafe = Omit<LocalCafe, HoursField> & Partial<Pick<LocalCafe, HoursField>>;
+export type QueuedCafe = NewCafe & Partial<LocalCafe>;
 
 export interface OwnData {
   visits: ReadonlyMap<string, LocalVisit>;
@@ -52,7 +53,7 @@ export interface OwnData {
 }
 
 export type Mutation =
-  | { type: 'addCafe'; cafe: Pick<LocalCafe, 'id' | 'name' | 'lat' | 'lng'> }
+  | { type: 'addCafe'; cafe: NewCafe }
   | { type: 'saveCafe'; cafe: QueuedCafe; state: SaveState }
   | { type: 'setCafeNote'; cafeId: string; note: string | null }
   | { type: 'unsaveCafe'; cafeId: string }
