@@ -16,7 +16,8 @@ def refresh_cafe_counts(cities: QuerySet[City]) -> None:
     nearby_count = _count_listed_cafes(
         build_radius_filter(OuterRef("position"), DISTRICT_RADIUS_METERS)
     )
-    cities.update(cafe_count=Coalesce(NullIf(own_count, 0), nearby_count))
+    cafe_count = Coalesce(NullIf(own_count, 0), nearby_count)
+    cities.exclude(cafe_count=cafe_count).update(cafe_count=cafe_count)
 
 
 def refresh_cafe_counts_around(cafe: Cafe) -> None:

@@ -1,17 +1,23 @@
-"""Decides which city, country and time zone a position belongs to."""
+"""Decides which city, country and time zone a position belongs to.
 
-from typing import NamedTuple, TypedDict
+The nearest city is often a suburb or a village just outside the city limits, so cities compete
+by population / (km + 1)² instead. docs/cafe-data.md has the whole rule.
+"""
+
+import math
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Self, TypedDict
 
 from tzfpy import get_tz
 
-from cupstamp.cafes.geometry import Vector, measure_meters, to_vector
+from cupstamp.cafes.geometry import EARTH_RADIUS_METERS, Vector, to_vector
 from cupstamp.cafes.models import City
 
-SEARCH_RADIUS_METERS = 60_000
+SEARCH_RADIUS_KM = 60
+DISTANT_SEARCH_RADIUS_METERS = 500_000
+EARTH_RADIUS_KM = EARTH_RADIUS_METERS / 1000
 OTHER_ADMIN_AREA_DIVISOR = 5
-# Positions are grouped into cells of 0.1 degrees, whose corners are under 8 km from the centre.
-CELL_DECIMAL_PLACES = 1
-CELL_RADIUS_METERS = 8_000
 
 
 class CitiesNotLoadedError(Exception):
@@ -29,22 +35,25 @@ class Locality(TypedDict):
     time_zone: str
 
 
-class Candidate(NamedTuple):
-    distance_meters: float
-    city: City
-
-
 class CityLocator:
-    """Keeps the cities of the last cell, so positions sorted by `get_cell` need few queries."""
+    """Holds the cities of an area, to locate many positions with one query."""
 
-    def __init__(self) -> None:
-        self._cell: tuple[float, float] | None = None
-        self._cities: list[tuple[Vector, City]] = []
+    def __init__(self, cities: Iterable[City]) -> None:
+        self._candidates = [
+            (to_vector(city.lat, city.lng), city)
+            for city in sorted(cities, key=lambda city: (-city.population, city.id))
+        ]
+        self._candidates_by_zone = defaultdict(list)
+        for vector, city in self._candidates:
+            self._candidates_by_zone[city.time_zone].append((vector, city))
+
+    @classmethod
+    def load_area(cls, lat: float, lng: float, radius_meters: float) -> Self:
+        return cls(City.objects.within(lat, lng, radius_meters + SEARCH_RADIUS_KM * 1000))
 
     def find_locality(self, lat: float, lng: float) -> Locality:
         time_zone = get_tz(lng, lat)
-        city = _choose_city(self._list_candidates(lat, lng), time_zone)
-        city = city or _find_distant_city(lat, lng, time_zone)
+        city = self.find_city(lat, lng, time_zone) or _find_distant_city(lat, lng, time_zone)
         return Locality(
             city_id=city.id,
             city_name=city.name,
@@ -53,38 +62,43 @@ class CityLocator:
             time_zone=time_zone or city.time_zone,
         )
 
-    def _list_candidates(self, lat: float, lng: float) -> list[Candidate]:
-        cell = get_cell(lat, lng)
-        if cell != self._cell:
-            cities = City.objects.nearest(*cell, SEARCH_RADIUS_METERS + CELL_RADIUS_METERS)
-            self._cell = cell
-            self._cities = [(to_vector(city.lat, city.lng), city) for city in cities]
+    def find_city(self, lat: float, lng: float, time_zone: str) -> City | None:
         origin = to_vector(lat, lng)
-        return [
-            Candidate(distance_meters, city)
-            for vector, city in self._cities
-            if (distance_meters := measure_meters(origin, vector)) <= SEARCH_RADIUS_METERS
-        ]
+        # Zone boundaries follow national borders, which keeps a café in its own country.
+        city_in_zone = _choose_city(origin, self._candidates_by_zone[time_zone])
+        return city_in_zone or _choose_city(origin, self._candidates)
 
 
-def get_cell(lat: float, lng: float) -> tuple[float, float]:
-    return round(lat, CELL_DECIMAL_PLACES), round(lng, CELL_DECIMAL_PLACES)
+def find_locality(lat: float, lng: float) -> Locality:
+    return CityLocator.load_area(lat, lng, radius_meters=0).find_locality(lat, lng)
 
 
-def _choose_city(candidates: list[Candidate], time_zone: str) -> City | None:
-    candidates = [row for row in candidates if row.city.time_zone == time_zone] or candidates
+def _choose_city(origin: Vector, candidates: list[tuple[Vector, City]]) -> City | None:
+    """Return the highest-scoring city of `candidates`, which run from largest to smallest."""
     if not candidates:
         return None
-    nearest = min(candidates, key=lambda row: row.distance_meters).city
+    # Over 60 km, a chord is under a metre shorter than its arc.
+    distances_km = [math.dist(origin, vector) * EARTH_RADIUS_KM for vector, _ in candidates]
+    nearest_km = min(distances_km)
+    _, nearest_city = candidates[distances_km.index(nearest_km)]
 
-    def compute_score(row: Candidate) -> float:
-        score = (row.city.population + 1) / (row.distance_meters / 1000 + 1) ** 2
-        return score if _share_admin_area(row.city, nearest) else score / OTHER_ADMIN_AREA_DIVISOR
+    best_city, best_score = None, 0.0
+    for (_, city), distance_km in zip(candidates, distances_km, strict=True):
+        if distance_km > SEARCH_RADIUS_KM or city.is_district:
+            continue
+        if _compute_score(city, nearest_km) <= best_score:
+            break  # No smaller city can win, however near it is.
+        score = _compute_score(city, distance_km)
+        if score > best_score and not _share_admin_area(city, nearest_city):
+            score /= OTHER_ADMIN_AREA_DIVISOR
+        if score > best_score:
+            best_city, best_score = city, score
+    return best_city
 
-    best = max(
-        (row for row in candidates if not row.city.is_district), key=compute_score, default=None
-    )
-    return best.city if best else None
+
+def _compute_score(city: City, distance_km: float) -> float:
+    # GeoNames gives an unknown population as 0.
+    return (city.population + 1) / (distance_km + 1) ** 2
 
 
 def _share_admin_area(first: City, second: City) -> bool:
@@ -93,8 +107,12 @@ def _share_admin_area(first: City, second: City) -> bool:
 
 
 def _find_distant_city(lat: float, lng: float, time_zone: str) -> City:
-    cities = City.objects.filter(is_district=False).nearest(lat, lng)
-    city = cities.filter(time_zone=time_zone).first() or cities.first()
+    cities = City.objects.filter(is_district=False)
+    cities_in_zone = cities.filter(time_zone=time_zone)
+    city = (
+        cities_in_zone.nearest(lat, lng, DISTANT_SEARCH_RADIUS_METERS).first()
+        or cities.nearest(lat, lng).first()
+    )
     if city is None:
         raise CitiesNotLoadedError
     return city

@@ -27,6 +27,10 @@ def measure_meters(start: Vector, end: Vector) -> float:
     return 2 * EARTH_RADIUS_METERS * math.asin(min(1.0, math.dist(start, end) / 2))
 
 
+def convert_to_degrees(distance_meters: float) -> float:
+    return math.degrees(distance_meters / EARTH_RADIUS_METERS)
+
+
 class CubeField(models.Field[str, str]):
     """A column of PostgreSQL's `cube` extension."""
 

@@ -7,9 +7,8 @@ from django.contrib.postgres.indexes import GinIndex, GistIndex
 from django.core.validators import URLValidator
 from django.db import models
 from django.db.models import Q
-from django.utils import timezone
 
-from cupstamp.cafes.geometry import PositionedModel, PositionedQuerySet
+from cupstamp.cafes.geometry import PositionedModel, PositionedQuerySet, convert_to_degrees
 from cupstamp.core.text import build_search_text, fold_text
 
 # OpenStreetMap's limit for a tag value.
@@ -25,6 +24,11 @@ def build_cafe_search_text(*names: str) -> str:
 
 
 class CityQuerySet(PositionedQuerySet["City"]):
+    def within(self, lat: float, lng: float, radius_meters: float) -> Self:
+        radius_degrees = convert_to_degrees(radius_meters)
+        cities = super().within(lat, lng, radius_meters)
+        return cities.filter(lat__range=(lat - radius_degrees, lat + radius_degrees))
+
     def with_cafes(self) -> Self:
         """Keep the cities that have listed cafés of their own."""
         own_cafes = Cafe.objects.listed().filter(city=models.OuterRef("id"))
@@ -54,7 +58,8 @@ class City(PositionedModel):
     class Meta:
         verbose_name_plural = "cities"
         indexes = (
-            GistIndex(name="city_position", fields=["position"]),
+            # A GiST index on every city's position would add a third to the time of load_dataset.
+            models.Index(name="city_lat", fields=["lat"]),
             GistIndex(
                 name="city_with_cafes_position", fields=["position"], condition=Q(cafe_count__gt=0)
             ),
@@ -135,7 +140,11 @@ class Cafe(PositionedModel):
         blank=True,
         help_text="Fields that a moderator set, which imports leave unchanged.",
     )
-    last_fetched_at = models.DateTimeField(default=timezone.now)
+    last_fetched_at = models.DateTimeField(
+        null=True,
+        blank=True,
+        help_text="The snapshot time of the newest dated file that was applied.",
+    )
 
     objects = CafeQuerySet.as_manager()
 

@@ -7,6 +7,7 @@ from rest_framework import serializers
 from cupstamp.cafes.hours import DEFAULT_DAY_COUNT, Schedule, get_schedule
 from cupstamp.cafes.models import MAX_TEXT_LENGTH, Cafe, validate_website
 from cupstamp.core.fields import LatitudeField, LongitudeField, OptionalTextField
+from cupstamp.core.pagination import PageSerializer
 from cupstamp.core.serializers import CamelCaseSerializer
 
 
@@ -84,3 +85,11 @@ class CitySerializer(CamelCaseSerializer):
     cafe_count = serializers.IntegerField()
     address = serializers.CharField(allow_null=True, help_text="Always null for a city.")
     hours_text = serializers.CharField(allow_null=True, help_text="Always null for a city.")
+
+
+class CityPageSerializer(PageSerializer):
+    results = CitySerializer(many=True)
+
+
+class GeocodeQuerySerializer(CamelCaseSerializer):
+    q = serializers.CharField(max_length=100, help_text='Such as "lodz" or "Paris, France".')

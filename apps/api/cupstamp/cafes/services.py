@@ -6,7 +6,7 @@ from django.db import transaction
 from rest_framework.exceptions import NotFound
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts_around
-from cupstamp.cafes.city_locator import CityLocator
+from cupstamp.cafes.city_locator import find_locality
 from cupstamp.cafes.models import Cafe, build_cafe_search_text
 
 
@@ -31,7 +31,7 @@ def add_cafe(
             "lng": lng,
             "added_by_id": profile_id,
             "private_to_id": profile_id,
-            **CityLocator().find_locality(lat, lng),
+            **find_locality(lat, lng),
         },
     )
     if cafe.added_by_id != profile_id:
@@ -61,7 +61,7 @@ def correct_cafe(cafe_id: UUID, corrections: Mapping[str, object]) -> Cafe:
         cafe.search_text = build_cafe_search_text(cafe.name)
         changed_fields.add("search_text")
     if changed_fields & {"lat", "lng"}:
-        locality = CityLocator().find_locality(cafe.lat, cafe.lng)
+        locality = find_locality(cafe.lat, cafe.lng)
         cafe.assign_fields(locality)
         changed_fields |= {"lat", "lng", *locality}
     cafe.corrected_fields = sorted({*cafe.corrected_fields, *changed_fields})

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cupstamp.cafes.views import GeocodeView
+
+urlpatterns = [path("geocode", GeocodeView.as_view())]
