@@ -6,19 +6,19 @@ export type ProfileRow = Schemas['ProfileRow'];
 export type FollowState = ProfileRow['followState'];
 
 export function useProfile(profileId: string) {
-  return useApiQuery('/profiles/{profileId}', { path: { profileId } });
+  return useApiQuery('/profiles/{profile_id}', { path: { profile_id: profileId } });
 }
 
 export function useProfileVisits(profileId: string) {
-  return usePagedQuery('/profiles/{profileId}/visits', { path: { profileId } });
+  return usePagedQuery('/profiles/{profile_id}/visits', { path: { profile_id: profileId } });
 }
 
 export function useFollowers(profileId: string) {
-  return usePagedQuery('/profiles/{profileId}/followers', { path: { profileId } });
+  return usePagedQuery('/profiles/{profile_id}/followers', { path: { profile_id: profileId } });
 }
 
 export function useFollowees(profileId: string) {
-  return usePagedQuery('/profiles/{profileId}/following', { path: { profileId } });
+  return usePagedQuery('/profiles/{profile_id}/following', { path: { profile_id: profileId } });
 }
 
 export function useProfileSearch(searchText: string) {

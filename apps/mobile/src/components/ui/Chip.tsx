@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme';
@@ -13,11 +13,10 @@ interface ChipProps {
   /** When defined, the chip is a checkbox; otherwise it is a button. */
   isSelected?: boolean;
   icon?: IconName;
-  leading?: ReactNode;
   isFloating?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, leading, isFloating }: ChipProps) {
+export function Chip({ label, onPress, isSelected, icon, isFloating }: ChipProps) {
   const styles = useStyles();
   const contentColor = isSelected ? 'onPrimary' : 'textPrimary';
   return (
@@ -28,7 +27,6 @@ export function Chip({ label, onPress, isSelected, icon, leading, isFloating }: 
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selected, isFloating && styles.floating]}>
-        {leading}
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         <Text variant="captionMedium" color={contentColor}>
           {label}
