@@ -32,7 +32,7 @@ test('acceptance 11: deleting an account signs out and removes its visits and ph
   stack,
 }) => {
   const follower = await createMember();
-  await follower.api.put('/follows/{profileId}', { path: { profileId: member.me.id } });
+  await follower.api.put('/follows/{profile_id}', { path: { profile_id: member.me.id } });
   const cafe = await addCafe(member);
   const photo = await uploadPhoto(member, await logVisit(member, cafe));
   const fetchPhoto = () =>
