@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("cupstamp.discovery.feeds.urls")),
     path("", include("cupstamp.discovery.profiles.urls")),
     path("", include("cupstamp.account_data.urls")),
+    path("", include("cupstamp.pages.urls")),
 ]
 
 handler400 = "cupstamp.core.error_handlers.handle_bad_request"

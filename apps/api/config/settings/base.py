@@ -6,6 +6,8 @@ from pathlib import Path
 import django_stubs_ext
 import environ
 
+from config.settings.schedule import SCHEDULES_BY_TASK
+
 # Lets annotations subscript the Django classes that are generic only in django-stubs.
 django_stubs_ext.monkeypatch()
 
@@ -30,10 +32,12 @@ INSTALLED_APPS = [
     "cupstamp.moderation",
     "cupstamp.discovery",
     "cupstamp.account_data",
+    "cupstamp.pages",
 ]
 
 MIDDLEWARE = [
     "cupstamp.core.middleware.RequestLogMiddleware",
+    "cupstamp.core.middleware.DiscardUnreadBodyMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
 ]
@@ -47,7 +51,6 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
-DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=8)
 
 TIME_ZONE = "UTC"
 USE_I18N = False
@@ -106,8 +109,13 @@ REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="cupstamp")
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
     "socket_connect_timeout": 1,
+    "visibility_timeout": 15 * 60,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
-# Tasks are idempotent, so one whose worker died is delivered again.
+# Tasks are idempotent, so one whose worker died is delivered again after `visibility_timeout`.
 CELERY_TASK_ACKS_LATE = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": schedule} for task, schedule in SCHEDULES_BY_TASK.items()
+}

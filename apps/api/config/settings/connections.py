@@ -4,16 +4,22 @@ from typing import Any
 
 import environ
 
+# Queries read a few rows through indexes, on solid-state storage. PostgreSQL's defaults spend
+# longer compiling such a query, or starting parallel workers for it, than running it.
+PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
 
-def build_databases(url: str, pool_size: int) -> dict[str, Any]:
+
+def build_database(url: str) -> dict[str, Any]:
     database = environ.Env.db_url_config(url)
-    database["CONN_HEALTH_CHECKS"] = True
-    database["OPTIONS"] = {
-        "connect_timeout": 5,
-        "pool": {"min_size": 1, "max_size": pool_size, "timeout": 5},
-        **database.get("OPTIONS", {}),
+    return {
+        **database,
+        "CONN_HEALTH_CHECKS": True,
+        "OPTIONS": {
+            "connect_timeout": 5,
+            "options": PLANNER_OPTIONS,
+            **database.get("OPTIONS", {}),
+        },
     }
-    return {"default": database}
 
 
 def build_channel_layers(redis_url: str, key_prefix: str) -> dict[str, Any]:

@@ -60,6 +60,12 @@ def test_other_content_type_is_a_415(anonymous_client):
     assert get_status_and_code(response) == (415, "unsupported_media_type")
 
 
+def test_body_of_a_refused_request_is_read_to_its_end(anonymous_client):
+    response = anonymous_client.generic("PUT", "/health", b"x" * 200_000)
+
+    assert response.wsgi_request.read() == b""
+
+
 def test_database_outage_is_a_503(api_client):
     with fail_queries(OperationalError("connection refused")):
         response = api_client.get("/me")
