@@ -83,7 +83,7 @@ function addDeletion(queue: Queue, deletion: Deletion, createEntry: CreateEntry)
     if (!isObsolete || status === 'accepted') return [entry];
     if (mutation.type !== 'createVisit' || status === 'rejected') return [];
     // Deleting a visit leaves the save state that logging it set.
-    const state = getStateForAnswer(mutation.fields.wouldGoBack);
+    const state = getStateForAnswer(mutation.fields);
     return [createEntry({ type: 'saveCafe', cafe: mutation.cafe, state })];
   });
   const isUnknownToServer = queue.some(

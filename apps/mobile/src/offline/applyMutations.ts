@@ -10,6 +10,7 @@ import type {
   Queue,
   QueuedCafe,
   QueueEntry,
+  VisitFields,
 } from './types';
 
 interface Draft {
@@ -57,19 +58,31 @@ export function affectsOwnData({ mutation, status }: QueueEntry): boolean {
 /** The member's own data as it will be once the server has applied `queue`. */
 export function applyMutations(snapshot: Snapshot, queue: Queue): OwnData {
   const entries = queue.filter(affectsOwnData);
-  if (entries.length === 0) return snapshot;
-
   const draft: Draft = {
     visits: new Map(snapshot.visits),
     savedCafes: new Map(snapshot.savedCafes),
     cafes: new Map(snapshot.cafes),
   };
   for (const entry of entries) applyEntry(draft, entry);
-  return { ...draft, isLoaded: snapshot.isLoaded };
+  return {
+    ...draft,
+    rejectedVisits: extractRejectedVisits(draft, entries),
+    isLoaded: snapshot.isLoaded,
+  };
+}
+
+function extractRejectedVisits(draft: Draft, entries: Queue): Map<string, LocalVisit> {
+  const rejectedVisits = new Map<string, LocalVisit>();
+  for (const { mutation, status } of entries) {
+    if (mutation.type !== 'createVisit' || status !== 'rejected') continue;
+    const visit = draft.visits.get(mutation.visitId);
+    if (visit) rejectedVisits.set(visit.id, visit);
+  }
+  return rejectedVisits;
 }
 
 // The snapshot may already hold an entry's effect, or may have lost its target to another device.
-function applyEntry(draft: Draft, { mutation, queuedAt }: QueueEntry) {
+function applyEntry(draft: Draft, { mutation, queuedAt, status }: QueueEntry) {
   switch (mutation.type) {
     case 'addCafe':
       addCafe(draft, mutation.cafe);
@@ -85,7 +98,10 @@ function applyEntry(draft: Draft, { mutation, queuedAt }: QueueEntry) {
       draft.savedCafes.delete(mutation.cafeId);
       break;
     case 'createVisit':
+      if (draft.visits.has(mutation.visitId)) break;
       createVisit(draft, mutation, queuedAt);
+      if (status === 'rejected') break;
+      setSaveState(draft, mutation.cafe.id, getStateForAnswer(mutation.fields), queuedAt);
       break;
     case 'updateVisit':
       updateVisit(draft, mutation, queuedAt);
@@ -125,16 +141,14 @@ function setSaveState(draft: Draft, cafeId: string, state: SaveState, updatedAt:
   draft.savedCafes.set(cafeId, { cafeId, state, note, updatedAt });
 }
 
-export function getStateForAnswer(wouldGoBack: boolean): SaveState {
+export function getStateForAnswer({ wouldGoBack }: VisitFields): SaveState {
   return wouldGoBack ? 'go_back' : 'visited';
 }
 
 function createVisit(draft: Draft, mutation: MutationOf<'createVisit'>, createdAt: string) {
   const { visitId: id, cafe, fields } = mutation;
-  if (draft.visits.has(id)) return;
   addCafe(draft, cafe);
   draft.visits.set(id, { ...fields, id, cafeId: cafe.id, hidden: false, photos: [], createdAt });
-  setSaveState(draft, cafe.id, getStateForAnswer(fields.wouldGoBack), createdAt);
 }
 
 function updateVisit(draft: Draft, mutation: MutationOf<'updateVisit'>, updatedAt: string) {
@@ -143,7 +157,7 @@ function updateVisit(draft: Draft, mutation: MutationOf<'updateVisit'>, updatedA
   const visit = { ...previous, ...mutation.changes };
   draft.visits.set(visit.id, visit);
   if (visit.wouldGoBack !== previous.wouldGoBack && isLatestVisit(draft, visit)) {
-    setSaveState(draft, visit.cafeId, getStateForAnswer(visit.wouldGoBack), updatedAt);
+    setSaveState(draft, visit.cafeId, getStateForAnswer(visit), updatedAt);
   }
 }
 

@@ -4,7 +4,8 @@ import type { IconName } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 
-import type { LocalPhoto, Mutation, OwnData } from './types';
+import type { Snapshot } from './snapshot';
+import { isPendingPhoto, type Mutation, type OwnData, type PendingPhoto } from './types';
 
 const REPORT_SUBJECTS = {
   cafe: 'A café',
@@ -23,7 +24,7 @@ export interface ChangeDescription {
   subject: string;
   /** What the member wrote. */
   text?: string | null;
-  photos?: LocalPhoto[];
+  photos?: PendingPhoto[];
   editHref?: Href;
 }
 
@@ -31,12 +32,13 @@ export interface ChangeDescription {
 export function describeChange(
   mutation: Mutation,
   ownData: OwnData,
-  snapshot: OwnData,
+  snapshot: Snapshot,
 ): ChangeDescription {
   const getCafeName = (cafeId: string) => ownData.cafes.get(cafeId)?.name ?? 'A café';
+  const findVisit = (id: string) => ownData.visits.get(id) ?? ownData.rejectedVisits.get(id);
 
   function getVisitName(visitId: string) {
-    const visit = ownData.visits.get(visitId) ?? snapshot.visits.get(visitId);
+    const visit = findVisit(visitId) ?? snapshot.visits.get(visitId);
     if (!visit) return 'A visit';
     return `${getCafeName(visit.cafeId)}, ${formatRelativeDate(visit.visitedOn)}`;
   }
@@ -44,7 +46,7 @@ export function describeChange(
   function describeOwnVisit(visitId: string): Pick<ChangeDescription, 'subject' | 'editHref'> {
     return {
       subject: getVisitName(visitId),
-      editHref: ownData.visits.has(visitId) ? `/visits/${visitId}/edit` : undefined,
+      editHref: findVisit(visitId) ? `/visits/${visitId}/edit` : undefined,
     };
   }
 
@@ -75,7 +77,7 @@ export function describeChange(
         icon: 'stamper',
         action: 'New visit',
         text: mutation.fields.note,
-        photos: ownData.visits.get(mutation.visitId)?.photos,
+        photos: findVisit(mutation.visitId)?.photos.filter(isPendingPhoto),
       };
     case 'updateVisit': {
       const text = mutation.changes.note;

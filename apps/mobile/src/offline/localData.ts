@@ -9,7 +9,7 @@ import type { CreateEntry } from './addMutations';
 import { affectsOwnData, applyMutations } from './applyMutations';
 import { EMPTY_SNAPSHOT, type Snapshot, type SnapshotPatch } from './snapshot';
 import { createSnapshotStorage } from './snapshotStorage';
-import type { Mutation, OwnData, Queue } from './types';
+import type { OwnData, Queue } from './types';
 
 export interface LocalState {
   snapshot: Snapshot;
@@ -36,8 +36,9 @@ function getPhotoFileNames(queue: Queue): string[] {
   );
 }
 
-function getOwnMutations(queue: Queue): Mutation[] {
-  return queue.filter(affectsOwnData).map((entry) => entry.mutation);
+/** The parts of `queue` on which `applyMutations` depends. */
+function getOwnDataInputs(queue: Queue): unknown[] {
+  return queue.filter(affectsOwnData).flatMap((entry) => [entry.mutation, entry.rejection]);
 }
 
 export function createLocalData(
@@ -69,7 +70,7 @@ export function createLocalData(
     storedQueue.write(queue);
 
     // Map and Passport recompute whenever `ownData` changes identity.
-    const isOwnDataCurrent = shallow(getOwnMutations(queue), getOwnMutations(previous.queue));
+    const isOwnDataCurrent = shallow(getOwnDataInputs(queue), getOwnDataInputs(previous.queue));
     const ownData = isOwnDataCurrent ? previous.ownData : applyMutations(previous.snapshot, queue);
     store.setState({ queue, ownData });
 

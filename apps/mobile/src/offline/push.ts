@@ -6,6 +6,7 @@ import type { SyncContext } from './syncContext';
 import type { Queue, QueueEntry } from './types';
 
 const MAX_SERVER_ERRORS = 5;
+const NOT_FOUND_MESSAGE = 'The café, visit or member is no longer available.';
 
 /** These say nothing about the entry itself, so it is retried without limit. */
 const TRANSIENT_STATUSES = [0, 401, 408, 429, 502, 503, 504];
@@ -23,7 +24,7 @@ function recordFailure(queue: Queue, entry: QueueEntry, error: RequestError): Qu
   if (error.status >= 500 && serverErrorCount < MAX_SERVER_ERRORS) {
     return updateEntry(queue, entry.id, { serverErrorCount });
   }
-  const [message = error.message] = Object.values(error.fields).flat();
+  const message = error.status === 404 ? NOT_FOUND_MESSAGE : error.message;
   return rejectEntry(queue, entry.id, { code: error.code, message });
 }
 

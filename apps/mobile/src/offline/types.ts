@@ -44,6 +44,8 @@ export type QueuedCafe = NewCafe & Partial<LocalCafe>;
 
 export interface OwnData {
   visits: ReadonlyMap<string, LocalVisit>;
+  /** New visits that the server rejected. They have no stamp, but can be opened and edited. */
+  rejectedVisits: ReadonlyMap<string, LocalVisit>;
   /** Keyed by café id. */
   savedCafes: ReadonlyMap<string, SavedCafe>;
   /** Holds the café of every visit and saved café. */

@@ -18,11 +18,11 @@ export interface VisitCollision {
   storedVisit: LocalVisit;
 }
 
-export function findCollision(entry: QueueEntry, { visits }: OwnData): VisitCollision | null {
+export function findCollision(entry: QueueEntry, ownData: OwnData): VisitCollision | null {
   const { mutation, rejection } = entry;
   if (mutation.type !== 'createVisit' || rejection?.code !== DUPLICATE_VISIT_CODE) return null;
-  const rejectedVisit = visits.get(mutation.visitId);
-  const storedVisit = [...visits.values()].find(
+  const rejectedVisit = ownData.rejectedVisits.get(mutation.visitId);
+  const storedVisit = [...ownData.visits.values()].find(
     ({ id, cafeId, visitedOn }) =>
       id !== mutation.visitId &&
       cafeId === mutation.cafe.id &&

@@ -2,8 +2,11 @@ import type { Me } from '@/api/types';
 import { saveTokens } from '@/auth/credentials';
 import { ME_KEY } from '@/auth/session';
 import type { DeviceServices } from '@/device';
+import { addMutations } from '@/offline/addMutations';
+import { createLocalData } from '@/offline/localData';
 import { EMPTY_SNAPSHOT } from '@/offline/snapshot';
 import { createSnapshotStorage } from '@/offline/snapshotStorage';
+import type { Mutation } from '@/offline/types';
 import { createAccountStorage } from '@/stores/accountStorage';
 import { createStoredValue } from '@/stores/storedValue';
 
@@ -48,4 +51,10 @@ export function storeSnapshot(device: DeviceServices, me: Me, ownData: OwnDataRo
     ...changes,
     cafes: cafes.map((cafe) => ({ ...cafe, fetchedAt: Date.now() })),
   });
+}
+
+/** Leaves `device` as making `mutations` offline would. */
+export function storeQueue(device: DeviceServices, me: Me, mutations: Mutation[]): void {
+  const localData = createLocalData(createAccountStorage(device.storage, me.id), device.photoFiles);
+  localData.updateQueue((queue, createEntry) => addMutations(queue, mutations, createEntry));
 }

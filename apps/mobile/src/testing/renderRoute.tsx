@@ -5,10 +5,11 @@ import type { PropsWithChildren } from 'react';
 
 import type { Me } from '@/api/types';
 import { DeviceProvider } from '@/device';
+import type { Mutation } from '@/offline/types';
 import type { LiveTopic } from '@/realtime/liveConnection';
 
 import { buildMe } from './builders';
-import { createFakeBackend, storeSignIn, storeSnapshot } from './fakeBackend';
+import { createFakeBackend, storeQueue, storeSignIn, storeSnapshot } from './fakeBackend';
 import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from './fakeDevice';
 import type { FakeHttp, FakeResponses } from './fakeHttp';
 import type { OwnDataRows } from './fakeOwnDataApi';
@@ -24,6 +25,8 @@ export interface RenderRouteOptions extends FakeDeviceOptions {
   /** Held by the fake API and, unless `isSynced` is false, already by the phone. */
   ownData?: OwnDataRows;
   isSynced?: boolean;
+  /** Waiting in the queue when the app starts. */
+  queuedMutations?: Mutation[];
   responses?: FakeResponses;
 }
 
@@ -52,6 +55,7 @@ export async function renderRoute(
     isSignedIn = true,
     ownData = {},
     isSynced = isSignedIn,
+    queuedMutations,
     responses = {},
     ...deviceOptions
   } = options;
@@ -63,6 +67,7 @@ export async function renderRoute(
   FakeSocket.install();
   if (isSignedIn) await storeSignIn(device, me);
   if (isSynced) storeSnapshot(device, me, ownData);
+  if (queuedMutations) storeQueue(device, me, queuedMutations);
 
   function DeviceWrapper({ children }: PropsWithChildren) {
     return <DeviceProvider device={device}>{children}</DeviceProvider>;

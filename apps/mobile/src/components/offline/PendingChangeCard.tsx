@@ -1,6 +1,6 @@
+import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { VisitPhoto } from '@/components/photos/VisitPhoto';
 import {
   Button,
   Card,
@@ -11,6 +11,8 @@ import {
   Text,
   type MenuAction,
 } from '@/components/ui';
+import { useDevice } from '@/device';
+import { formatCount } from '@/lib/plural';
 import { describeChange } from '@/offline/describeChange';
 import { useLocalState, useOwnData } from '@/offline/hooks';
 import type { QueueEntry } from '@/offline/types';
@@ -28,6 +30,7 @@ function getButtonVariant({ isDestructive }: MenuAction, index: number) {
 
 export function PendingChangeCard({ entry }: { entry: QueueEntry }) {
   const styles = useStyles();
+  const { photoFiles } = useDevice();
   const ownData = useOwnData();
   const snapshot = useLocalState((state) => state.snapshot);
   const description = describeChange(entry.mutation, ownData, snapshot);
@@ -59,9 +62,14 @@ export function PendingChangeCard({ entry }: { entry: QueueEntry }) {
       </View>
       {text ? <Text variant="callout">{text}</Text> : null}
       {photos.length > 0 && (
-        <View style={styles.wrappingRow}>
-          {photos.map((photo) => (
-            <VisitPhoto key={photo.id} photo={photo} style={styles.photo} />
+        <View
+          accessible
+          role="img"
+          aria-label={formatCount(photos.length, 'photo')}
+          style={styles.wrappingRow}
+        >
+          {photos.map(({ id, fileName }) => (
+            <Image key={id} source={photoFiles.getUri(fileName)} style={styles.photo} />
           ))}
         </View>
       )}
@@ -98,6 +106,6 @@ const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
   },
   titles: { flex: 1 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  photo: { width: 112, height: 112, borderRadius: radius.field },
+  photo: { width: '22%', maxWidth: 96, aspectRatio: 1, borderRadius: radius.field },
   button: { flexGrow: 1 },
 }));

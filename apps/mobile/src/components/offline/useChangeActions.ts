@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useAccount } from '@/auth/useAccount';
-import { showToast, type MenuAction } from '@/components/ui';
+import type { MenuAction } from '@/components/ui';
 import { useDevice } from '@/device';
 import { formatCount } from '@/lib/plural';
 import type { ChangeDescription } from '@/offline/describeChange';
@@ -16,12 +16,12 @@ function getDiscardMessage(queue: Queue, { id, mutation }: QueueEntry): string {
       : 'This change will be lost.';
   const dependentCount = findDependents(listPendingChanges(queue), id).length;
   if (dependentCount === 0) return loss;
-  return `${loss} So will ${formatCount(dependentCount, 'change that depends', 'changes that depend')} on it.`;
+  const dependents = formatCount(dependentCount, 'change that depends', 'changes that depend');
+  return `${loss} So will ${dependents} on it.`;
 }
 
 function getMergeMessage({ rejectedVisit, storedVisit }: VisitCollision): string {
-  const summary =
-    'This note and these photos are added to the other visit, which keeps its scores.';
+  const summary = 'This visit’s note and photos move to the other one, which keeps its scores.';
   return rejectedVisit.visibility === storedVisit.visibility
     ? summary
     : `${summary} The more private of the two visibility settings applies.`;
@@ -42,9 +42,7 @@ export function useChangeActions(
       message: getMergeMessage(visits),
       confirmLabel: 'Merge',
     });
-    if (!isConfirmed) return;
-    syncEngine.discardEntry(entry.id, getMergeMutations(visits));
-    showToast('Visits merged');
+    if (isConfirmed) syncEngine.discardEntry(entry.id, getMergeMutations(visits));
   }
 
   async function discardChange() {
