@@ -6,7 +6,7 @@ from django.db.models import Q
 
 from cupstamp.accounts.models import Profile
 from cupstamp.cafes.models import Cafe
-from cupstamp.social.selectors import get_blocked_profile_ids, get_followee_ids
+from cupstamp.social.selectors import build_visible_profile_condition, get_followee_ids
 
 MIN_SCORE = 1
 MAX_SCORE = 5
@@ -31,12 +31,11 @@ class VisitQuerySet(models.QuerySet["Visit"]):
             hidden=False,
             profile_id__in=get_followee_ids(viewer_id),
         )
-        is_shared_with_viewer = (
-            (IS_PUBLIC | is_for_viewer_as_follower)
-            & Q(profile__suspended_at=None)
-            & ~Q(profile_id__in=get_blocked_profile_ids(viewer_id))
+        # The profile's condition stays outside the OR, where PostgreSQL can join by index.
+        return self.filter(
+            Q(profile_id=viewer_id) | IS_PUBLIC | is_for_viewer_as_follower,
+            build_visible_profile_condition(viewer_id, "profile"),
         )
-        return self.filter(Q(profile_id=viewer_id) | is_shared_with_viewer)
 
     def public(self) -> Self:
         """Keep the public, non-hidden visits of members who are not suspended."""

@@ -1,10 +1,11 @@
 """Re-encodes an upload, so that no byte of the member's file is ever served."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 
 MAX_PIXEL_COUNT = 50_000_000
 FULL_EDGE = 1600
@@ -53,9 +54,20 @@ def _decode_jpeg(upload: IO[bytes]) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise InvalidPhotoError(TOO_MANY_PIXELS_MESSAGE)
         source.thumbnail((FULL_EDGE, FULL_EDGE))
-        image = ImageOps.exif_transpose(source).convert("RGB")
+        image = _convert_to_srgb(ImageOps.exif_transpose(source))
     # Pillow would write the comment in `info` to the new file.
     image.info.clear()
+    return image
+
+
+def _convert_to_srgb(source: Image.Image) -> Image.Image:
+    """Phones shoot in Display P3, which looks dull once its ICC profile is stripped."""
+    image = source.convert("RGB")
+    if icc_profile := source.info.get("icc_profile"):
+        # Viewers ignore a profile that is damaged or not for RGB, too.
+        with suppress(ImageCms.PyCMSError):
+            srgb_profile = ImageCms.createProfile("sRGB")
+            ImageCms.profileToProfile(image, BytesIO(icc_profile), srgb_profile, inPlace=True)
     return image
 
 

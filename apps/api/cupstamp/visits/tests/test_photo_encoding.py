@@ -1,8 +1,9 @@
 import random
+import re
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from cupstamp.visits.photos.encoding import encode_photo
 from cupstamp.visits.tests.api_requests import encode_image
@@ -46,6 +47,16 @@ def test_other_colour_modes_become_rgb(mode):
     encoded = encode_upload(Image.new(mode, (80, 60)))
 
     assert Image.open(BytesIO(encoded.full)).mode == "RGB"
+
+
+def test_colour_profile_is_applied_before_it_is_stripped():
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    swapped_tags = {b"rXYZ": b"bXYZ", b"bXYZ": b"rXYZ"}
+    bgr_profile = re.sub(b"[rb]XYZ", lambda match: swapped_tags[match[0]], srgb_profile)
+
+    encoded = encode_upload(Image.new("RGB", (80, 60), (255, 0, 0)), icc_profile=bgr_profile)
+
+    assert Image.open(BytesIO(encoded.full)).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=5)
 
 
 def test_thumbnail_of_a_smooth_photo_fills_a_feed_card():
