@@ -25,8 +25,12 @@ export function useVisitDraft({ path, original, emptyDraft, discardTitle }: Visi
   const hasChanges = hasDraftChanges(draft, original);
 
   useEffect(() => {
-    if (hasChanges || draft.isAwaitingPhotos) storeDraft(path, draft);
-    else removeDraft(path);
+    try {
+      if (hasChanges || draft.isAwaitingPhotos) storeDraft(path, draft);
+      else removeDraft(path);
+    } catch {
+      // With the phone's storage full, the form works from memory and saving reports the cause.
+    }
   }, [draft, hasChanges, path, removeDraft, storeDraft]);
 
   const { skipConfirmation } = useDiscardConfirmation(hasChanges, {

@@ -11,8 +11,8 @@ import { useVisitDraft } from './useVisitDraft';
 import { buildPhotoMutations, buildUpdateMutations, createDraft } from './visitDraft';
 import {
   createEmptyValues,
+  findDuplicateVisit,
   getLastVisibility,
-  listTakenDates,
   toFormValues,
   toVisitFields,
   validateVisitForm,
@@ -59,9 +59,12 @@ export function useVisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
   const values = { ...original, ...draft.edits };
   // The date that the server holds stays valid, even in a time zone where it is still tomorrow.
   const isDateAccepted = values.visitedOn === acceptedDate;
+  const duplicateVisit = isDateAccepted
+    ? undefined
+    : findDuplicateVisit(visits.values(), { id: visitId, cafeId: cafe.id, ...values });
   const errors = validateVisitForm(values, {
     latestDate: isDateAccepted ? values.visitedOn : today,
-    takenDates: isDateAccepted ? [] : listTakenDates(visits.values(), cafe.id, visitId),
+    isDateTaken: duplicateVisit !== undefined,
   });
   const errorCount = Object.keys(errors).length;
   const { visitedOn, drink, note } = errors;
@@ -98,6 +101,7 @@ export function useVisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
     setValues,
     errors: visibleErrors,
     submitError: describeSubmitError(status, errorCount),
+    duplicateVisit,
     draftPhotos,
     isRestored,
     isBusy: status === 'saved' || draft.isAwaitingPhotos,

@@ -54,33 +54,31 @@ export function toVisitFields(values: VisitFormValues): VisitFields | null {
   return { ...values, cupScore, roomScore, wouldGoBack, ...texts };
 }
 
-/** Returns the dates of the member's visits to `cafeId` other than `visitId`. */
-export function listTakenDates(
+/** Returns another visit to the same café on the same date. */
+export function findDuplicateVisit(
   visits: Iterable<LocalVisit>,
-  cafeId: string,
-  visitId: string,
-): string[] {
-  return Array.from(visits)
-    .filter((visit) => visit.cafeId === cafeId && visit.id !== visitId)
-    .map((visit) => visit.visitedOn);
+  { id, cafeId, visitedOn }: Pick<LocalVisit, 'id' | 'cafeId' | 'visitedOn'>,
+): LocalVisit | undefined {
+  return Array.from(visits).find(
+    (visit) => visit.cafeId === cafeId && visit.visitedOn === visitedOn && visit.id !== id,
+  );
 }
 
 interface DateLimits {
   latestDate: string;
-  takenDates: readonly string[];
+  isDateTaken: boolean;
 }
 
 export function validateVisitForm(
   values: VisitFormValues,
-  { latestDate, takenDates }: DateLimits,
+  { latestDate, isDateTaken }: DateLimits,
 ): VisitFormErrors {
   const errors: VisitFormErrors = {};
   if (values.cupScore === null) errors.cupScore = 'Rate the cup';
   if (values.roomScore === null) errors.roomScore = 'Rate the room';
   if (values.wouldGoBack === null) errors.wouldGoBack = 'Choose Yes or No';
   if (values.visitedOn > latestDate) errors.visitedOn = 'A visit can’t be in the future';
-  if (takenDates.includes(values.visitedOn))
-    errors.visitedOn = 'You already logged this café today';
+  if (isDateTaken) errors.visitedOn = 'You already logged this café today';
   if (countCharacters(values.drink.trim()) > MAX_DRINK_LENGTH) {
     errors.drink = `Keep the drink to ${MAX_DRINK_LENGTH} characters`;
   }

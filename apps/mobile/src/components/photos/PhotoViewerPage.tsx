@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePhotoSource } from '@/api/usePhotoSource';
 import { Banner } from '@/components/ui';
@@ -20,6 +21,7 @@ interface PhotoViewerPageProps {
 /** Shows the thumbnail, which is usually cached, until the full photo has loaded over it. */
 export function PhotoViewerPage({ photo, label, isCurrent, zoom }: PhotoViewerPageProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const thumbnail = usePhotoSource(photo, 'thumbnail');
   const full = usePhotoSource(photo, 'full');
   const [hasFailed, setHasFailed] = useState(false);
@@ -62,18 +64,27 @@ export function PhotoViewerPage({ photo, label, isCurrent, zoom }: PhotoViewerPa
         />
       </Animated.View>
       {hasFailed && (
-        <Banner
-          icon="image-off-outline"
-          message="The full photo didn’t load."
-          actionLabel="Retry"
-          onPress={retryLoading}
-        />
+        <View style={[styles.failure, { top: insets.top }]}>
+          <Banner
+            icon="image-off-outline"
+            message="The full photo didn’t load."
+            actionLabel="Retry"
+            onPress={retryLoading}
+          />
+        </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ size, spacing }) => ({
   page: { flex: 1, justifyContent: 'center', padding: spacing.screen, overflow: 'hidden' },
+  // A drag belongs to the pager, never to an image.
   images: { pointerEvents: 'box-only' },
+  failure: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    marginTop: size.touchTarget + spacing.lg,
+  },
 }));

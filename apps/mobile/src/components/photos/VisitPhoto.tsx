@@ -60,5 +60,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   placeholder: { opacity: 0.5 },
-  status: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
+  status: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
 }));

@@ -5,15 +5,15 @@ import { useMe } from '@/auth/useAccount';
 import { VisitInteractions } from '@/components/interactions/VisitInteractions';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { BackHeader, Screen } from '@/components/ui';
-import type { LocalVisit, QueuedCafe } from '@/offline/types';
+import type { LocalVisit } from '@/offline/types';
 import { createStyles } from '@/theme';
 
 import { JudgementCard } from './JudgementCard';
-import { VisitHeading } from './VisitHeading';
+import { VisitHeading, type VisitHeadingProps } from './VisitHeading';
 
 interface VisitDetailProps {
   visit: Omit<LocalVisit, 'createdAt'>;
-  cafe: QueuedCafe;
+  cafe: VisitHeadingProps['cafe'];
   ownerId: string;
   actions: ReactNode;
   author?: ReactNode;

@@ -16,6 +16,7 @@ import { useVisitForm, type VisitFormOptions } from '@/visits/useVisitForm';
 import { MAX_NOTE_LENGTH } from '@/visits/visitForm';
 
 import { DateButton } from './DateButton';
+import { DateError } from './DateError';
 import { DrinkSuggestions } from './DrinkSuggestions';
 import { GoBackQuestion } from './GoBackQuestion';
 import { StarRating } from './StarRating';
@@ -82,7 +83,7 @@ export function VisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
           containerStyle={styles.drink}
         />
       </View>
-      <InlineError message={errors.visitedOn} />
+      <DateError message={errors.visitedOn} duplicateVisitId={form.duplicateVisit?.id} />
       <DrinkSuggestions value={values.drink} onChange={(drink) => setValues({ drink })} />
       <TextField
         label="Note"

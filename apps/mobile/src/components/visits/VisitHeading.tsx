@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { PassportStamp } from '@/components/stamps/PassportStamp';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { formatLongDate } from '@/lib/calendarDate';
-import type { QueuedCafe } from '@/offline/types';
+import type { LocalCafe } from '@/offline/types';
 import { createStyles } from '@/theme';
 
 export const STAMP_SIZE = 148;
 
-interface VisitHeadingProps {
+export interface VisitHeadingProps {
   visit: { id: string; visitedOn: string };
-  cafe: QueuedCafe;
+  cafe: Pick<LocalCafe, 'id' | 'name' | 'city' | 'countryName'>;
 }
 
 /** The visit's stamp and date, above a link to its café. */

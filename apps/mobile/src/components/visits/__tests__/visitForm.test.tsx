@@ -84,10 +84,10 @@ describe('logging a visit', () => {
 
   it('keeps the form when the phone cannot store the visit', async () => {
     const { device } = await renderLogVisit();
-    await answerRequiredQuestions();
-    jest.spyOn(device.storage, 'setItem').mockImplementationOnce(() => {
+    jest.spyOn(device.storage, 'setItem').mockImplementation(() => {
       throw new Error('No space left on device');
     });
+    await answerRequiredQuestions();
 
     await pressButton('Save visit');
 
