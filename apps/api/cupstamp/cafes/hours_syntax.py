@@ -17,7 +17,9 @@ from opening_hours import OpeningHours, State
 
 ONE_DAY = timedelta(days=1)
 MINUTES_PER_DAY = 24 * 60
-TIME_SPAN_PATTERN = re.compile(r"(\d{1,2}):(\d\d) ?- ?(\d{1,2}):(\d\d)\+?")
+TIME_SPAN_PATTERN = re.compile(r"(\d{1,2}):(\d\d)-(\d{1,2}):(\d\d)\+?")
+DASH_PATTERN = re.compile(r"(?<=\w) ?[-~\N{EN DASH}\N{WAVE DASH}] ?(?!\d+ day)")
+RULE_COMMA_PATTERN = re.compile(r'(:\d\d\+?|off|closed|open|"),(?!\d{1,2}:)')
 # Open ends, sun events and fallback rules state no times that could be shown as certain.
 INDEFINITE_SYNTAX_PATTERN = re.compile(r"\d:\d\d|sunrise|sunset|dawn|dusk|unknown|\|\|")
 COMMENT_PATTERN = re.compile(r'"[^"]*"')
@@ -56,9 +58,10 @@ def evaluate_hours(
 def _normalize_expression(hours_text: str) -> str:
     """Correct the punctuation mistakes that have only one reading."""
     expression = " ".join(unicodedata.normalize("NFKC", hours_text).split()).rstrip("; ")
-    expression = re.sub("[~\N{EN DASH}\N{WAVE DASH}]", "-", expression)
-    expression = re.sub(r"(?<=:\d\d),(?=[A-Z])", ", ", expression)
-    return expression.replace("24/7", "00:00-24:00")
+    expression = DASH_PATTERN.sub("-", expression).replace("24/7", "00:00-24:00")
+    # To the library, a comma starts a new rule exactly when a space follows, so it would read
+    # `Sa, Su 10:00-18:00` as open for all of Saturday.
+    return RULE_COMMA_PATTERN.sub(r"\1, ", re.sub(" ?, ?", ",", expression))
 
 
 def _has_definite_times(expression: str) -> bool:

@@ -7,7 +7,8 @@ from collections.abc import Iterable
 from datetime import date
 from pathlib import Path
 
-import mapbox_vector_tile
+# Installed only to rebuild the dataset.
+import mapbox_vector_tile  # type: ignore[import-not-found]
 
 from cupstamp.cafes.dataset import CAFES_DIRECTORY
 from cupstamp.cafes.osm.elements import OsmElement

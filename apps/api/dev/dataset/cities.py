@@ -7,7 +7,8 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import NamedTuple
 
-from babel.core import Locale, get_global
+# Installed only to rebuild the dataset.
+from babel.core import Locale, get_global  # type: ignore[import-not-found]
 from tzfpy import get_tz
 
 from cupstamp.cafes.city_locator import CityLocator

@@ -1,5 +1,6 @@
 """One café is often mapped twice: as a point, and as its building."""
 
+from collections.abc import Iterable
 from itertools import groupby
 
 from cupstamp.cafes.geometry import convert_to_degrees, measure_meters, to_vector
@@ -19,7 +20,7 @@ def is_same_site(record: CafeRecord, lat: float, lng: float) -> bool:
     return distance_meters <= DUPLICATE_RADIUS_METERS
 
 
-def merge_duplicates(records: list[CafeRecord]) -> list[CafeRecord]:
+def merge_duplicates(records: Iterable[CafeRecord]) -> list[CafeRecord]:
     """Merge records with the same name and site. The order of `records` has no effect."""
     keyed_records = sorted((build_name_key(record.name), record.lat, record) for record in records)
     merged_records = []

@@ -70,6 +70,8 @@ def compute_center(positions: Iterable[Position]) -> Position | None:
 def parse_timestamp(value: object) -> datetime | None:
     """Return None for anything but ISO 8601: some Overpass servers send a sequence number."""
     try:
-        return datetime.fromisoformat(str(value)).astimezone(UTC)
+        timestamp = datetime.fromisoformat(str(value)).astimezone(UTC)
     except ValueError:
         return None
+    # A future time would make every later file count as outdated.
+    return timestamp if timestamp <= datetime.now(UTC) else None

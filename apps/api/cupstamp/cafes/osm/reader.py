@@ -68,15 +68,17 @@ def read_elements(path: Path) -> tuple[FileMetadata, Iterable[OsmElement]]:
 
 def _parse_elements(metadata: FileMetadata, elements: Iterable[OsmElement]) -> CafeExtract:
     extract = CafeExtract(metadata)
-    records = []
+    records_by_place_id = {}
+    record_count = 0
     for element in elements:
         result = parse_cafe(element)
         if isinstance(result, CafeRecord):
-            records.append(result)
-            continue
-        extract.skip_counts[result] += 1
+            records_by_place_id[result.place_id] = result
+            record_count += 1
+        else:
+            extract.skip_counts[result] += 1
         if result is SkipReason.NO_POSITION:
             extract.place_ids_without_position.add(build_place_id(element))
-    extract.records = merge_duplicates(records)
-    extract.skip_counts += Counter({SkipReason.DUPLICATE: len(records) - len(extract.records)})
+    extract.records = merge_duplicates(records_by_place_id.values())
+    extract.skip_counts += Counter({SkipReason.DUPLICATE: record_count - len(extract.records)})
     return extract

@@ -124,7 +124,8 @@ def _parse_address(tags: Tags) -> tuple[str, str]:
 def _parse_website(tags: Tags) -> str:
     for key in WEBSITE_KEYS:
         value = _get_text(tags, key).partition(";")[0].strip()
-        if not value:
+        is_email_address = "@" in value.partition("/")[0]
+        if not value or is_email_address:
             continue
         url = value if "://" in value else f"https://{value}"
         try:
