@@ -38,7 +38,11 @@ export function Banner({ icon, message, tone = 'neutral', onPress, actionLabel }
   if (!onPress) return <View style={[styles.banner, styles[tone]]}>{content}</View>;
 
   return (
-    <Touchable onPress={onPress} style={[styles.banner, styles[tone]]}>
+    <Touchable
+      aria-label={actionLabel === undefined ? message : undefined}
+      onPress={onPress}
+      style={[styles.banner, styles[tone]]}
+    >
       {content}
       {actionLabel === undefined ? (
         <Icon name="chevron-right" size={18} />
