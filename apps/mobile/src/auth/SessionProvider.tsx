@@ -1,4 +1,5 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { watchConnectivity } from '@/api/connectivity';
@@ -9,17 +10,27 @@ import { createSession, type Session } from './session';
 
 const SessionContext = createContext<Session | null>(null);
 
+function clearPhotoCaches() {
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 export function SessionProvider({ children }: PropsWithChildren) {
   const device = useDevice();
   const [session] = useState(() => createSession(device));
   // Runs the sign-in and onboarding calls. Each account has a query client of its own.
   const [queryClient] = useState(createQueryClient);
-  const { connectivity } = session;
+  const { connectivity, store } = session;
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => watchConnectivity(connectivity, setOnline));
     return device.network.subscribe((isOnline) => connectivity.setState({ isOnline }));
   }, [connectivity, device.network]);
+
+  useEffect(() => {
+    return store.subscribe(({ account }) => {
+      if (!account) clearPhotoCaches();
+    });
+  }, [store]);
 
   return (
     <SessionContext value={session}>

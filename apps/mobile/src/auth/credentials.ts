@@ -27,7 +27,7 @@ interface CredentialsOptions {
   profileId: string;
   transport: SendRequest;
   secureStorage: SecureStorage;
-  onExpire: () => void;
+  onExpire: (reason: RequestError) => void;
 }
 
 export function saveTokens(secureStorage: SecureStorage, tokens: StoredTokens): Promise<void> {
@@ -47,7 +47,7 @@ function createSignedOutError(): RequestError {
   return new RequestError(401, 'signed_out', 'Your sign-in has ended. Sign in again.');
 }
 
-function hasStatus(error: unknown, statuses: number[]): boolean {
+function hasStatus(error: unknown, statuses: number[]): error is RequestError {
   return error instanceof RequestError && statuses.includes(error.status);
 }
 
@@ -63,8 +63,8 @@ export function createCredentials(options: CredentialsOptions): Credentials {
     if (isClosed) throw createSignedOutError();
   }
 
-  function expireSession(): never {
-    if (!isClosed) onExpire();
+  function expireSession(reason = createSignedOutError()): never {
+    if (!isClosed) onExpire(reason);
     throw createSignedOutError();
   }
 
@@ -80,7 +80,7 @@ export function createCredentials(options: CredentialsOptions): Credentials {
     const tokens = await anonymousApi
       .post('/auth/refresh', { body: { refreshToken } })
       .catch((error: unknown) => {
-        if (hasStatus(error, REFRESH_REJECTION_STATUSES)) expireSession();
+        if (hasStatus(error, REFRESH_REJECTION_STATUSES)) expireSession(error);
         throw error;
       });
     assertOpen();

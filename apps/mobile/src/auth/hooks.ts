@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useStore } from 'zustand';
 
 import { useSession } from './SessionProvider';
@@ -32,9 +31,5 @@ export function useUpdateMe() {
 
 /** The returned function works offline and deletes all that the phone holds of the account. */
 export function useSignOut(): () => void {
-  const { signOut } = useSession();
-  return () => {
-    signOut();
-    void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
-  };
+  return useSession().signOut;
 }

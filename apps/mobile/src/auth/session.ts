@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, type RequestBody, type ResponseBody } from '@/api/client';
 import { createConnectivity, type Connectivity } from '@/api/connectivity';
+import type { RequestError } from '@/api/errors';
 import { createTransport } from '@/api/transport';
 import type { Me } from '@/api/types';
 import type { DeviceServices } from '@/device';
@@ -49,7 +50,8 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
   function openAccount(me: Me) {
     const profileId = me.id;
     lastProfileId = profileId;
-    const onExpire = () => closeAccount({ isExpired: true });
+    const onExpire = ({ code }: RequestError) =>
+      code === 'account_deleted' ? signOut() : closeAccount({ isExpired: true });
     const credentials = createCredentials({ profileId, transport, secureStorage, onExpire });
     const account = createAccount({ profileId, credentials, connectivity, device });
     store.setState({ me, account, isExpired: false });

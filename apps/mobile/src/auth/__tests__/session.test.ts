@@ -79,6 +79,15 @@ describe('sign-out', () => {
     expect(app.device.storage.getAllKeys()).toEqual([]);
   });
 
+  it('happens by itself when the account was deleted on another device', async () => {
+    const responses = { '.*': buildError(401, 'account_deleted') };
+    const app = await createHeadlessApp({ ownData: { visits: [buildVisit()] }, responses });
+
+    await app.session.refreshMe();
+
+    expect(app.device.storage.getAllKeys()).toEqual([]);
+  });
+
   it('is not undone by a profile that arrives afterwards', async () => {
     const { http, session } = await createHeadlessApp();
     http.respond({ 'GET /me': () => Promise.resolve(buildMe()).finally(session.signOut) });
