@@ -75,7 +75,8 @@ def _load_comment(reporter_id: UUID, comment_id: UUID) -> ReportTarget:
 
 def _load_profile(reporter_id: UUID, profile_id: UUID) -> ReportTarget:
     profile = get_visible_profile(reporter_id, profile_id)
-    return ReportTarget(f"{profile.display_name} (@{profile.handle})", author_id=profile.id)
+    reported_text = f"Reported as {profile.display_name} (@{profile.handle})"
+    return ReportTarget(reported_text, author_id=profile.id)
 
 
 def _load_cafe(reporter_id: UUID, cafe_id: UUID) -> ReportTarget:

@@ -1,3 +1,5 @@
+from collections import Counter
+from heapq import nlargest
 from uuid import UUID
 
 from django.db.models import (
@@ -66,15 +68,14 @@ def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Pro
 def list_suggested_profiles(viewer_id: UUID) -> list[Profile]:
     """Rank the members whom `viewer_id` does not follow by their share of the latest visits."""
     latest_visits = Visit.objects.public().order_by("-sequence")[:SUGGESTION_VISIT_COUNT]
-    followee_ids = Follow.objects.filter(follower_id=viewer_id).values("followee_id")
+    visit_counts = Counter(latest_visits.values_list("profile_id", flat=True))
     profiles = (
-        list_visible_profiles(viewer_id)
-        .filter(visits__in=latest_visits)
-        .exclude(Q(id=viewer_id) | Q(id__in=followee_ids))
-        .annotate(visit_count=Count("visits"), follow_state=Value(FollowState.NONE))
-        .order_by("-visit_count", "handle")
+        _annotate_follow_state(list_visible_profiles(viewer_id), viewer_id)
+        .filter(id__in=visit_counts.keys() - {viewer_id})
+        .exclude(incoming_follows__follower_id=viewer_id)
+        .order_by("handle")
     )
-    return list(profiles[:PAGE_SIZE])
+    return nlargest(PAGE_SIZE, profiles, key=lambda profile: visit_counts[profile.id])
 
 
 def paginate_profiles(
