@@ -34,7 +34,7 @@ test('acceptance 10: a photo that a moderator hides leaves the café page and th
   await uploadPhoto(author, await logVisit(author, cafe, { note: 'See my photo' }));
   await followMember(member, author);
   const reporterPage = await openApp(member, '/feed');
-  await reporterPage.getByRole('button', { name: /^Photo/ }).click();
+  await reporterPage.getByRole('button', { name: 'Open photo' }).click();
   await reporterPage.getByRole('button', { name: 'Report photo' }).click();
   await reporterPage.getByRole('radio', { name: 'Offensive' }).click();
   await reporterPage.getByRole('button', { name: 'Send report' }).click();
@@ -52,11 +52,11 @@ test('acceptance 10: a photo that a moderator hides leaves the café page and th
 
   const page = await openApp(member, '/feed');
   await expect(page.getByText('See my photo')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Photo/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Open photo' })).toBeHidden();
   const photosResponse = page.waitForResponse(`**/cafes/${cafe.id}/photos`);
   await page.getByText(cafe.name).click();
   expect(await (await photosResponse).json()).toEqual({ results: [], next: null });
-  await expect(page.getByRole('button', { name: /^Photo/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Photo by/ })).toBeHidden();
 });
 
 test('a followee’s new visit waits behind the pill', async ({ member, createMember, openApp }) => {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
 
 import type { ActivityNotification } from '@/api/activity';
@@ -18,6 +18,11 @@ const KINDS: Record<ActivityNotification['kind'], { icon: IconName; text: string
   comment: { icon: 'comment', text: 'commented on your visit to' },
 };
 
+function getSubjectHref({ actor, kind, visitId }: ActivityNotification): Href {
+  if (visitId === null) return `/members/${actor.id}`;
+  return kind === 'comment' ? `/visits/${visitId}?section=comments` : `/visits/${visitId}`;
+}
+
 interface NotificationRowProps {
   notification: ActivityNotification;
   isNew: boolean;
@@ -26,13 +31,10 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, isNew, now }: NotificationRowProps) {
   const styles = useStyles();
-  const { actor, cafeName, commentText, kind, visitId } = notification;
+  const { actor, cafeName, commentText, kind } = notification;
   return (
     <View style={styles.row}>
-      <Touchable
-        onPress={() => router.push(visitId ? `/visits/${visitId}` : `/members/${actor.id}`)}
-        style={styles.content}
-      >
+      <Touchable onPress={() => router.push(getSubjectHref(notification))} style={styles.content}>
         <View>
           <Avatar profile={actor} size={AVATAR_SIZE} />
           <View style={styles.kind}>
@@ -74,8 +76,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   kind: {
     position: 'absolute',
-    right: -6,
-    bottom: -4,
+    right: -8,
+    bottom: -8,
     width: 24,
     height: 24,
     alignItems: 'center',

@@ -16,7 +16,7 @@ export function SaveCafeButton({ cafe, style }: { cafe: Cafe; style: StyleProp<V
   function saveCafe() {
     haptics.playSelection();
     enqueue({ type: 'saveCafe', cafe, state: 'want_to_try' });
-    showToast('Saved to your map as “Want to try”');
+    showToast('Saved as “Want to try”');
   }
 
   if (state) {
@@ -26,7 +26,7 @@ export function SaveCafeButton({ cafe, style }: { cafe: Cafe; style: StyleProp<V
         label={`${cafe.name} is saved as ${SAVE_STATE_LABELS[state].toLowerCase()}`}
         variant="plain"
         color="accent"
-        onPress={() => showToast(`Already on your map as “${SAVE_STATE_LABELS[state]}”`)}
+        onPress={() => showToast(`Already saved as “${SAVE_STATE_LABELS[state]}”`)}
         style={style}
       />
     );

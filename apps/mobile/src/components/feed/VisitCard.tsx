@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { FeedVisit } from '@/api/feeds';
 import { useMe } from '@/auth/useAccount';
 import { InteractionBar } from '@/components/interactions/InteractionBar';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Card, GoBackTag, Scores, Tag, Text, Touchable } from '@/components/ui';
 import { useCommentCount } from '@/offline/overlays';
 import { createStyles } from '@/theme';
@@ -11,7 +12,6 @@ import { VISIBILITY_OPTIONS } from '@/visits/labels';
 
 import { SaveCafeButton } from './SaveCafeButton';
 import { VisitCardHeader } from './VisitCardHeader';
-import { VisitCardPhotos } from './VisitCardPhotos';
 
 export function VisitCard({ visit }: { visit: FeedVisit }) {
   const styles = useStyles();
@@ -22,7 +22,8 @@ export function VisitCard({ visit }: { visit: FeedVisit }) {
   return (
     <Card role="article" style={styles.card}>
       <VisitCardHeader visit={visit} isOwnVisit={isOwnVisit} />
-      {visit.photos.length > 0 && <VisitCardPhotos visit={visit} isOwnVisit={isOwnVisit} />}
+      {/* The key closes the photo viewer if the list recycles this card. */}
+      <PhotoGrid key={visit.id} photos={visit.photos} isReportable={!isOwnVisit} />
       <View>
         <Touchable onPress={() => router.push(`/cafes/${cafe.id}`)} style={styles.body}>
           <View style={styles.cafe}>
@@ -51,7 +52,7 @@ export function VisitCard({ visit }: { visit: FeedVisit }) {
         <InteractionBar
           visitId={visit.id}
           interactions={{ ...visit, commentCount }}
-          onPressComments={() => router.push(`/visits/${visit.id}`)}
+          onPressComments={() => router.push(`/visits/${visit.id}?section=comments`)}
         />
         <View>
           <AudienceTag visit={visit} />

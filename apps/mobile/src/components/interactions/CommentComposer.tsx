@@ -42,7 +42,6 @@ export function CommentComposer({ visitId, inputRef, onSend }: CommentComposerPr
         isLabelHidden
         placeholder="Add a comment"
         multiline
-        numberOfLines={draft === '' ? 1 : undefined}
         autoCapitalize="sentences"
         value={draft}
         onChangeText={setDraft}

@@ -76,7 +76,7 @@ export function CommentRow({ comment, visitId, isOwnVisit, now }: CommentRowProp
             <Text variant="calloutStrong" numberOfLines={1} style={styles.name}>
               {profile.displayName}
             </Text>
-            <Text variant="caption" color="textTertiary">
+            <Text variant="caption" color="textTertiary" style={styles.time}>
               {formatElapsedTime(comment.createdAt, now)}
             </Text>
           </View>
@@ -108,10 +108,11 @@ const useStyles = createStyles(({ spacing }) => ({
   byline: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   body: { gap: spacing.xs, marginTop: -spacing.sm, marginLeft: AVATAR_SIZE + spacing.md },
 }));

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +39,15 @@ export function CommentThread({ visitId, isOwnVisit, header }: CommentThreadProp
   const hasAllComments = commentsQuery.data !== undefined && !commentsQuery.hasNextPage;
   const commentCount = hasAllComments ? comments.length : interactions.commentCount;
 
+  // With `?section=comments`, the list opens scrolled past the visit.
+  const { section } = useLocalSearchParams<{ section?: string }>();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const initialOffset = section === 'comments' && !commentsQuery.isPending ? headerHeight : 0;
+  useEffect(() => {
+    if (initialOffset > 0)
+      listRef.current?.scrollToOffset({ offset: initialOffset, animated: true });
+  }, [initialOffset]);
+
   return (
     <>
       <View style={[styles.list, { marginBottom: composerOffset }]}>
@@ -52,7 +62,9 @@ export function CommentThread({ visitId, isOwnVisit, header }: CommentThreadProp
           onRefresh={() => Promise.all([interactionsQuery.refetch(), commentsQuery.refetch()])}
           header={
             <>
-              {header}
+              <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+                {header}
+              </View>
               <View style={styles.summary}>
                 <InteractionBar
                   visitId={visitId}

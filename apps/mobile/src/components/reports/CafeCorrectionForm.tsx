@@ -71,7 +71,7 @@ export function CafeCorrectionForm({ cafe }: { cafe: Cafe }) {
       <MenuGroup>
         <SwitchRow
           label="Closed for good"
-          description="It leaves Explore. Its visits and stamps stay."
+          description="Leaves Explore. Visits and stamps stay."
           value={fields.isClosed}
           onChange={(isClosed) => setFields({ ...fields, isClosed })}
         />
