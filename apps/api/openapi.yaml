@@ -563,6 +563,94 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /exports:
+    get:
+      operationId: getExports
+      description: Lists the member's unexpired exports. There is at most one.
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    post:
+      operationId: postExports
+      description: Starts an export that replaces the previous one, unless one is
+        being built.
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /exports/{export_id}/archive:
+    get:
+      operationId: getExportArchive
+      parameters:
+      - in: path
+        name: export_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /feeds/community:
     get:
       operationId: getCommunityFeed
@@ -850,6 +938,147 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /imports:
+    post:
+      operationId: postImports
+      description: Starts matching the file's rows, and replaces the previous import.
+        Saves no café.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedImport'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /imports/{import_id}:
+    get:
+      operationId: getImport
+      parameters:
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /imports/{import_id}/cities:
+    put:
+      operationId: putImportCities
+      description: Matches again, with the rows that have no position looked up in
+        these cities.
+      parameters:
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportCitiesRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+  /imports/{import_id}/confirm:
+    post:
+      operationId: postImportConfirmation
+      description: Starts saving the chosen rows; the status becomes `saved`. Safe
+        to repeat.
+      parameters:
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportConfirmationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /me:
     get:
       operationId: getMe
@@ -895,6 +1124,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
+    delete:
+      operationId: deleteMe
+      description: Deletes the account at once, with all its records, files and sessions.
+      parameters:
+      - in: query
+        name: handle
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[a-z0-9_]{3,20}$
+        description: The member's own handle, as confirmation. Omitted before onboarding.
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -2667,6 +2926,14 @@ components:
       required:
       - next
       - results
+    CreatedImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     EmailRequest:
       type: object
       properties:
@@ -2677,6 +2944,61 @@ components:
           maxLength: 254
       required:
       - email
+    Export:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        processedCount:
+          type: integer
+          description: Progress of the running step.
+        totalCount:
+          type: integer
+          description: 0 until the step has started.
+        status:
+          $ref: '#/components/schemas/ExportStatusEnum'
+        sizeBytes:
+          type: integer
+          description: 0 until the status is `ready`.
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+      - fileName
+      - id
+      - processedCount
+      - sizeBytes
+      - status
+      - totalCount
+    ExportPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Export'
+      required:
+      - next
+      - results
+    ExportStatusEnum:
+      enum:
+      - building
+      - ready
+      - failed
+      type: string
     FeedVisit:
       type: object
       description: A visit with the counts of its likes and comments.
@@ -2771,6 +3093,164 @@ components:
           type: string
       required:
       - status
+    Import:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        processedCount:
+          type: integer
+          description: Progress of the running step.
+        totalCount:
+          type: integer
+          description: 0 until the step has started.
+        status:
+          $ref: '#/components/schemas/ImportStatusEnum'
+        savedCount:
+          type: integer
+          description: Cafés that were saved or given a note.
+        cities:
+          type: array
+          items:
+            $ref: '#/components/schemas/City'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+          description: Empty unless the status is `ready`.
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Cafe'
+          description: The cafés of all rows' `candidateIds`.
+      required:
+      - candidates
+      - cities
+      - fileName
+      - id
+      - processedCount
+      - rows
+      - savedCount
+      - status
+      - totalCount
+    ImportChoiceRequest:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        cafeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The row's café or a candidate. Null adds a new café.
+      required:
+      - cafeId
+      - rowNumber
+    ImportCitiesRequest:
+      type: object
+      properties:
+        cityIds:
+          type: array
+          items:
+            type: integer
+          maxItems: 20
+      required:
+      - cityIds
+    ImportConfirmationRequest:
+      type: object
+      properties:
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChoiceRequest'
+          maxItems: 5000
+          minItems: 1
+      required:
+      - choices
+    ImportRow:
+      type: object
+      properties:
+        number:
+          type: integer
+          description: The spreadsheet row or GeoJSON feature, from 1.
+        name:
+          type: string
+          nullable: true
+        address:
+          type: string
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        isNoteTruncated:
+          type: boolean
+        state:
+          $ref: '#/components/schemas/StateEnum'
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        canBeAdded:
+          type: boolean
+        isFromExport:
+          type: boolean
+          description: If true, the place is known to be a café.
+        outcome:
+          $ref: '#/components/schemas/OutcomeEnum'
+        skipReason:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/SkipReasonEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        cafe:
+          allOf:
+          - $ref: '#/components/schemas/Cafe'
+          nullable: true
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Best first.
+      required:
+      - address
+      - cafe
+      - canBeAdded
+      - candidateIds
+      - isFromExport
+      - isNoteTruncated
+      - lat
+      - lng
+      - name
+      - note
+      - number
+      - outcome
+      - skipReason
+      - state
+    ImportStatusEnum:
+      enum:
+      - matching
+      - ready
+      - saving
+      - saved
+      - failed
+      type: string
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV or GeoJSON in UTF-8, of at most 10 MB and 5,000 rows.
+      required:
+      - file
     Interactions:
       type: object
       properties:
@@ -3028,6 +3508,9 @@ components:
       required:
       - next
       - results
+    NullEnum:
+      enum:
+      - null
     OpenInterval:
       type: object
       properties:
@@ -3042,6 +3525,13 @@ components:
       required:
       - closesAt
       - opensAt
+    OutcomeEnum:
+      enum:
+      - matched
+      - ambiguous
+      - new
+      - skipped
+      type: string
     OwnVisit:
       type: object
       properties:
@@ -3592,6 +4082,17 @@ components:
       - note
       - state
       - updatedAt
+    SkipReasonEnum:
+      enum:
+      - no_name_or_position
+      - invalid_position
+      - extra_cells
+      - needs_city
+      - not_in_city
+      - no_cafe_at_position
+      - duplicate
+      - already_saved
+      type: string
     SocketTicket:
       type: object
       properties:
