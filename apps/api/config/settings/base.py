@@ -101,7 +101,10 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_NAME_OVERRIDES": {},
+    "ENUM_NAME_OVERRIDES": {
+        "ExportStatusEnum": "cupstamp.account_data.models.ExportStatus",
+        "ImportStatusEnum": "cupstamp.account_data.models.ImportStatus",
+    },
 }
 
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="cupstamp")

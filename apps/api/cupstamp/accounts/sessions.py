@@ -18,11 +18,19 @@ from cupstamp.accounts.models import Profile, Session
 from cupstamp.accounts.sockets import publish_account_change
 
 SESSION_ID_CLAIM = "sid"
+PROFILE_ID_CLAIM = "sub"
 
 
 class SessionExpiredError(AuthenticationFailed):
     default_code = "session_expired"
     default_detail = "Your sign-in has expired. Sign in again."
+
+
+class AccountDeletedError(SessionExpiredError):
+    """Unlike an expired sign-in, this tells a device to delete its copy of the account."""
+
+    default_code = "account_deleted"
+    default_detail = "This account has been deleted."
 
 
 @dataclass(frozen=True)
@@ -38,6 +46,7 @@ def create_session(profile: Profile) -> Session:
 def issue_tokens(session: Session) -> TokenPair:
     refresh_token = RefreshToken()
     refresh_token[SESSION_ID_CLAIM] = str(session.id)
+    refresh_token[PROFILE_ID_CLAIM] = str(session.profile_id)
     return TokenPair(access_token=str(refresh_token.access_token), refresh_token=str(refresh_token))
 
 
@@ -70,5 +79,9 @@ def _get_session(token_class: type[Token], encoded_token: str) -> Session:
         return Session.objects.select_related("profile").get(
             id=token[SESSION_ID_CLAIM], profile__suspended_at=None
         )
-    except (TokenError, Session.DoesNotExist) as error:
+    except TokenError as error:
         raise SessionExpiredError from error
+    except Session.DoesNotExist as error:
+        if Profile.objects.filter(id=token[PROFILE_ID_CLAIM]).exists():
+            raise SessionExpiredError from error
+        raise AccountDeletedError from error

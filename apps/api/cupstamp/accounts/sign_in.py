@@ -65,13 +65,22 @@ def verify_code(email: str, code: str, client_address: str) -> TokenPair:
     enforce_rate_limit(ATTEMPTS_PER_IP, client_address)
     enforce_rate_limit(ATTEMPTS_PER_EMAIL, email)
     _consume_code(email, code)
-    reset_rate_limit(REQUESTS_PER_EMAIL, email)
-    reset_rate_limit(ATTEMPTS_PER_EMAIL, email)
+    _reset_email_limits(email)
 
     profile = get_or_create_profile(email)
     if profile.suspended_at:
         raise PermissionDenied("This account has been suspended.", code="account_suspended")
     return issue_tokens(create_session(profile))
+
+
+def delete_sign_in_records(email: str) -> None:
+    _reset_email_limits(email)
+    SignInCode.objects.filter(email_hash=_compute_hash(email)).delete()
+
+
+def _reset_email_limits(email: str) -> None:
+    reset_rate_limit(REQUESTS_PER_EMAIL, email)
+    reset_rate_limit(ATTEMPTS_PER_EMAIL, email)
 
 
 def _enforce_resend_delay(email: str) -> None:

@@ -7,5 +7,4 @@ urlpatterns = [
     path("auth/email/verify", views.VerifyCodeView.as_view()),
     path("auth/refresh", views.RefreshSessionView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
-    path("me", views.MeView.as_view()),
 ]

@@ -1,0 +1,46 @@
+from collections.abc import Callable
+from typing import IO
+from uuid import UUID
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
+
+from cupstamp.account_data.exports.formats import (
+    build_account_json,
+    build_saved_cafes_geojson,
+    build_visits_csv,
+    get_photo_entry_name,
+)
+from cupstamp.account_data.exports.records import collect_records
+from cupstamp.accounts.models import Profile
+from cupstamp.visits.models import Photo
+from cupstamp.visits.photos.storage import read_photo_file
+
+PROGRESS_INTERVAL = 20
+
+
+def write_archive(
+    profile: Profile, output_file: IO[bytes], report_progress: Callable[[int, int], None]
+) -> None:
+    """Write the ZIP archive. `report_progress` receives the written and the total photo count."""
+    records = collect_records(profile)
+    photos = [
+        (get_photo_entry_name(visit, photo), UUID(photo["storageKey"]))
+        for visit in records["visits"]
+        for photo in visit["photos"]
+    ]
+    with ZipFile(output_file, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("account.json", build_account_json(records))
+        archive.writestr("saved-cafes.geojson", build_saved_cafes_geojson(records))
+        archive.writestr("visits.csv", build_visits_csv(records))
+        for index, (entry_name, storage_key) in enumerate(photos):
+            if index % PROGRESS_INTERVAL == 0:
+                report_progress(index, len(photos))
+            _write_photo(archive, entry_name, storage_key)
+
+
+def _write_photo(archive: ZipFile, entry_name: str, storage_key: UUID) -> None:
+    try:
+        archive.writestr(entry_name, read_photo_file(storage_key, "full"), ZIP_STORED)
+    except FileNotFoundError:
+        # Only a photo that was deleted during the export may be missing from it.
+        if Photo.objects.filter(storage_key=storage_key).exists():
+            raise

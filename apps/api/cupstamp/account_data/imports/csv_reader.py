@@ -1,0 +1,112 @@
+"""Reads Google Takeout's lists and spreadsheets."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator
+from contextlib import suppress
+from dataclasses import dataclass
+from itertools import islice
+
+from cupstamp.account_data.imports.rows import InvalidFileError, RawRow, SkipReason
+from cupstamp.core.text import fold_text
+
+DELIMITERS = ",;\t|"
+HEADER_SEARCH_ROW_COUNT = 50
+HEADER_SEARCH_LENGTH = 20_000
+
+HEADINGS_BY_FIELD = {
+    "name": ("name", "title", "cafe", "cafe name", "coffee shop", "place", "place name"),
+    "note": ("note", "notes", "comment", "comments", "description"),
+    "address": ("address",),
+    "state": ("state", "status"),
+    "lat": ("lat", "latitude"),
+    "lng": ("lng", "lon", "long", "longitude"),
+    "position": ("coordinates", "lat lng", "lat lon", "lat long"),
+    "url": ("url", "link", "google maps url", "google maps link"),
+}
+FIELDS_BY_HEADING = {
+    heading: field for field, headings in HEADINGS_BY_FIELD.items() for heading in headings
+}
+# Takeout translates every heading but "URL", and keeps the order of these columns.
+TAKEOUT_FIELDS = ("name", "note", "url")
+POSITION_SEPARATOR = re.compile(r";\s*|,\s+|,(?=-?\d+\.)|\s(?=-?\d)")
+
+
+@dataclass(frozen=True)
+class Header:
+    delimiter: str
+    row_number: int
+    cells: list[str]
+    fields: list[str | None]
+
+
+def read_csv_rows(text: str) -> Iterator[RawRow]:
+    header = _find_header(text)
+    for number, cells in islice(_read_records(text, header.delimiter), header.row_number, None):
+        if any(cells) and cells != header.cells:
+            yield _build_row(number, cells, header)
+
+
+def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+    # Without `strict`, an unclosed quote would swallow every row after it.
+    records = csv.reader(
+        io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    number = 0
+    try:
+        for number, cells in enumerate(records, start=1):
+            yield number, [cell.strip() for cell in cells]
+    except csv.Error as error:
+        raise InvalidFileError(
+            f"Row {number + 1} has a stray quotation mark or a very long cell. "
+            "Fix it and try again."
+        ) from error
+
+
+def _find_header(text: str) -> Header:
+    """Return the first row that names the most columns, so that a title above it is ignored."""
+    headers = _list_possible_headers(text[:HEADER_SEARCH_LENGTH])
+    if not headers:
+        raise InvalidFileError(
+            "This file has no “Name” column. Add a first row with headings such as "
+            "Name, Latitude, Longitude and Note."
+        )
+    header = max(headers, key=lambda header: len(set(header.fields) - {None}))
+    if ("lat" in header.fields) != ("lng" in header.fields):
+        raise InvalidFileError("This file needs both a “Latitude” and a “Longitude” column.")
+    return header
+
+
+def _list_possible_headers(text: str) -> list[Header]:
+    headers = []
+    for delimiter in DELIMITERS:
+        # With the wrong delimiter, valid quoting reads as an error.
+        with suppress(InvalidFileError):
+            for number, cells in islice(_read_records(text, delimiter), HEADER_SEARCH_ROW_COUNT):
+                fields = _get_fields(cells)
+                if "name" in fields:
+                    headers.append(Header(delimiter, number, cells, fields))
+    return headers
+
+
+def _get_fields(headings: list[str]) -> list[str | None]:
+    # A heading may end in a unit, as in "Latitude (deg)".
+    fields = [FIELDS_BY_HEADING.get(fold_text(heading.partition("(")[0])) for heading in headings]
+    if fields[2:3] == ["url"] and "name" not in fields:
+        fields[: len(TAKEOUT_FIELDS)] = TAKEOUT_FIELDS
+    return fields
+
+
+def _build_row(number: int, cells: list[str], header: Header) -> RawRow:
+    filled_cells = [
+        (field, cell) for field, cell in zip(header.fields, cells, strict=False) if field and cell
+    ]
+    values = dict(reversed(filled_cells))
+    values["note"] = "\n".join(cell for field, cell in filled_cells if field == "note")
+    if position := values.pop("position", None):
+        lat, *lng = POSITION_SEPARATOR.split(position, maxsplit=1)
+        values = {"lat": lat, "lng": "".join(lng), **values}
+    # An unquoted delimiter, such as a decimal comma, shifts values into the wrong columns.
+    skip_reason = SkipReason.EXTRA_CELLS if any(cells[len(header.cells) :]) else None
+    return RawRow(number=number, skip_reason=skip_reason, **values)

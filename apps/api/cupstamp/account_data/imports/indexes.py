@@ -1,0 +1,111 @@
+"""In-memory indexes of cafés, so that matching makes one query for many rows."""
+
+from bisect import bisect_left, bisect_right
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+from operator import attrgetter
+from uuid import UUID
+
+from django.db.models import Q
+
+from cupstamp.account_data.imports.names import Name, parse_name
+from cupstamp.cafes.cafe_counts import DISTRICT_RADIUS_METERS
+from cupstamp.cafes.geometry import (
+    EARTH_RADIUS_METERS,
+    Cube,
+    EnlargedCube,
+    IsInsideCube,
+    Vector,
+    build_radius_filter,
+    convert_to_degrees,
+    measure_meters,
+    to_vector,
+)
+from cupstamp.cafes.models import Cafe, CafeQuerySet, City
+
+
+@dataclass(eq=False)
+class Candidate:
+    id: UUID
+    name_text: str
+    search_text: str
+    lat: float
+    lng: float
+
+    @cached_property
+    def name(self) -> Name:
+        return parse_name(self.name_text)
+
+    @cached_property
+    def search_words(self) -> frozenset[str]:
+        """The words of all its names, translations included."""
+        return frozenset(self.search_text.split())
+
+    @cached_property
+    def vector(self) -> Vector:
+        return to_vector(self.lat, self.lng)
+
+
+class PositionIndex:
+    """The cafés within `radius_meters` of any of `positions`."""
+
+    def __init__(
+        self, profile_id: UUID, positions: Iterable[tuple[float, float]], radius_meters: float
+    ) -> None:
+        radius = radius_meters / EARTH_RADIUS_METERS
+        boxes = [
+            Q(IsInsideCube("position", EnlargedCube(Cube(*to_vector(*position)), radius)))
+            for position in positions
+        ]
+        candidates = _load_candidates(Cafe.objects.visible_to(profile_id), boxes)
+        self._candidates = sorted(candidates, key=attrgetter("lat"))
+        self._radius_meters = radius_meters
+
+    def measure_nearby(self, lat: float, lng: float) -> dict[Candidate, float]:
+        """Return the distance in metres to each café within the radius, nearest first."""
+        radius_degrees = convert_to_degrees(self._radius_meters)
+        start = bisect_left(self._candidates, lat - radius_degrees, key=attrgetter("lat"))
+        end = bisect_right(self._candidates, lat + radius_degrees, key=attrgetter("lat"))
+        origin = to_vector(lat, lng)
+        distances = [
+            (candidate, meters)
+            for candidate in self._candidates[start:end]
+            if (meters := measure_meters(origin, candidate.vector)) <= self._radius_meters
+        ]
+        return dict(sorted(distances, key=lambda entry: entry[1]))
+
+
+class NameIndex:
+    """The open cafés of `cities`. A district owns no cafés, so those around its centre count."""
+
+    def __init__(self, profile_id: UUID, cities: Iterable[City]) -> None:
+        areas = [
+            Q(city=city)
+            | build_radius_filter(Cube(*to_vector(city.lat, city.lng)), DISTRICT_RADIUS_METERS)
+            for city in cities
+        ]
+        open_cafes = Cafe.objects.visible_to(profile_id).filter(is_closed=False)
+        self._candidates_by_key: dict[str, set[Candidate]] = defaultdict(set)
+        self._candidates_by_word: dict[str, set[Candidate]] = defaultdict(set)
+        for candidate in _load_candidates(open_cafes, areas):
+            self._candidates_by_key[candidate.name.key].add(candidate)
+            for word in candidate.search_words:
+                self._candidates_by_word[word].add(candidate)
+
+    def find_branches(self, words: Sequence[str]) -> set[Candidate]:
+        """Return the cafés whose name is `words` or contains them all."""
+        containing = set.intersection(*(self._candidates_by_word[word] for word in words))
+        return containing | self._candidates_by_key["".join(words)]
+
+    def has_name(self, words: Sequence[str]) -> bool:
+        return bool(self._candidates_by_key.get("".join(words)))
+
+
+def _load_candidates(cafes: CafeQuerySet, areas: list[Q]) -> list[Candidate]:
+    if not areas:
+        return []
+    cafes_in_areas = cafes.filter(Q(*areas, _connector=Q.OR))
+    rows = cafes_in_areas.values_list("id", "name", "search_text", "lat", "lng")
+    return [Candidate(*row) for row in rows]

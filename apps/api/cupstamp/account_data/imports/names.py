@@ -1,0 +1,48 @@
+"""Compares the name in a file with a café's name."""
+
+from dataclasses import dataclass
+from difflib import SequenceMatcher
+
+from cupstamp.core.text import fold_text
+
+STOP_WORDS = frozenset({"and", "co", "inc", "ltd", "the"})
+# Sources add and drop these freely: "Two Pups" is "Two Pups Coffee".
+GENERIC_WORDS = frozenset(
+    {"bar", "cafe", "caffe", "coffee", "company", "espresso", "kaffe", "kaffee"}
+    | {"roasters", "roastery", "shop"}
+)
+MIN_SPELLING_SIMILARITY = 0.8
+
+
+@dataclass(frozen=True)
+class Name:
+    words: frozenset[str]
+    distinctive_words: tuple[str, ...]
+    key: str
+
+    def is_same(self, other: "Name") -> bool:
+        """Whether the names differ only in case, accents, spacing or generic words."""
+        return self.key == other.key
+
+    def has_conflicting_generic_words(self, other: "Name") -> bool:
+        """Whether each has a generic word that the other lacks: "Central Bar", "Café Central"."""
+        own_words, other_words = self.words & GENERIC_WORDS, other.words & GENERIC_WORDS
+        return not (own_words <= other_words or other_words <= own_words)
+
+    def is_similar(self, other: "Name") -> bool:
+        """Whether one name contains the other's distinctive words, or is spelled almost alike."""
+        if other.words.issuperset(self.distinctive_words):
+            return True
+        if self.words.issuperset(other.distinctive_words):
+            return True
+        # The first letter rules out most pairs before the slow comparison.
+        return (
+            self.key[0] == other.key[0]
+            and SequenceMatcher(None, self.key, other.key).ratio() >= MIN_SPELLING_SIMILARITY
+        )
+
+
+def parse_name(text: str) -> Name:
+    words = [word for word in fold_text(text).split() if word not in STOP_WORDS] or [text.lower()]
+    distinctive_words = [word for word in words if word not in GENERIC_WORDS] or words
+    return Name(frozenset(words), tuple(distinctive_words), key="".join(distinctive_words))

@@ -1,0 +1,108 @@
+import pytest
+
+from cupstamp.account_data.tests.helpers import build_csv, build_geojson, create_cafe, start_import
+from cupstamp.accounts.tests.factories import ProfileFactory
+from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
+from cupstamp.visits.tests.factories import SavedCafeFactory
+
+
+def describe_first_row(review, cafes):
+    """Return the outcome or skip reason, with the indexes in `cafes` of the row's cafés."""
+    row = review["rows"][0]
+    cafe_ids = [row["cafe"]["id"]] if row["cafe"] else row["candidateIds"]
+    indexes_by_id = {str(cafe.id): index for index, cafe in enumerate(cafes)}
+    return row["skipReason"] or row["outcome"], [indexes_by_id[cafe_id] for cafe_id in cafe_ids]
+
+
+@pytest.mark.parametrize(
+    ("name", "names_and_meters", "expected"),
+    [
+        ("Salt and Light", [("Salt & Light", 20), ("Salt and Light", 1700)], ("matched", [0])),
+        ("Norr Coffee Bar", [("Norr Coffee", 60), ("Bica", 5)], ("matched", [0])),
+        ("Norr Esplanadi", [("Norr", 20)], ("matched", [0])),
+        ("Kaffa Rostery", [("Kaffa Roostery", 20)], ("matched", [0])),
+        ("Norr", [("Norr", 3), ("Norr", 70)], ("matched", [0])),
+        ("Norr", [("Norr", 30), ("Norr", 70)], ("ambiguous", [0, 1])),
+        ("Norr", [("Norr", 200)], ("ambiguous", [0])),
+        ("Norr", [("Bica", 20)], ("ambiguous", [0])),
+        ("", [("Bica", 20)], ("ambiguous", [0])),
+        ("Norr", [("Norr", 300), ("Bica", 60)], ("new", [])),
+        ("", [("Bica", 60)], ("no_cafe_at_position", [])),
+    ],
+)
+def test_row_with_a_position(api_client, name, names_and_meters, expected):
+    cafes = [create_cafe(*arguments) for arguments in names_and_meters]
+
+    review = start_import(api_client, build_csv(name))
+
+    assert describe_first_row(review, cafes) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "cafe_names", "expected"),
+    [
+        ("Two Owls", ["Two Owls Coffee", "Two Cats"], ("matched", [0])),
+        ("HJORNE", ["Café Hjørne"], ("matched", [0])),
+        ("Milllane", ["Mill Lane"], ("matched", [0])),
+        ("喫茶つばめ", ["喫茶つばめ"], ("matched", [0])),
+        ("The Coffee Shop", ["Coffee Shop", "Norr Coffee"], ("matched", [0])),
+        ("Norr", ["Norr", "Norr"], ("ambiguous", [0, 1])),
+        ("Norr", ["Norr Kallio", "Norr"], ("ambiguous", [1, 0])),
+        ("Ada’s Mill Street", ["Ada's", "Ada's Café"], ("ambiguous", [0, 1])),
+        ("Central Bar", ["Café Central"], ("ambiguous", [0])),
+        ("Example Hardware Store", ["Store Street Coffee"], ("not_in_city", [])),
+    ],
+)
+def test_row_without_a_position(api_client, name, cafe_names, expected):
+    cafes = [create_cafe(name, 500 * index) for index, name in enumerate(cafe_names)]
+
+    review = start_import(api_client, f"name\n{name}", cities=[CityFactory()])
+
+    assert describe_first_row(review, cafes) == expected
+
+
+def test_row_without_a_position_needs_a_city(api_client):
+    cafe = create_cafe("Norr")
+
+    review = start_import(api_client, "name\nNorr")
+
+    assert describe_first_row(review, [cafe]) == ("needs_city", [])
+
+
+def test_names_are_matched_only_in_the_chosen_cities(api_client):
+    cities = [CityFactory(name=f"City {lat}", lat=lat) for lat in (10, 20, 30)]
+    cafes = [CafeFactory(name="Norr", city=city) for city in cities]
+
+    review = start_import(api_client, "name\nNorr", cities=cities[:2])
+
+    assert describe_first_row(review, cafes) == ("ambiguous", [0, 1])
+
+
+def test_another_members_private_cafe_is_never_offered(api_client):
+    cafe = create_cafe("Norr", private_to=ProfileFactory())
+
+    review = start_import(api_client, build_geojson({"name": "Norr", "cafeId": str(cafe.id)}))
+
+    assert describe_first_row(review, [cafe]) == ("new", [])
+
+
+def test_saved_cafe_is_skipped(api_client, profile):
+    cafe = SavedCafeFactory(profile=profile, cafe=create_cafe("Norr")).cafe
+
+    review = start_import(api_client, build_csv("Norr"))
+
+    assert describe_first_row(review, [cafe]) == ("already_saved", [0])
+
+
+def test_repeated_row_is_skipped(api_client):
+    create_cafe("Norr")
+
+    review = start_import(api_client, build_csv("Norr", "Norr Coffee"))
+
+    assert [row["skipReason"] for row in review["rows"]] == [None, "duplicate"]
+
+
+def test_progress_counts_every_row(api_client):
+    review = start_import(api_client, build_csv(*["Norr"] * 150))
+
+    assert (review["status"], review["processedCount"], review["totalCount"]) == ("ready", 150, 150)
