@@ -15,21 +15,20 @@ DELIMITERS = ",;\t|"
 HEADER_SEARCH_ROW_COUNT = 50
 HEADER_SEARCH_LENGTH = 20_000
 
+TITLE_HEADINGS = ("title", "titel", "titre", "titulo", "titolo")
 HEADINGS_BY_FIELD = {
-    "name": ("name", "title", "cafe", "cafe name", "coffee shop", "place", "place name"),
-    "note": ("note", "notes", "comment", "comments", "description"),
-    "address": ("address",),
+    "name": (*TITLE_HEADINGS, "name", "cafe", "cafe name", "coffee shop", "place", "place name"),
+    "note": ("note", "notes", "notiz", "nota", "comment", "comments", "kommentar", "description"),
+    "address": ("address", "adresse"),
     "state": ("state", "status"),
-    "lat": ("lat", "latitude"),
-    "lng": ("lng", "lon", "long", "longitude"),
+    "lat": ("lat", "latitude", "latitud", "breitengrad"),
+    "lng": ("lng", "lon", "long", "longitude", "longitud", "langengrad"),
     "position": ("coordinates", "lat lng", "lat lon", "lat long"),
     "url": ("url", "link", "google maps url", "google maps link"),
 }
 FIELDS_BY_HEADING = {
     heading: field for field, headings in HEADINGS_BY_FIELD.items() for heading in headings
 }
-# Takeout translates every heading but "URL", and keeps the order of these columns.
-TAKEOUT_FIELDS = ("name", "note", "url")
 POSITION_SEPARATOR = re.compile(r";\s*|,\s+|,(?=-?\d+\.)|\s(?=-?\d)")
 
 
@@ -90,11 +89,13 @@ def _list_possible_headers(text: str) -> list[Header]:
     return headers
 
 
-def _get_fields(headings: list[str]) -> list[str | None]:
+def _get_fields(cells: list[str]) -> list[str | None]:
     # A heading may end in a unit, as in "Latitude (deg)".
-    fields = [FIELDS_BY_HEADING.get(fold_text(heading.partition("(")[0])) for heading in headings]
-    if fields[2:3] == ["url"] and "name" not in fields:
-        fields[: len(TAKEOUT_FIELDS)] = TAKEOUT_FIELDS
+    headings = [fold_text(cell.partition("(")[0]) for cell in cells]
+    fields = [FIELDS_BY_HEADING.get(heading) for heading in headings]
+    # In every language, a Takeout list starts with the title, the note and "URL".
+    if headings[2:3] == ["url"] and (headings[0] in TITLE_HEADINGS or "name" not in fields):
+        fields[:2] = [fields[0] or "name", fields[1] or "note"]
     return fields
 
 

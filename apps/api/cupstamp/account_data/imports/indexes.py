@@ -11,7 +11,6 @@ from uuid import UUID
 from django.db.models import Q
 
 from cupstamp.account_data.imports.names import Name, parse_name
-from cupstamp.cafes.cafe_counts import DISTRICT_RADIUS_METERS
 from cupstamp.cafes.geometry import (
     EARTH_RADIUS_METERS,
     Cube,
@@ -24,6 +23,9 @@ from cupstamp.cafes.geometry import (
     to_vector,
 )
 from cupstamp.cafes.models import Cafe, CafeQuerySet, City
+
+# A list for a city includes its suburbs, which GeoNames counts as cities of their own.
+SUBURB_RADIUS_METERS = 20_000
 
 
 @dataclass(eq=False)
@@ -78,12 +80,12 @@ class PositionIndex:
 
 
 class NameIndex:
-    """The open cafés of `cities`. A district owns no cafés, so those around its centre count."""
+    """The open cafés in and around `cities`."""
 
     def __init__(self, profile_id: UUID, cities: Iterable[City]) -> None:
         areas = [
             Q(city=city)
-            | build_radius_filter(Cube(*to_vector(city.lat, city.lng)), DISTRICT_RADIUS_METERS)
+            | build_radius_filter(Cube(*to_vector(city.lat, city.lng)), SUBURB_RADIUS_METERS)
             for city in cities
         ]
         open_cafes = Cafe.objects.visible_to(profile_id).filter(is_closed=False)

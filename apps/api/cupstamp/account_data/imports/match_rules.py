@@ -54,10 +54,10 @@ def match_by_position(row: SourceRow, distances: dict[Candidate, float]) -> Matc
         # Its name and position are exact, so a neighbour with another name is another café.
         return _offer_candidates(same_name) or Match(Outcome.NEW)
 
-    similar = [cafe for cafe in distances if _has_similar_name(cafe, name)]
-    likely = {*same_name, *(cafe for cafe in similar if cafe in in_building)}
+    likely = {*same_name, *(cafe for cafe in in_building if _has_similar_name(cafe, name))}
     if len(likely) == 1:
         return Match(Outcome.MATCHED, str(likely.pop().id))
+    similar = [cafe for cafe in distances if _has_similar_name(cafe, name)]
     return _offer_candidates(list(dict.fromkeys(similar + in_building))) or Match(Outcome.NEW)
 
 

@@ -1,6 +1,7 @@
 """The row that both file readers produce, and the parsing of its values."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 from urllib.parse import unquote_plus
 
@@ -19,9 +20,8 @@ URL_POSITION_PATTERNS = (
     re.compile(rf"(?:[?&](?:q|query)=|/search/|/place/){DEGREES}, ?{DEGREES}"),
 )
 COORDINATE_PATTERN = re.compile(
-    r"(?P<sign>[-+−]?)(?P<degrees>\d*[.,]?\d+(?:e[-+]?\d+)?) ?°? ?(?P<hemisphere>[nsew]?)"
+    r"(?P<sign>[-+−]?)(?P<degrees>\d{0,3}[.,]?\d+(?:e[-+]?\d+)?) ?°? ?(?P<hemisphere>[nsew]?)"
 )
-MAX_COORDINATE_LENGTH = 32
 
 
 class InvalidFileError(ValidationError):
@@ -132,7 +132,7 @@ def _parse_position(lat_text: str, lng_text: str) -> tuple[float, float] | None:
 
 
 def _parse_coordinate(text: str, max_degrees: int) -> float:
-    match = len(text) <= MAX_COORDINATE_LENGTH and COORDINATE_PATTERN.fullmatch(text.lower())
+    match = COORDINATE_PATTERN.fullmatch(unicodedata.normalize("NFKC", text).lower())
     if not match or (degrees := float(match["degrees"].replace(",", "."))) > max_degrees:
         raise ValueError(f"text is not a decimal coordinate within ±{max_degrees} degrees.")
     is_negative = match["sign"] in {"-", "−"} or match["hemisphere"] in {"s", "w"}

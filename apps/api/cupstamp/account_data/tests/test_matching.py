@@ -78,6 +78,14 @@ def test_names_are_matched_only_in_the_chosen_cities(api_client):
     assert describe_first_row(review, cafes) == ("ambiguous", [0, 1])
 
 
+def test_branch_in_a_suburb_is_offered_too(api_client):
+    cafes = [create_cafe("Norr"), create_cafe("Norr", 12_000, city=CityFactory(name="Vantaa"))]
+
+    review = start_import(api_client, "name\nNorr", cities=[CityFactory()])
+
+    assert describe_first_row(review, cafes) == ("ambiguous", [0, 1])
+
+
 def test_another_members_private_cafe_is_never_offered(api_client):
     cafe = create_cafe("Norr", private_to=ProfileFactory())
 
