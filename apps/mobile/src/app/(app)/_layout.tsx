@@ -10,6 +10,8 @@ const FORM_ROUTES = [
   'cafes/[cafeId]/log-visit',
   'cafes/[cafeId]/note',
   'visits/[visitId]/edit',
+  'import/city',
+  'import/rows/[rowNumber]',
   'report',
   'settings/edit-profile',
   'share',

@@ -14,6 +14,7 @@ export { InlineError } from './InlineError';
 export { List } from './List';
 export { MenuGroup, MenuRow, RadioRow, SwitchRow } from './MenuRow';
 export { PagedList } from './PagedList';
+export { ProgressBar } from './ProgressBar';
 export { Scores } from './Scores';
 export { Footer, Screen, Toolbar } from './Screen';
 export { ScrollScreen } from './ScrollScreen';

@@ -1,0 +1,198 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCafe } from '@/testing/builders';
+import { buildError, buildPage, NO_CONTENT } from '@/testing/fakeHttp';
+import { buildExport, buildImport, buildImportRow } from '@/testing/importBuilders';
+import { buildCity } from '@/testing/placeBuilders';
+import { advanceTime, renderRoute } from '@/testing/renderRoute';
+import { pressButton, pressControl, typeText } from '@/testing/userActions';
+
+const DOCUMENT = { name: 'Coffee.csv', sizeBytes: 100, file: new Blob(['name']) };
+
+const REVIEW = buildImport({
+  rows: [
+    buildImportRow(),
+    buildImportRow({
+      number: 3,
+      name: 'Norr',
+      outcome: 'ambiguous',
+      cafe: null,
+      candidateIds: ['east', 'west'],
+    }),
+    buildImportRow({ number: 4, name: 'Bica', outcome: 'new', cafe: null }),
+    buildImportRow({
+      number: 5,
+      name: null,
+      outcome: 'skipped',
+      cafe: null,
+      skipReason: 'no_name_or_position',
+    }),
+  ],
+  candidates: [
+    buildCafe({ id: 'east', name: 'Norr East' }),
+    buildCafe({ id: 'west', name: 'Norr West' }),
+  ],
+});
+
+async function chooseFile(cafeImport = REVIEW, document = DOCUMENT) {
+  const app = await renderRoute('/import', {
+    responses: {
+      'POST /imports': { id: cafeImport.id },
+      'GET /imports/{id}': cafeImport,
+      'PUT /imports/{id}/cities': NO_CONTENT,
+      'POST /imports/{id}/confirm': NO_CONTENT,
+      'GET /geocode': buildPage([buildCity()]),
+    },
+  });
+  app.device.pickDocument.mockResolvedValue(document);
+  await pressButton('Choose a file');
+  await advanceTime();
+  return app;
+}
+
+describe('import', () => {
+  it('says that it needs a connection', async () => {
+    await renderRoute('/import', { isOnline: false });
+
+    expect(screen.getByText('You’re offline. Importing needs a connection.')).toBeVisible();
+  });
+
+  it('refuses a file over 10 MB without uploading it', async () => {
+    const { http } = await chooseFile(REVIEW, { ...DOCUMENT, sizeBytes: 10_000_001 });
+
+    expect(screen.getByText(/larger than 10 MB/)).toBeVisible();
+    expect(http.getRequests('POST /imports')).toEqual([]);
+  });
+
+  it('polls the progress of matching', async () => {
+    const matching = buildImport({ status: 'matching', processedCount: 100, totalCount: 5000 });
+    const { http } = await chooseFile(matching);
+
+    http.respond({ 'GET /imports/{id}': { ...matching, processedCount: 2500 } });
+
+    expect(await screen.findByText('2,500 of 5,000')).toBeVisible();
+  });
+
+  it('asks for a city when no row has a position', async () => {
+    const row = buildImportRow({ outcome: 'skipped', cafe: null, skipReason: 'needs_city' });
+    const { http } = await chooseFile(buildImport({ rows: [row] }));
+    await typeText('Search a city', 'ber');
+    await screen.findByText('Berlin');
+
+    await pressButton(/Berlin/);
+
+    expect(http.getRequests('PUT /imports/{id}/cities')).toMatchObject([
+      { body: { cityIds: [2950159] } },
+    ]);
+  });
+
+  it('says why a row was skipped', async () => {
+    await chooseFile();
+
+    expect(screen.getByText('Row 5 · It has no name or position')).toBeVisible();
+  });
+
+  it('confirms exactly the selected rows', async () => {
+    const { http } = await chooseFile();
+    await pressControl('checkbox', /Café Aurora/);
+    await pressControl('checkbox', /Bica/);
+    await pressButton(/Choose from 2 cafés/);
+    await pressControl('radio', /Norr West/);
+    await pressButton('Done');
+
+    await pressButton('Save 2 cafés');
+
+    const choices = [
+      { rowNumber: 3, cafeId: 'west' },
+      { rowNumber: 4, cafeId: null },
+    ];
+    expect(http.getRequests('POST /imports/{id}/confirm')).toMatchObject([{ body: { choices } }]);
+  });
+
+  it('asks before it leaves out an undecided row', async () => {
+    const { device, http } = await chooseFile();
+    device.confirm.mockResolvedValue(false);
+
+    await pressButton('Save 1 café');
+
+    expect(device.confirm.mock.calls).toMatchObject([[{ title: 'Leave out 1 place?' }]]);
+    expect(http.getRequests('POST /imports/{id}/confirm')).toEqual([]);
+  });
+
+  it('keeps the selections across a restart', async () => {
+    const { restartApp } = await chooseFile();
+    await pressControl('checkbox', /Bica/);
+
+    await restartApp('/import');
+
+    expect(screen.getByRole('checkbox', { name: /Bica/ })).toBeChecked();
+  });
+
+  it('leads from the result to the map', async () => {
+    await chooseFile(buildImport({ status: 'saved', savedCount: 2 }));
+
+    await pressButton('Show my map');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('starts again after a failure', async () => {
+    await chooseFile(buildImport({ status: 'failed' }));
+
+    await pressButton('Start again');
+
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  });
+
+  it('asks for the file again after the import expires', async () => {
+    const { http, emitLiveEvent } = await chooseFile();
+    http.respond({ 'GET /imports/{id}': buildError(404) });
+
+    await emitLiveEvent('imports');
+
+    expect(await screen.findByText(/Your last import expired/)).toBeVisible();
+  });
+});
+
+describe('export', () => {
+  const renderExport = (...exports) =>
+    renderRoute('/export', { responses: { 'GET /exports': buildPage(exports) } });
+
+  it('shows progress once started', async () => {
+    const building = buildExport({ status: 'building', processedCount: 20, totalCount: 80 });
+    const { http } = await renderExport();
+    http.respond({ 'POST /exports': building, 'GET /exports': buildPage([building]) });
+
+    await pressButton('Create my export');
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  it('downloads the archive with the access token and shares it', async () => {
+    const { device } = await renderExport(buildExport());
+
+    await pressButton('Save or share (3.4 MB)');
+
+    expect(device.shareRemoteFile).toHaveBeenCalledWith({
+      url: `${device.apiUrl}/exports/export-1/archive`,
+      headers: { Authorization: expect.stringMatching(/^Bearer .+/) },
+      fileName: 'cupstamp-2025-03-14.zip',
+      mimeType: 'application/zip',
+    });
+  });
+
+  it('reports a failed download', async () => {
+    const { device } = await renderExport(buildExport());
+    device.shareRemoteFile.mockRejectedValue(new Error('Connection reset'));
+
+    await pressButton(/Save or share/);
+
+    expect(screen.getByText(/The download didn’t finish/)).toBeVisible();
+  });
+
+  it('reports a failed export', async () => {
+    await renderExport(buildExport({ status: 'failed' }));
+
+    expect(screen.getByText('Your last export didn’t finish. Try again.')).toBeVisible();
+  });
+});
