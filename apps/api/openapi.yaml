@@ -1278,6 +1278,41 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
+  /moderation/photos/{storage_key}:
+    get:
+      operationId: getReportedPhoto
+      description: Serves a photo listed by an open report, whatever its visit's visibility.
+      parameters:
+      - in: path
+        name: storage_key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused; `code` says why.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. A 503 is temporary.
   /photos/{storage_key}:
     get:
       operationId: getPhoto
@@ -1716,7 +1751,8 @@ paths:
   /profiles/suggestions:
     get:
       operationId: getProfileSuggestions
-      description: Lists active members whom the caller does not follow, on one page.
+      description: Lists active members whom the caller does not follow or has just
+        followed.
       tags:
       - profiles
       security:
@@ -1892,42 +1928,6 @@ paths:
       responses:
         '204':
           description: No response body
-        4XX:
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ApiError'
-          description: The request was refused; `code` says why.
-        5XX:
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ApiError'
-          description: The server failed. A 503 is temporary.
-  /reports/{report_id}/photo:
-    get:
-      operationId: getReportedPhoto
-      description: Serves the reported photo while the report is open, whatever its
-        visit's visibility.
-      parameters:
-      - in: path
-        name: report_id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - reports
-      security:
-      - bearerAuth: []
-      responses:
-        '200':
-          content:
-            image/jpeg:
-              schema:
-                type: string
-                format: binary
-          description: ''
         4XX:
           content:
             application/json:
@@ -4011,10 +4011,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/Cafe'
           nullable: true
-        photo:
-          allOf:
-          - $ref: '#/components/schemas/Photo'
-          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
         reportedTexts:
           type: array
           items:
@@ -4035,7 +4035,7 @@ components:
       - createdAt
       - details
       - id
-      - photo
+      - photos
       - reasons
       - reportedTexts
       - targetId
