@@ -1,33 +1,39 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, Subquery
+from django.db.models.functions import JSONObject
 
 from cupstamp.cafes.models import Cafe
 from cupstamp.core.pagination import Page, paginate_queryset
-from cupstamp.visits.models import Photo, Visibility
+from cupstamp.visits.models import Photo, Visibility, Visit, VisitQuerySet
 
-PHOTO_ORDERING = ("-visit_sequence", "id")
+PHOTO_FIELDS = ("id", "storage_key", "width", "height", "hidden")
 
 
 def list_cafe_photos(viewer_id: UUID, cafe_id: UUID, cursor: str | None) -> Page[Photo]:
-    photos = _select_community_photos(viewer_id).filter(visit__cafe_id=cafe_id)
-    return paginate_queryset(photos.select_related("visit__profile"), PHOTO_ORDERING, cursor)
-
-
-def get_cover_photos(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Photo]:
-    """Return the first photo of each café that has one, by café id."""
-    photos = _select_community_photos(viewer_id).filter(visit__cafe_id=OuterRef("id"))
-    first_photo_id = Subquery(photos.order_by(*PHOTO_ORDERING).values("id")[:1])
-    cover_photo_ids = Cafe.objects.filter(id__in=cafe_ids).values(photo_id=first_photo_id)
-    cover_photos = Photo.objects.filter(id__in=cover_photo_ids).annotate(cafe_id=F("visit__cafe"))
-    return {photo.cafe_id: photo for photo in cover_photos}
-
-
-def _select_community_photos(viewer_id: UUID) -> QuerySet[Photo]:
-    """Leave out even the viewer's own photos if they are hidden or private."""
-    return (
-        Photo.objects.visible_to(viewer_id)
-        .filter(hidden=False, visit__hidden=False)
-        .exclude(visit__visibility=Visibility.PRIVATE)
+    photos = (
+        Photo.objects.filter(
+            visit__in=_select_shared_visits(viewer_id), visit__cafe_id=cafe_id, hidden=False
+        )
         .annotate(visit_sequence=F("visit__sequence"))
+        .select_related("visit__profile")
     )
+    return paginate_queryset(photos, ["-visit_sequence", "id"], cursor)
+
+
+def get_cover_photos(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, dict[str, Any] | None]:
+    """Return the fields of each café's first photo in `list_cafe_photos`, by café id."""
+    photos = (
+        _select_shared_visits(viewer_id)
+        .filter(cafe_id=OuterRef("id"), photos__hidden=False)
+        .order_by("-sequence", "photos__id")
+        .values(photo=JSONObject(**{name: f"photos__{name}" for name in PHOTO_FIELDS}))
+    )
+    return dict(Cafe.objects.filter(id__in=cafe_ids).values_list("id", Subquery(photos[:1])))
+
+
+def _select_shared_visits(viewer_id: UUID) -> VisitQuerySet:
+    """Leave out even the viewer's own visits if they are hidden or private."""
+    visits = Visit.objects.visible_to(viewer_id)
+    return visits.filter(hidden=False).exclude(visibility=Visibility.PRIVATE)

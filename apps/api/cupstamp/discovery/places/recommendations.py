@@ -2,15 +2,23 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import BooleanField, F, Func, Max, Q, QuerySet
 
 from cupstamp.discovery.places.area import SearchArea
 from cupstamp.social.selectors import get_followee_ids
-from cupstamp.visits.models import Visit, VisitQuerySet
+from cupstamp.visits.models import Visit
 
 MAX_NAMED_FOLLOWEE_COUNT = 3
+
+
+class IsInArray(Func):
+    template = "%(expressions)s)"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()
 
 
 @dataclass(frozen=True)
@@ -28,22 +36,14 @@ class Recommendation:
 
 def get_recommendations(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Recommendation]:
     """Key by café id, without the cafés that no followee recommends. Recent visitors come first."""
-    latest_visits = (
-        _select_latest_followee_visits(viewer_id)
-        .filter(cafe_id__in=cafe_ids)
-        .values_list(
-            "sequence",
-            "would_go_back",
-            "cafe_id",
-            "profile_id",
-            "profile__display_name",
-            "profile__handle",
-        )
+    rows = (
+        _select_recommendations(viewer_id, Q(cafe_id__in=cafe_ids))
+        .order_by(F("last_visited_on").desc(), "profile_id")
+        .values_list("cafe_id", "profile_id", "profile__display_name", "profile__handle")
     )
     followees_by_cafe_id = defaultdict(list)
-    for _, would_go_back, cafe_id, profile_id, name, handle in sorted(latest_visits, reverse=True):
-        if would_go_back:
-            followees_by_cafe_id[cafe_id].append(Followee(profile_id, name, handle))
+    for cafe_id, profile_id, display_name, handle in rows:
+        followees_by_cafe_id[cafe_id].append(Followee(profile_id, display_name, handle))
     return {
         cafe_id: Recommendation(len(followees), followees[:MAX_NAMED_FOLLOWEE_COUNT])
         for cafe_id, followees in followees_by_cafe_id.items()
@@ -52,19 +52,19 @@ def get_recommendations(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Rec
 
 def select_recommended_cafe_ids(viewer_id: UUID, area: SearchArea) -> QuerySet[Visit, UUID]:
     """Return a subquery of the recommended cafés in the bounding box of `area`."""
-    latest_visits = _select_latest_followee_visits(viewer_id).filter(
-        cafe_lat__range=area.lat_range, cafe_lng__range=area.lng_range
-    )
-    recommending_visits = Visit.objects.filter(
-        id__in=latest_visits.values("id"), would_go_back=True
-    )
-    return recommending_visits.values_list("cafe_id", flat=True)
+    is_in_area = Q(cafe_lat__range=area.lat_range, cafe_lng__range=area.lng_range)
+    return _select_recommendations(viewer_id, is_in_area).values_list("cafe_id", flat=True)
 
 
-def _select_latest_followee_visits(viewer_id: UUID) -> VisitQuerySet:
+def _select_recommendations(viewer_id: UUID, cafe_filter: Q) -> QuerySet[Visit, Any]:
+    """Return one row for each pair of a café and a followee who recommends it."""
+    # With `IN (subquery)`, PostgreSQL may read every visit in a busy city and then join the
+    # followees. With `= ANY(array)`, it searches the index once for each followee.
+    followee_ids = ArraySubquery(get_followee_ids(viewer_id))
     return (
         Visit.objects.visible_to(viewer_id)
-        .filter(profile_id__in=get_followee_ids(viewer_id))
-        .order_by("cafe_id", "profile_id", "-visited_on")
-        .distinct("cafe_id", "profile_id")
+        .filter(cafe_filter, IsInArray("profile_id", followee_ids))
+        .values("cafe_id", "profile_id")
+        .annotate(last_visited_on=Max("visited_on"))
+        .filter(last_visited_on=Max("visited_on", filter=Q(would_go_back=True)))
     )

@@ -2,8 +2,9 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
-from django.db.models import Q
-from django.db.models.functions import Length
+from django.db.models import Q, Value
+from django.db.models.functions import Length, StrIndex
+from django.db.models.lookups import GreaterThan
 from django.utils import timezone
 
 from cupstamp.cafes.hours import is_open_at
@@ -16,7 +17,7 @@ from cupstamp.discovery.places.recommendations import select_recommended_cafe_id
 from cupstamp.discovery.places.selectors import select_explorable_cafes
 
 TRIGRAM_LENGTH = 3
-MAX_WORLDWIDE_MATCH_COUNT = 500
+MAX_CANDIDATE_COUNT = 300
 
 
 @dataclass(frozen=True)
@@ -32,7 +33,7 @@ def search_area(
     """Return the cafés in `area`. A search by name alone fills its last page from elsewhere."""
     cafes = select_explorable_cafes(viewer_id).select_related("stats")
     if filters.name:
-        cafes = cafes.matching_name(filters.name)
+        cafes = _scan_for_name(cafes, filters.name)
     if filters.is_recommended:
         cafes = cafes.filter(id__in=select_recommended_cafe_ids(viewer_id, area))
     if filters.is_open_now:
@@ -54,11 +55,24 @@ def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
 
 
 def _select_worldwide_matches(viewer_id: UUID, name: str) -> CafeQuerySet:
-    """Limit the matches before any sort, because a word such as "cafe" matches most rows."""
-    matches = select_explorable_cafes(viewer_id).matching_name(name)
+    """Take limited candidates from each index, because a word such as "cafe" matches most rows.
+
+    The trigram index cannot find short words, and the prefix index only the start of a name.
+    """
     folded_name = fold_text(name)
-    if all(len(word) < TRIGRAM_LENGTH for word in folded_name.split()):
-        # The trigram index cannot find shorter words; the prefix index can.
-        matches = matches.filter(search_text__startswith=folded_name)
-    match_ids = matches.values("id")[:MAX_WORLDWIDE_MATCH_COUNT]
-    return Cafe.objects.filter(id__in=match_ids).select_related("stats")
+    long_words = " ".join(word for word in folded_name.split() if len(word) >= TRIGRAM_LENGTH)
+    prefix_ids = Cafe.objects.filter(search_text__startswith=folded_name).values("id")
+    trigram_ids = Cafe.objects.matching_name(long_words).values("id")
+    candidate_ids = prefix_ids[:MAX_CANDIDATE_COUNT].union(trigram_ids[:MAX_CANDIDATE_COUNT])
+    cafes = select_explorable_cafes(viewer_id).select_related("stats")
+    return _scan_for_name(cafes.filter(id__in=candidate_ids), name)
+
+
+def _scan_for_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
+    """Match as `matching_name` does, in a form that the trigram index cannot answer.
+
+    PostgreSQL would otherwise read every café in the world for a common word beside a rare one.
+    """
+    words = fold_text(name).split()
+    conditions = [GreaterThan(StrIndex("search_text", Value(word)), 0) for word in words]
+    return cafes.filter(*conditions) if words else cafes.none()

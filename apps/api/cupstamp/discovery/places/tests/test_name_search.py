@@ -75,3 +75,10 @@ def test_search_without_a_position_lists_the_shortest_name_first(api_client):
         ("Kaph", None),
         ("A Kaph of Coffee", None),
     ]
+
+
+def test_short_word_narrows_the_matches_in_another_city(api_client):
+    create_cafe_north(900_000, name="Shoe Lane Coffee")
+    create_cafe_north(900_000, name="Penny Lane")
+
+    assert get_names(search_places(api_client, q="lane co")) == ["Shoe Lane Coffee"]
