@@ -92,7 +92,7 @@ test('a visit that collides with another device’s is merged into it', async ({
   await logVisit(member, cafe, { note: 'From the tablet' });
   await page.context().setOffline(false);
 
-  await page.getByText('1 change needs your attention').last().click();
+  await page.getByRole('button', { name: '1 change needs your attention' }).click();
   await page.getByRole('button', { name: 'Merge visits' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Merge' }).click();
 

@@ -77,6 +77,7 @@ function extractRejectedVisits(draft: Draft, entries: Queue): Map<string, LocalV
     if (mutation.type !== 'createVisit' || status !== 'rejected') continue;
     const visit = draft.visits.get(mutation.visitId);
     if (visit) rejectedVisits.set(visit.id, visit);
+    draft.visits.delete(mutation.visitId);
   }
   return rejectedVisits;
 }

@@ -89,3 +89,13 @@ export const buildFeedVisit = createBuilder<FeedVisit>({
   commentCount: 0,
   isLiked: false,
 });
+
+export const buildProfileDetail = createBuilder<Schemas['ProfileDetail']>({
+  ...buildProfile(),
+  followState: 'none',
+  approvesFollowers: false,
+  followsViewer: false,
+  followerCount: 1,
+  followingCount: 4,
+  passport: { stampCount: 12, cafeCount: 9, cityCount: 3, countryCount: 2 },
+});

@@ -75,8 +75,11 @@ it('does not bring back an edited visit that the server has deleted', () => {
   expect([...visits.keys()]).toEqual(['earlier', 'latest']);
 });
 
-it('keeps a rejected visit', () => {
-  expect(applyMutation(buildVisitCreation(), 'rejected').visits.has('visit-1')).toBe(true);
+it('keeps a rejected visit apart from the stamped ones', () => {
+  const { visits, rejectedVisits } = applyMutation(buildVisitCreation(), 'rejected');
+
+  expect([...visits.keys()]).toEqual(['earlier', 'latest']);
+  expect([...rejectedVisits.keys()]).toEqual(['visit-1']);
 });
 
 it('undoes a rejected deletion', () => {
