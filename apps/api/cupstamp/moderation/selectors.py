@@ -2,13 +2,14 @@ from collections import Counter, defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from cupstamp.cafes.models import Cafe
 from cupstamp.core.pagination import Page, paginate_queryset
 from cupstamp.moderation.models import IS_OPEN, Report
 from cupstamp.visits.models import Photo
+from cupstamp.visits.selectors import build_photo_rows
 
 OLDEST_FIRST = ["created_at", "id"]
 
@@ -35,10 +36,13 @@ def get_report_group_page(cursor: str | None) -> Page[ReportGroup]:
     oldest_ids = open_reports.order_by("target_id", "target_type", *OLDEST_FIRST).distinct(
         "target_id", "target_type"
     )
-    oldest_reports = open_reports.filter(id__in=oldest_ids.values("id"))
-    page = paginate_queryset(
-        oldest_reports.select_related("author", "photo", "cafe"), OLDEST_FIRST, cursor
+    is_of_target = Q(id=OuterRef("photo_id")) | Q(visit=OuterRef("visit_id"))
+    oldest_reports = (
+        open_reports.filter(id__in=oldest_ids.values("id"))
+        .select_related("author", "cafe")
+        .annotate(photo_rows=build_photo_rows(_list_reported_photos().filter(is_of_target)))
     )
+    page = paginate_queryset(oldest_reports, OLDEST_FIRST, cursor)
 
     reports_by_target = defaultdict(list)
     target_ids = [report.target_id for report in page.results]
@@ -51,9 +55,9 @@ def get_report_group_page(cursor: str | None) -> Page[ReportGroup]:
     return Page(groups, page.next)
 
 
-def get_reported_photo(report_id: UUID) -> Photo:
+def get_reported_photo(storage_key: UUID) -> Photo:
     """A moderator's access to the photo ends when the report is settled."""
-    return get_object_or_404(Photo, reports__in=Report.objects.filter(IS_OPEN, id=report_id))
+    return get_object_or_404(_list_reported_photos(), storage_key=storage_key)
 
 
 def get_correctable_cafe(moderator_id: UUID, cafe_id: UUID) -> Cafe:
@@ -61,6 +65,14 @@ def get_correctable_cafe(moderator_id: UUID, cafe_id: UUID) -> Cafe:
     is_reported = Exists(Report.objects.filter(IS_OPEN, cafe=OuterRef("id")))
     cafes = Cafe.objects.visible_to(moderator_id) | Cafe.objects.filter(is_reported)
     return get_object_or_404(cafes, id=cafe_id)
+
+
+def _list_reported_photos() -> QuerySet[Photo]:
+    """Keep the photos with an open report, and those that a visit had when it was reported."""
+    is_on_photo = Q(photo=OuterRef("id"))
+    is_on_visit = Q(visit=OuterRef("visit_id"), created_at__gte=OuterRef("created_at"))
+    open_reports = Report.objects.filter(IS_OPEN, is_on_photo | is_on_visit)
+    return Photo.objects.filter(Exists(open_reports), hidden=False)
 
 
 def _build_group(oldest_report: Report, reports: list[Report]) -> ReportGroup:

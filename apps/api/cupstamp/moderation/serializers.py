@@ -43,7 +43,7 @@ class ReportGroupSerializer(CamelCaseSerializer):
     created_at = serializers.DateTimeField(source="oldest_report.created_at")
     author = ProfileSummarySerializer(source="oldest_report.author", allow_null=True)
     cafe = CafeSerializer(source="oldest_report.cafe", allow_null=True)
-    photo = PhotoSerializer(source="oldest_report.photo", allow_null=True)
+    photos = PhotoSerializer(source="oldest_report.photo_rows", many=True)
     reported_texts = serializers.ListField(
         child=serializers.CharField(), help_text="Each version of the text that was reported."
     )

@@ -85,7 +85,9 @@ def _settle_report(
     apply_outcome: Callable[[Report], None] | None = None,
 ) -> None:
     """Settle every open report on the target. Repeating the same `outcome` changes nothing."""
-    report = get_object_or_404(Report, id=report_id)
+    # In one query, because the author may delete the target before a second one.
+    reports = Report.objects.select_related("author", "visit", "photo__visit", "comment__visit")
+    report = get_object_or_404(reports, id=report_id)
     if report.status == outcome:
         return
     if report.status != ReportStatus.OPEN:

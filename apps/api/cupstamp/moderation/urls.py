@@ -11,9 +11,9 @@ from cupstamp.moderation.views import (
 
 urlpatterns = [
     path("reports", ReportListView.as_view()),
-    path("reports/<uuid:report_id>/photo", ReportedPhotoView.as_view()),
     path("reports/<uuid:report_id>/hide", HideReportedContentView.as_view()),
     path("reports/<uuid:report_id>/dismiss", DismissReportView.as_view()),
     path("reports/<uuid:report_id>/suspend", SuspendReportedAuthorView.as_view()),
     path("moderation/cafes/<uuid:cafe_id>", CafeCorrectionView.as_view()),
+    path("moderation/photos/<uuid:storage_key>", ReportedPhotoView.as_view()),
 ]

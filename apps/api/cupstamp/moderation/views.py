@@ -64,9 +64,9 @@ class ModeratorView(APIView):
 
 class ReportedPhotoView(ModeratorView):
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
-    def get(self, request: Request, report_id: UUID) -> HttpResponse:
-        """Serves the reported photo while the report is open, whatever its visit's visibility."""
-        return build_photo_response(get_reported_photo(report_id).storage_key, "full")
+    def get(self, request: Request, storage_key: UUID) -> HttpResponse:
+        """Serves a photo listed by an open report, whatever its visit's visibility."""
+        return build_photo_response(get_reported_photo(storage_key).storage_key, "full")
 
 
 class HideReportedContentView(ModeratorView):

@@ -45,9 +45,13 @@ def select_own_visits(profile_id: UUID) -> VisitQuerySet:
     return _annotate_photos(Visit.objects.filter(profile_id=profile_id), Photo.objects.all())
 
 
-def _annotate_photos(visits: VisitQuerySet, photos: QuerySet[Photo]) -> VisitQuerySet:
+def build_photo_rows(photos: QuerySet[Photo]) -> ArraySubquery:
+    """Return a subquery of what `PhotoSerializer` reads of each photo, oldest first."""
     photo_row = JSONObject(
         id="id", storage_key="storage_key", width="width", height="height", hidden="hidden"
     )
-    photo_rows = photos.filter(visit=OuterRef("id")).order_by("created_at").values(row=photo_row)
-    return visits.annotate(photo_rows=ArraySubquery(photo_rows))
+    return ArraySubquery(photos.order_by("created_at").values(row=photo_row))
+
+
+def _annotate_photos(visits: VisitQuerySet, photos: QuerySet[Photo]) -> VisitQuerySet:
+    return visits.annotate(photo_rows=build_photo_rows(photos.filter(visit=OuterRef("id"))))

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 from django.core.management import CommandError, call_command
 
@@ -55,6 +57,16 @@ def test_settled_report_rejects_a_different_action(moderator_client):
     response = moderator_client.post(f"/reports/{report.id}/hide")
 
     assert response.json()["code"] == "report_settled"
+
+
+def test_only_one_of_two_concurrent_decisions_applies(run_concurrently, create_client, moderator):
+    path = f"/reports/{file_report(VisitFactory()).id}"
+    hide = partial(create_client(moderator).post, f"{path}/hide")
+    dismiss = partial(create_client(moderator).post, f"{path}/dismiss")
+
+    responses = run_concurrently([hide, dismiss])
+
+    assert sorted(response.status_code for response in responses) == [204, 409]
 
 
 @pytest.mark.parametrize(

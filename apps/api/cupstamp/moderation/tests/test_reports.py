@@ -24,6 +24,10 @@ def post_report(client, target_type, target_id, **fields):
     return client.post("/reports", body)
 
 
+def get_reported_photo(moderator_client, photo):
+    return moderator_client.get(f"/moderation/photos/{photo.storage_key}")
+
+
 def list_groups(moderator_client):
     return moderator_client.get("/reports").json()["results"]
 
@@ -123,40 +127,53 @@ def test_moderator_reads_the_text_as_reported_not_as_edited(create_client, moder
 
 def test_reported_comment_reveals_nothing_of_its_visit(moderator_client):
     comment = CommentFactory(text="Rude", visit__visibility="followers")
+    PhotoFactory(visit=comment.visit)
     file_report(comment, reporter=comment.visit.profile)
 
     [group] = list_groups(moderator_client)
 
-    assert (group["reportedTexts"], group["cafe"], group["photo"]) == (["Rude"], None, None)
+    assert (group["reportedTexts"], group["cafe"], group["photos"]) == (["Rude"], None, [])
 
 
 def test_moderator_sees_a_restricted_photo_only_through_its_report(moderator_client):
     photo = PhotoFactory(visit__visibility="followers")
-    report = file_report(photo, reporter=FollowFactory(followee=photo.visit.profile).follower)
+    file_report(photo, reporter=FollowFactory(followee=photo.visit.profile).follower)
 
-    assert moderator_client.get(f"/reports/{report.id}/photo").content == b"full"
+    assert get_reported_photo(moderator_client, photo).content == b"full"
     assert moderator_client.get(f"/photos/{photo.storage_key}").status_code == 404
 
 
 def test_settled_report_serves_no_photo(moderator_client):
-    report = file_report(PhotoFactory())
+    photo = PhotoFactory()
 
-    moderator_client.post(f"/reports/{report.id}/dismiss")
+    moderator_client.post(f"/reports/{file_report(photo).id}/dismiss")
 
-    assert moderator_client.get(f"/reports/{report.id}/photo").status_code == 404
+    assert get_reported_photo(moderator_client, photo).status_code == 404
 
 
-def test_report_on_a_visit_serves_none_of_its_photos(moderator_client):
-    report = file_report(PhotoFactory().visit)
+def test_reported_visit_shows_only_the_photos_that_the_reporter_saw(moderator_client):
+    photo = PhotoFactory()
+    PhotoFactory(visit=photo.visit, hidden=True)
+    file_report(photo.visit)
+    PhotoFactory(visit=photo.visit)
 
-    assert moderator_client.get(f"/reports/{report.id}/photo").status_code == 404
+    [group] = list_groups(moderator_client)
+
+    assert [row["id"] for row in group["photos"]] == [str(photo.id)]
+
+
+def test_reported_photo_reveals_no_other_photo_of_its_visit(moderator_client):
+    reported_photo, other_photo = PhotoFactory.create_batch(2, visit=VisitFactory())
+    file_report(reported_photo)
+
+    assert get_reported_photo(moderator_client, other_photo).status_code == 404
 
 
 @pytest.mark.parametrize(
     ("method", "path_template"),
     [
         ("GET", "/reports"),
-        ("GET", "/reports/{report.id}/photo"),
+        ("GET", "/moderation/photos/{report.photo.storage_key}"),
         ("POST", "/reports/{report.id}/hide"),
         ("POST", "/reports/{report.id}/dismiss"),
         ("POST", "/reports/{report.id}/suspend"),
