@@ -22,11 +22,12 @@ def create_follow(*, follower_id: UUID, followee_id: UUID) -> None:
         followee=followee,
         defaults={"is_pending": followee.approves_followers},
     )
-    if not is_created:
-        return
-    kind = NotificationKind.FOLLOW_REQUEST if follow.is_pending else NotificationKind.FOLLOW
-    follow.notifications.create(recipient=followee, actor_id=follower_id, kind=kind)
-    _publish_relation_change(follower_id, followee_id)
+    if is_created:
+        kind = NotificationKind.FOLLOW_REQUEST if follow.is_pending else NotificationKind.FOLLOW
+        follow.notifications.create(recipient=followee, actor_id=follower_id, kind=kind)
+        _publish_relation_change(follower_id, followee_id)
+    elif follow.is_pending and not followee.approves_followers:
+        approve_follow(follower_id=follower_id, followee_id=followee_id)
 
 
 @transaction.atomic
@@ -67,12 +68,14 @@ def create_block(*, blocker_id: UUID, blocked_id: UUID) -> None:
     _, is_created = Block.objects.get_or_create(blocker_id=blocker_id, blocked=blocked)
     if not is_created:
         return
-    Follow.objects.filter(
+    deleted_count, _ = Follow.objects.filter(
         Q(follower_id=blocker_id, followee_id=blocked_id)
         | Q(follower_id=blocked_id, followee_id=blocker_id)
     ).delete()
-    # An event would tell the blocked member when it happened.
     _publish_relation_change(blocker_id)
+    # The blocked member gets the event of an ended follow, and none that only a block explains.
+    if deleted_count:
+        _publish_relation_change(blocked_id)
 
 
 def delete_block(*, blocker_id: UUID, blocked_id: UUID) -> None:

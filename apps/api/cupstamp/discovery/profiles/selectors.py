@@ -1,4 +1,5 @@
 from collections import Counter
+from datetime import timedelta
 from heapq import nlargest
 from uuid import UUID
 
@@ -16,6 +17,7 @@ from django.db.models import (
 )
 from django.db.models.functions import Coalesce, JSONObject
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from cupstamp.accounts.models import Profile
 from cupstamp.core.expressions import SubqueryCount
@@ -26,6 +28,8 @@ from cupstamp.social.selectors import list_followees, list_followers, list_visib
 from cupstamp.visits.models import Visit
 
 SUGGESTION_VISIT_COUNT = 200
+# A new followee stays listed this long, so that the rows do not move between two taps on Follow.
+SUGGESTION_RETENTION = timedelta(minutes=10)
 
 
 class FollowState(TextChoices):
@@ -69,10 +73,13 @@ def list_suggested_profiles(viewer_id: UUID) -> list[Profile]:
     """Rank the members whom `viewer_id` does not follow by their share of the latest visits."""
     latest_visits = Visit.objects.public().order_by("-sequence")[:SUGGESTION_VISIT_COUNT]
     visit_counts = Counter(latest_visits.values_list("profile_id", flat=True))
+    earlier_follows = Follow.objects.filter(
+        follower_id=viewer_id, created_at__lt=timezone.now() - SUGGESTION_RETENTION
+    )
     profiles = (
         _annotate_follow_state(list_visible_profiles(viewer_id), viewer_id)
         .filter(id__in=visit_counts.keys() - {viewer_id})
-        .exclude(incoming_follows__follower_id=viewer_id)
+        .exclude(id__in=earlier_follows.values("followee_id"))
         .order_by("handle")
     )
     return nlargest(PAGE_SIZE, profiles, key=lambda profile: visit_counts[profile.id])

@@ -37,7 +37,7 @@ class ProfileSearchView(APIView):
 class ProfileSuggestionsView(APIView):
     @extend_schema(responses=ProfileRowPageSerializer)
     def get(self, request: Request) -> Response:
-        """Lists active members whom the caller does not follow, on one page."""
+        """Lists active members whom the caller does not follow or has just followed."""
         profiles = list_suggested_profiles(get_request_profile(request).id)
         return Response(ProfileRowPageSerializer(Page(profiles, None)).data)
 

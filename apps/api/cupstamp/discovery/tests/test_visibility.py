@@ -171,6 +171,20 @@ def test_read_reveals_only_visible_visits(
     assert build_table(clients, contents, is_revealed) == expected_table
 
 
+@pytest.mark.parametrize(
+    "path_template", sorted({path for path, *_ in READS if path.startswith(("/visits", "/photos"))})
+)
+def test_invisible_visit_is_answered_like_a_missing_one(create_client, profile, path_template):
+    client = create_client(ProfileFactory())
+    content = create_content(profile, visibility="private")
+    path = path_template.format_map(vars(content))
+    invisible_response = client.get(path)
+
+    content.visit.delete()
+
+    assert (invisible_response.status_code, invisible_response.text) == (404, client.get(path).text)
+
+
 @pytest.mark.parametrize(("send_write", "expected_table"), WRITES.values(), ids=WRITES.keys())
 def test_write_finds_only_visible_visits(clients, contents, send_write, expected_table):
     def is_revealed(client, content):

@@ -55,10 +55,16 @@ def test_unknown_member_cannot_be_blocked(api_client):
     assert api_client.put(f"/blocks/{uuid4()}").status_code == 404
 
 
-def test_blocked_member_gets_no_event(api_client, profile, published_events):
+def test_blocked_followers_devices_are_told_to_refetch(api_client, profile, published_events):
     follower = FollowFactory(followee=profile).follower
 
     api_client.put(f"/blocks/{follower.id}")
+
+    assert (follower.id, "people") in published_events
+
+
+def test_blocked_stranger_gets_no_event(api_client, profile, published_events):
+    api_client.put(f"/blocks/{ProfileFactory().id}")
 
     assert {profile_id for profile_id, _ in published_events} == {profile.id}
 

@@ -42,6 +42,20 @@ def test_repeated_follow_keeps_its_approval(api_client, profile):
     assert get_follow_state(api_client, followee) == "following"
 
 
+@pytest.mark.parametrize(
+    ("approves_followers", "expected_state"), [(False, "following"), (True, "requested")]
+)
+def test_repeated_request_waits_only_if_the_member_still_approves_followers(
+    api_client, profile, approves_followers, expected_state
+):
+    followee = ProfileFactory(approves_followers=approves_followers)
+    FollowFactory(follower=profile, followee=followee, is_pending=True)
+
+    api_client.put(f"/follows/{followee.id}")
+
+    assert get_follow_state(api_client, followee) == expected_state
+
+
 def test_member_cannot_follow_themselves(api_client, profile):
     response = api_client.put(f"/follows/{profile.id}")
 

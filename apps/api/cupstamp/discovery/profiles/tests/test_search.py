@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from cupstamp.accounts.tests.factories import ProfileFactory
@@ -54,13 +56,23 @@ def test_suggestions_put_the_most_active_member_first(api_client):
     assert list_handles(api_client, "/profiles/suggestions") == ["regular", "occasional"]
 
 
-def test_suggestions_omit_the_viewer_and_members_related_to_them(api_client, profile):
+def test_suggestions_omit_the_viewer_and_members_related_to_them(create_client, profile, clock):
     VisitFactory(profile=profile)
     VisitFactory(profile=FollowFactory(follower=profile).followee)
     VisitFactory(profile=FollowFactory(follower=profile, is_pending=True).followee)
     VisitFactory(profile=BlockFactory(blocked=profile).blocker)
 
-    assert list_handles(api_client, "/profiles/suggestions") == []
+    clock.shift(timedelta(minutes=11))
+
+    assert list_handles(create_client(profile), "/profiles/suggestions") == []
+
+
+def test_suggestion_stays_listed_right_after_a_follow(api_client):
+    api_client.put(f"/follows/{VisitFactory().profile_id}")
+
+    rows = api_client.get("/profiles/suggestions").json()["results"]
+
+    assert [row["followState"] for row in rows] == ["following"]
 
 
 @pytest.mark.parametrize("visibility", ["followers", "private"])
