@@ -7,6 +7,7 @@ from typing import Any
 from django.core.exceptions import RequestDataTooBig
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
+from psycopg.errors import ForeignKeyViolation
 from rest_framework.exceptions import APIException, NotFound, ParseError, ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -21,6 +22,9 @@ logger = logging.getLogger(__name__)
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     """Return None for an unexpected exception, which Django logs and answers with a 500."""
     if isinstance(exception, Http404):
+        exception = NotFound()
+    elif isinstance(exception.__cause__, ForeignKeyViolation):
+        logger.warning("A write refers to a row that was deleted concurrently: %s", exception)
         exception = NotFound()
     elif isinstance(exception, RequestDataTooBig):
         exception = PayloadTooLargeError()

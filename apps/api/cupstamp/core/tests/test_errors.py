@@ -3,6 +3,8 @@ from unittest.mock import patch
 import pytest
 from django.db import OperationalError
 
+from cupstamp.accounts.models import Session
+
 
 def fail_queries(error):
     return patch("django.db.backends.utils.CursorWrapper.execute", side_effect=error)
@@ -64,6 +66,16 @@ def test_body_of_a_refused_request_is_read_to_its_end(anonymous_client):
     response = anonymous_client.generic("PUT", "/health", b"x" * 200_000)
 
     assert response.wsgi_request.read() == b""
+
+
+@pytest.mark.django_db(transaction=True)
+def test_write_that_refers_to_a_concurrently_deleted_row_is_a_404(api_client):
+    deleted_session = Session()
+
+    with patch("cupstamp.realtime.views.get_request_session", return_value=deleted_session):
+        response = api_client.post("/realtime/tickets")
+
+    assert get_status_and_code(response) == (404, "not_found")
 
 
 def test_database_outage_is_a_503(api_client):
