@@ -1,6 +1,7 @@
 import type { SaveState } from '@/api/types';
 import type { Coordinates } from '@/device';
 import { groupBy } from '@/lib/groupBy';
+import { sortBy } from '@/lib/sortBy';
 import { foldText } from '@/lib/text';
 import type { LocalCafe, LocalVisit, OwnData } from '@/offline/types';
 
@@ -27,12 +28,11 @@ export function getMapEntries({ savedCafes, cafes, visits }: OwnData): MapEntry[
     if (visit.visitedOn > lastVisitedOn) lastVisits.set(visit.cafeId, visit);
   }
 
-  return [...savedCafes.values()]
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
-    .flatMap(({ cafeId, state, note }) => {
-      const cafe = cafes.get(cafeId);
-      return cafe ? { ...cafe, state, note, lastVisit: lastVisits.get(cafeId) ?? null } : [];
-    });
+  const newestFirst = sortBy(savedCafes.values(), ({ updatedAt }) => -Date.parse(updatedAt));
+  return newestFirst.flatMap(({ cafeId, state, note }) => {
+    const cafe = cafes.get(cafeId);
+    return cafe ? { state, note, lastVisit: lastVisits.get(cafeId) ?? null, ...cafe } : [];
+  });
 }
 
 export function countEntriesByState(entries: readonly MapEntry[]): Record<SaveState, number> {
@@ -54,7 +54,7 @@ export function searchEntries(entries: readonly MapEntry[], query: string): read
 }
 
 export function sortByDistance(entries: readonly MapEntry[], origin: Coordinates): MapEntry[] {
-  return [...entries].sort((a, b) => getDistanceMeters(origin, a) - getDistanceMeters(origin, b));
+  return sortBy(entries, (entry) => getDistanceMeters(origin, entry));
 }
 
 export function groupEntriesByCity(entries: readonly MapEntry[]): CityGroup[] {
