@@ -13,3 +13,8 @@
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
