@@ -2,12 +2,13 @@ import type { Recommendation } from '@/api/cafes';
 import { formatCount } from '@/lib/plural';
 import type { LocalCafe } from '@/offline/types';
 
-const MAX_NAMED_FOLLOWEE_COUNT = 2;
+const MAX_SUBJECT_COUNT = 3;
 
 /** Returns text such as "Inês, Tomo and 2 others would go back". */
 export function describeRecommendation({ followees, followeeCount }: Recommendation): string {
+  const nameCount = followeeCount > MAX_SUBJECT_COUNT ? MAX_SUBJECT_COUNT - 1 : followeeCount;
   const subjects = followees
-    .slice(0, MAX_NAMED_FOLLOWEE_COUNT)
+    .slice(0, nameCount)
     .map(({ displayName }) => displayName.replace(/\s.*/, ''));
   if (followeeCount > subjects.length) {
     subjects.push(formatCount(followeeCount - subjects.length, 'other'));

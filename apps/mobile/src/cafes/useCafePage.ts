@@ -1,5 +1,6 @@
 import { useCafePhotos, useCafeVisits } from '@/api/cafes';
 import type { ProfileSummary } from '@/api/types';
+import { useAutoPaging } from '@/api/useAutoPaging';
 import { useMe } from '@/auth/useAccount';
 import { useOwnData } from '@/offline/hooks';
 import { usePendingRelations } from '@/offline/overlays';
@@ -27,6 +28,7 @@ export function useCafePage(cafeId: string, cafe: KnownCafe | undefined) {
     ?.filter(isUnblocked)
     .filter(({ profile }) => profile.id !== me.id);
   const photos = buildPhotoStrip(photosQuery.data?.filter(isUnblocked) ?? [], ownVisits, me);
+  useAutoPaging(visitsQuery, otherVisits?.length === 0);
 
   return { ownVisits, otherVisits, visitsQuery, photos, photosQuery };
 }

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
-import { usePlaces, type Place, type PlaceFilters } from '@/api/places';
-import type { PagedQuery } from '@/api/queries';
+import { usePlaces, type PlaceFilters } from '@/api/places';
 import type { KnownCafe } from '@/cafes/knownCafes';
 import { useKnownCafes } from '@/cafes/useCafe';
 import { useExploreStore } from '@/stores/exploreStore';
@@ -22,12 +21,4 @@ export function useAreaCafes(area: SearchArea, filters: PlaceFilters, now: Date)
   const cafes: KnownCafe[] =
     query.data ?? applyFilters(findCafesNear(knownCafes, area, SEARCH_RADIUS_METERS), filters, now);
   return { query, cafes };
-}
-
-/** Fetches pages for as long as `needsMoreRows`. One is not enough: "Open now" pages can be empty. */
-export function useAutoPaging(query: PagedQuery<Place>, needsMoreRows: boolean): void {
-  const { hasNextPage, isFetching, isError, dataUpdatedAt, fetchNextPage } = query;
-  useEffect(() => {
-    if (needsMoreRows && hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [needsMoreRows, hasNextPage, isFetching, isError, dataUpdatedAt, fetchNextPage]);
 }

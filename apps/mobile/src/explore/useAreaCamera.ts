@@ -5,7 +5,7 @@ import { getDistanceMeters, getRegionAround } from '@/map/regions';
 
 import type { SearchArea } from './searchArea';
 
-const MIN_SPAN_METERS = 800;
+const MIN_SPAN_METERS = 500;
 const SPAN_PER_METER_OF_DISTANCE = 2.5;
 
 /** Keeps a map on `area` with the nearest café in view, unless the member framed it themselves. */

@@ -6,7 +6,7 @@ describe('describeRecommendation', () => {
   it.each([
     [1, 'Inês would go back'],
     [2, 'Inês and Tomo would go back'],
-    [3, 'Inês, Tomo and 1 other would go back'],
+    [3, 'Inês, Tomo and Aino would go back'],
     [12, 'Inês, Tomo and 10 others would go back'],
   ])('writes %d followees as "%s"', (followeeCount, expected) => {
     const followees = ['Inês Costa', 'Tomo', 'Aino Virta']

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +18,7 @@ import type { LocalVisit } from '@/offline/types';
 
 /** Without the status bar. */
 export const COVER_HEIGHT = 200;
-const STAMP_SIZE = 152;
+const STAMP_SIZE = 160;
 /** Lets the next photo show at the edge of the screen. */
 const PHOTO_WIDTH_RATIO = 0.74;
 
@@ -31,7 +32,7 @@ interface CafeCoverProps {
 /** The photo strip, or for a café without photos, its stamp on a tinted ground. */
 export function CafeCover({ cafe, lastVisit, photos, photosQuery }: CafeCoverProps) {
   const height = COVER_HEIGHT + useSafeAreaInsets().top;
-  const backgroundColor = useStampColor(cafe.id);
+  const color = useStampColor(cafe.id);
 
   function loadMorePhotos() {
     if (photosQuery.hasNextPage && !photosQuery.isFetching) void photosQuery.fetchNextPage();
@@ -44,10 +45,9 @@ export function CafeCover({ cafe, lastVisit, photos, photosQuery }: CafeCoverPro
     return <PhotoStrip photos={photos} height={height} onEndReached={loadMorePhotos} />;
   }
   return (
-    <View style={[styles.stampCover, { height }]}>
-      <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor }]} />
+    <LinearGradient colors={[`${color}33`, `${color}0D`]} style={[styles.stampCover, { height }]}>
       <PassportStamp cafe={cafe} visit={lastVisit} size={STAMP_SIZE} />
-    </View>
+    </LinearGradient>
   );
 }
 
@@ -102,6 +102,5 @@ function describePhoto({ profile, visitedOn }: StripPhoto): string {
 
 const styles = StyleSheet.create({
   stampCover: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 16 },
-  tint: { opacity: 0.13 },
   gap: { width: 3 },
 });

@@ -25,7 +25,7 @@ export function CafeSummary({ cafe }: { cafe: LocalCafe }) {
         {formatAddress(cafe) || 'Added by you'}
       </Text>
       {!isClosed && <OpeningHours hours={cafe} />}
-      <ChipRow style={styles.actions}>
+      <ChipRow style={styles.section}>
         <Chip
           label="Directions"
           icon="directions"
@@ -41,11 +41,13 @@ export function CafeSummary({ cafe }: { cafe: LocalCafe }) {
         />
       </ChipRow>
       {isClosed && (
-        <Banner
-          tone="accent"
-          icon="store-off-outline"
-          message="This café has closed for good. Its visits and stamps stay."
-        />
+        <View style={styles.section}>
+          <Banner
+            tone="accent"
+            icon="store-off-outline"
+            message="This café has closed for good. Its visits and stamps stay."
+          />
+        </View>
       )}
     </View>
   );
@@ -57,5 +59,5 @@ function reportFailure(result: Promise<void>): void {
 
 const useStyles = createStyles(({ spacing }) => ({
   summary: { gap: spacing.xxs },
-  actions: { marginTop: spacing.sm },
+  section: { marginTop: spacing.sm },
 }));

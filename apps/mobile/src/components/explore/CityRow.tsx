@@ -28,9 +28,9 @@ export function CityRow({ city, onChoose }: CityRowProps) {
       <View style={styles.names}>
         <Text variant="bodyStrong">{city.name}</Text>
         <Text variant="caption" color="textSecondary">
-          {describeCityLocation(city)}
-          {city.distanceMeters !== undefined &&
-            ` · ${formatDistance(city.distanceMeters, measurementSystem)}`}
+          {city.distanceMeters === undefined
+            ? describeCityLocation(city)
+            : `${city.countryName} · ${formatDistance(city.distanceMeters, measurementSystem)}`}
         </Text>
       </View>
       {city.cafeCount > 0 && (

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useAutoPaging } from '@/api/useAutoPaging';
 import type { KnownCafe } from '@/cafes/knownCafes';
 import { PagedList, RowsSkeleton, SectionLabel } from '@/components/ui';
-import { useAreaCafes, useAutoPaging } from '@/explore/useAreaCafes';
+import { useAreaCafes } from '@/explore/useAreaCafes';
 import { useNow } from '@/hours/useNow';
 import { createStyles } from '@/theme';
 

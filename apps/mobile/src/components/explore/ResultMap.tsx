@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
+import type { PlaceFilters } from '@/api/places';
+import { useAutoPaging } from '@/api/useAutoPaging';
 import { CafeMap } from '@/components/map/CafeMap';
-import { Card, Chip, ErrorState } from '@/components/ui';
+import { Banner, Card, Chip } from '@/components/ui';
 import type { Coordinates } from '@/device';
-import { getVisibleRadiusMeters, hasMovedFrom } from '@/explore/searchArea';
-import { useAreaCafes, useAutoPaging } from '@/explore/useAreaCafes';
+import { getVisibleRadiusMeters, hasMovedFrom, type SearchArea } from '@/explore/searchArea';
+import { useAreaCafes } from '@/explore/useAreaCafes';
 import { useAreaCamera } from '@/explore/useAreaCamera';
 import { useNow } from '@/hours/useNow';
 import { getDistanceMeters } from '@/map/regions';
@@ -13,18 +15,26 @@ import { useOwnData } from '@/offline/hooks';
 import { createStyles, useTheme } from '@/theme';
 
 import { CafeRow } from './CafeRow';
-import { NoCafesState, type AreaResultsProps } from './NoCafesState';
 import { DataCredit } from './ResultsFooter';
 import { SearchErrorBanner } from './SearchErrorBanner';
 
 const MAX_PIN_COUNT = 100;
 
-interface ResultMapProps extends AreaResultsProps {
+interface ResultMapProps {
+  area: SearchArea;
+  filters: PlaceFilters;
   userPosition: Coordinates | null;
+  onChooseArea: (area: SearchArea) => void;
+  onShowList: () => void;
 }
 
-export function ResultMap({ userPosition, ...props }: ResultMapProps) {
-  const { area, filters, onChooseArea } = props;
+export function ResultMap({
+  area,
+  filters,
+  userPosition,
+  onChooseArea,
+  onShowList,
+}: ResultMapProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const now = useNow();
@@ -41,19 +51,11 @@ export function ResultMap({ userPosition, ...props }: ResultMapProps) {
     cafes.length < MAX_PIN_COUNT && loadedRadius < getVisibleRadiusMeters(region),
   );
 
-  function renderCardContent() {
-    const selectedCafe = cafes.find(({ id }) => id === selectedCafeId);
-    if (selectedCafe) return <CafeRow cafe={selectedCafe} origin={area} now={now} />;
-    if (cafes.length > 0 || hasMoved) return null;
-    if (query.error) {
-      return (
-        <ErrorState title="The cafés didn’t load" error={query.error} onRetry={query.refetch} />
-      );
-    }
-    return query.isPending || query.hasNextPage ? null : <NoCafesState {...props} />;
-  }
+  const selectedCafe = cafes.find(({ id }) => id === selectedCafeId);
+  const isEmpty = query.data?.length === 0 && !query.hasNextPage;
+  // While there are pins to show, the sync banner is enough to explain a missing connection.
+  const hasFailed = query.isError && (cafes.length === 0 || !query.error.isOffline);
 
-  const cardContent = renderCardContent();
   return (
     <View style={styles.container}>
       <CafeMap
@@ -66,8 +68,15 @@ export function ResultMap({ userPosition, ...props }: ResultMapProps) {
         onRegionChange={setRegion}
       />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-        {cafes.length > 0 && query.error?.isOffline === false && (
-          <SearchErrorBanner query={query} />
+        {hasFailed && <SearchErrorBanner query={query} />}
+        {isEmpty && (
+          <Banner
+            tone="accent"
+            icon="coffee-outline"
+            message="No cafés to show here."
+            actionLabel="See options"
+            onPress={onShowList}
+          />
         )}
         <View style={styles.status}>
           {hasMoved && (
@@ -82,9 +91,11 @@ export function ResultMap({ userPosition, ...props }: ResultMapProps) {
             <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />
           )}
         </View>
-        {cardContent ? (
+        {selectedCafe ? (
           <Card isFloating style={styles.card}>
-            <ScrollView alwaysBounceVertical={false}>{cardContent}</ScrollView>
+            <ScrollView alwaysBounceVertical={false}>
+              <CafeRow cafe={selectedCafe} origin={area} now={now} />
+            </ScrollView>
           </Card>
         ) : (
           <DataCredit />

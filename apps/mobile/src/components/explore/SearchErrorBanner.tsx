@@ -7,7 +7,7 @@ export function SearchErrorBanner({ query }: { query: PagedQuery<Place> }) {
     <Banner
       tone="danger"
       icon="alert-circle-outline"
-      message="The search failed. These cafés are from your phone."
+      message="The search failed, so cafés may be missing."
       actionLabel="Retry"
       onPress={() => void query.refetch()}
     />

@@ -69,7 +69,9 @@ export function Suggestions({ text, area, onChooseArea }: SuggestionsProps) {
       {error && (
         <Banner
           icon="refresh"
-          message={error.isOffline ? 'Only cafés on your phone can be found.' : error.message}
+          message={
+            error.isOffline ? 'You’re offline. Searching the cafés on your phone.' : error.message
+          }
           actionLabel="Retry"
           onPress={() => void Promise.all([cityQuery.refetch(), cafeQuery.refetch()])}
         />

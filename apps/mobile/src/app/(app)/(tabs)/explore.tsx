@@ -45,11 +45,15 @@ export default function ExploreScreen() {
         />
       );
     }
-    const onClearFilters = () => setFilters(NO_FILTERS);
-    const props = { area, filters, onChooseArea: showArea, onClearFilters };
-    if (isMapShown) return <ResultMap {...props} userPosition={position} />;
+    const props = { area, filters, onChooseArea: showArea };
+    if (isMapShown) {
+      return (
+        <ResultMap {...props} userPosition={position} onShowList={() => setIsMapShown(false)} />
+      );
+    }
     // The key starts each new search at the top of its list.
-    return <ResultList key={JSON.stringify([area, filters])} {...props} />;
+    const key = JSON.stringify([area, filters]);
+    return <ResultList key={key} {...props} onClearFilters={() => setFilters(NO_FILTERS)} />;
   }
 
   const actions = (
@@ -89,9 +93,9 @@ export default function ExploreScreen() {
               onChange={setFilters}
             />
             <LocationNote status={positionStatus} onPress={() => void chooseMyPosition()} />
+            <SyncBanner />
           </>
         )}
-        <SyncBanner />
       </Toolbar>
       {renderContent()}
     </Screen>

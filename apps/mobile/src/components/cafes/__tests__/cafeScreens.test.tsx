@@ -62,7 +62,10 @@ describe('the café page', () => {
 
     await pressButton('Report');
 
-    expect(screen.getSearchParams()).toMatchObject({ targetType: 'visit', targetId: 'visit-jonas' });
+    expect(screen.getSearchParams()).toMatchObject({
+      targetType: 'visit',
+      targetId: 'visit-jonas',
+    });
   });
 
   it('reports a photo from the viewer', async () => {
@@ -71,7 +74,10 @@ describe('the café page', () => {
 
     await pressButton('Report photo');
 
-    expect(screen.getSearchParams()).toMatchObject({ targetType: 'photo', targetId: 'photo-jonas' });
+    expect(screen.getSearchParams()).toMatchObject({
+      targetType: 'photo',
+      targetId: 'photo-jonas',
+    });
   });
 
   it("opens a saved café offline, with the member's visits", async () => {

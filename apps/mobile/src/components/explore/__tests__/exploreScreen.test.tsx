@@ -187,6 +187,15 @@ describe('the map', () => {
     expect(getLastSearch(http)).toMatchObject({ lat: 60.2, lng: 25 });
   });
 
+  it('leads from an area without cafés to the offer to add one', async () => {
+    await renderExplore({ responses: { 'GET /places/search': buildPage([]) } });
+    await pressButton('Show map');
+
+    await pressButton(/No cafés to show here/);
+
+    expect(screen.getByRole('button', { name: 'Add a café' })).toBeVisible();
+  });
+
   it('is not offered in a build without one', async () => {
     await renderExplore({ MapView: null });
 
