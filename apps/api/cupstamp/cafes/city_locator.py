@@ -13,6 +13,7 @@ from tzfpy import get_tz
 
 from cupstamp.cafes.geometry import EARTH_RADIUS_METERS, Vector, to_vector
 from cupstamp.cafes.models import City
+from cupstamp.core.errors import ServiceUnavailableError
 
 SEARCH_RADIUS_KM = 60
 DISTANT_SEARCH_RADIUS_METERS = 500_000
@@ -20,9 +21,8 @@ EARTH_RADIUS_KM = EARTH_RADIUS_METERS / 1000
 OTHER_ADMIN_AREA_DIVISOR = 5
 
 
-class CitiesNotLoadedError(Exception):
-    def __init__(self) -> None:
-        super().__init__("The city table is empty. Run `manage.py load_dataset` first.")
+class CitiesNotLoadedError(ServiceUnavailableError):
+    default_detail = "The server has no cities. Run `manage.py load_dataset` first."
 
 
 class Locality(TypedDict):

@@ -1,4 +1,8 @@
-from collections import Counter, defaultdict
+"""Closes the cafés that are gone from a file's area, which is decided city by city."""
+
+from collections import defaultdict
+from dataclasses import dataclass, field
+from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F, QuerySet
@@ -9,50 +13,71 @@ from cupstamp.cafes.osm.elements import Position, compute_bounds
 from cupstamp.cafes.osm.reader import CafeExtract
 from cupstamp.cafes.osm.tags import PLACE_ID_PREFIX
 
+MAX_OUTLIER_RATIO = 0.02
+
+
+@dataclass
+class CityCoverage:
+    """Compares a city's stored cafés with a file and its bounding box."""
+
+    present_count: int = 0
+    missing_ids_inside: list[UUID] = field(default_factory=list)
+    missing_ids_outside: list[UUID] = field(default_factory=list)
+
+    def list_removed_ids(self, *, has_declared_bounds: bool) -> list[UUID]:
+        # The box of a country includes parts of its neighbours, whose cafés the file lacks.
+        if len(self.missing_ids_inside) > self.present_count:
+            return []
+        # A box drawn around the file's cafés shrinks when the outermost café is removed.
+        has_few_outliers = len(self.missing_ids_outside) <= MAX_OUTLIER_RATIO * self.present_count
+        if has_few_outliers and not has_declared_bounds:
+            return self.missing_ids_inside + self.missing_ids_outside
+        return self.missing_ids_inside
+
 
 @transaction.atomic
 def close_missing_cafes(extract: CafeExtract) -> int:
-    """Close the imported cafés in the extract's area that it lacks, and return their count.
-
-    The bounding box of a country includes parts of its neighbours. So a city is part of the area
-    only if the extract has at least half of its stored cafés inside the box.
-    """
-    place_ids = {record.place_id for record in extract.records} | extract.place_ids_without_position
-    present_counts: Counter[int] = Counter()
-    missing_ids_by_city = defaultdict(list)
-    rows = _list_closable_cafes(extract).values_list("id", "city_id", "provider_place_id")
-    for cafe_id, city_id, place_id in rows.iterator():
-        if place_id in place_ids:
-            present_counts[city_id] += 1
-        else:
-            missing_ids_by_city[city_id].append(cafe_id)
-
-    missing_cafes = Cafe.objects.filter(
-        id__in=[
-            cafe_id
-            for city_id, missing_ids in missing_ids_by_city.items()
-            if present_counts[city_id] >= len(missing_ids)
-            for cafe_id in missing_ids
-        ]
-    ).exclude(corrected_fields__contains=["is_closed"])
-    closed_count = missing_cafes.update(
+    """Return the count of closed cafés."""
+    has_declared_bounds = extract.metadata.bounds is not None
+    removed_ids = [
+        cafe_id
+        for coverage in _measure_coverage(extract)
+        for cafe_id in coverage.list_removed_ids(has_declared_bounds=has_declared_bounds)
+    ]
+    cafes = Cafe.objects.filter(id__in=removed_ids)
+    closed_count = cafes.update(
         is_closed=True, last_fetched_at=extract.metadata.snapshot_at or F("last_fetched_at")
     )
-    for cafe in missing_cafes.iterator():
+    for cafe in cafes.iterator():
         refresh_cafe_counts_around(cafe)
     return closed_count
 
 
-def _list_closable_cafes(extract: CafeExtract) -> QuerySet[Cafe]:
+def _measure_coverage(extract: CafeExtract) -> list[CityCoverage]:
     bounds = extract.metadata.bounds or compute_bounds(
         Position(record.lat, record.lng) for record in extract.records
     )
-    if bounds is None:
-        return Cafe.objects.none()
-    cafes = Cafe.objects.listed().filter(
-        provider_place_id__startswith=PLACE_ID_PREFIX,
-        lat__range=(bounds.south, bounds.north),
-        lng__range=(bounds.west, bounds.east),
+    place_ids = {record.place_id for record in extract.records} | extract.place_ids_without_position
+    coverage_by_city: dict[int, CityCoverage] = defaultdict(CityCoverage)
+    rows = _list_closable_cafes(extract).values_list(
+        "id", "city_id", "provider_place_id", "lat", "lng"
+    )
+    for cafe_id, city_id, place_id, lat, lng in rows.iterator():
+        coverage = coverage_by_city[city_id]
+        if place_id in place_ids:
+            coverage.present_count += 1
+        elif bounds and bounds.south <= lat <= bounds.north and bounds.west <= lng <= bounds.east:
+            coverage.missing_ids_inside.append(cafe_id)
+        else:
+            coverage.missing_ids_outside.append(cafe_id)
+    return list(coverage_by_city.values())
+
+
+def _list_closable_cafes(extract: CafeExtract) -> QuerySet[Cafe]:
+    cafes = (
+        Cafe.objects.listed()
+        .filter(provider_place_id__startswith=PLACE_ID_PREFIX)
+        .exclude(corrected_fields__contains=["is_closed"])
     )
     if snapshot_at := extract.metadata.snapshot_at:
         return cafes.exclude(last_fetched_at__gt=snapshot_at)

@@ -40,7 +40,7 @@ class FileMetadata:
     snapshot_at: datetime | None = None
     bounds: Bounds | None = None
     # Overpass sends what it has found so far when a query fails, with the error as a remark.
-    query_error: str | None = None
+    query_error: str = ""
 
     def is_older_than(self, fetched_at: datetime | None) -> bool:
         """Return False when either time is unknown."""

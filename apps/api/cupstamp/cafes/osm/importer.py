@@ -86,7 +86,7 @@ class CafeImporter:
 
     def _lock_stored_cafes(self, center: Position, records: list[CafeRecord]) -> dict[str, Cafe]:
         """Return the stored café of each record that has one, by the record's place id."""
-        cafes = Cafe.objects.select_for_update(no_key=True)
+        cafes = Cafe.objects.select_for_update(no_key=True).order_by("id")
         stored_cafes = cafes.in_bulk(
             [record.place_id for record in records], field_name="provider_place_id"
         )

@@ -28,7 +28,7 @@ def read_json_document(document: object) -> tuple[FileMetadata, list[OsmElement]
             return _read_feature_collection(document)
     except KeyError as error:
         raise OsmFileError(f"has an element without the key {error}") from error
-    except (AttributeError, IndexError, TypeError, ValueError) as error:
+    except (AttributeError, IndexError, OverflowError, TypeError, ValueError) as error:
         raise OsmFileError(f"has a malformed element: {error}") from error
     raise OsmFileError('has neither "elements" (Overpass JSON) nor "features" (GeoJSON)')
 
@@ -41,11 +41,11 @@ def _read_overpass_result(result: JsonObject) -> tuple[FileMetadata, list[OsmEle
     elements = [
         OsmElement(row["type"], int(row["id"]), tags, compute_center(_list_positions(row, rows)))
         for row in rows.values()
-        if has_cafe_tags(tags := _parse_tags(row.get("tags")))
+        if _is_candidate(tags := _parse_tags(row.get("tags")))
     ]
     metadata = FileMetadata(
         snapshot_at=parse_timestamp(result.get("osm3s", {}).get("timestamp_osm_base")),
-        query_error=result.get("remark"),
+        query_error=" ".join((result.get("remark") or "").split()),
     )
     return metadata, elements
 
@@ -71,7 +71,7 @@ def _read_feature_collection(collection: JsonObject) -> tuple[FileMetadata, list
     elements = [
         _parse_feature(feature, tags)
         for feature in collection["features"]
-        if has_cafe_tags(tags := _parse_tags(feature.get("properties")))
+        if _is_candidate(tags := _parse_tags(feature.get("properties")))
     ]
     return FileMetadata(snapshot_at=parse_timestamp(collection.get("timestamp"))), elements
 
@@ -90,6 +90,11 @@ def _flatten_coordinates(coordinates: list[Any]) -> Iterator[Position]:
     else:
         for part in coordinates:
             yield from _flatten_coordinates(part)
+
+
+def _is_candidate(tags: Tags) -> bool:
+    # A query selected these elements, so other amenities are counted as skipped, not ignored.
+    return "amenity" in tags or has_cafe_tags(tags)
 
 
 def _parse_tags(properties: JsonObject | None) -> Tags:

@@ -42,14 +42,14 @@ def read_extract(path: Path) -> CafeExtract:
         raise OsmFileError(f"is not valid JSON: {error}") from error
     except READ_ERRORS as error:
         raise OsmFileError(f"cannot be read: {error}") from error
-    if not extract.records and not extract.skip_counts:
+    if not extract.records and extract.skip_counts.keys() <= {SkipReason.NOT_A_CAFE}:
         cause = extract.metadata.query_error or "expected amenity=cafe or shop=coffee"
         raise OsmFileError(f"contains no OpenStreetMap cafés: {cause}")
     return extract
 
 
 def read_elements(path: Path) -> tuple[FileMetadata, Iterable[OsmElement]]:
-    """Return the elements that have a café's tags. The suffix of `path` selects the format."""
+    """Return the elements that may be cafés. The suffix of `path` selects the format."""
     if not path.is_file():
         raise OsmFileError("is not a file" if path.exists() else "does not exist")
     if path.stat().st_size == 0:

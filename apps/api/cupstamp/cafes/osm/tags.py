@@ -25,6 +25,7 @@ class SkipReason(StrEnum):
     NO_ID = "no OpenStreetMap id"
     NO_NAME = "no name"
     NO_POSITION = "no position"
+    NOT_A_CAFE = "not a café"
     OUTDATED = "older than the stored data"
 
 
@@ -52,6 +53,8 @@ def build_place_id(element: OsmElement) -> str:
 def parse_cafe(element: OsmElement) -> CafeRecord | SkipReason:
     tags = element.tags
     names = _list_names(tags)
+    if not has_cafe_tags(tags):
+        return SkipReason.NOT_A_CAFE
     if _is_cannabis_shop(tags):
         return SkipReason.CANNABIS_SHOP
     if _is_disused(tags):

@@ -22,6 +22,15 @@ def test_missing_cafe_is_closed_only_on_request(import_elements, close_missing, 
     assert list_closed_names() == expected
 
 
+def test_outermost_cafe_of_a_fully_covered_city_is_closed(import_elements):
+    central_nodes = [build_node(node_id) for node_id in range(1, 51)]
+    import_elements(*central_nodes, build_node(51, lat=60.2))
+
+    import_elements(*central_nodes, close_missing=True)
+
+    assert list_closed_names() == ["Café 51"]
+
+
 def test_closed_cafe_leaves_its_citys_count(import_elements):
     import_elements(*CORNER_NODES, INNER_NODE)
 

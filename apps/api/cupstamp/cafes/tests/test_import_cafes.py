@@ -40,6 +40,12 @@ def test_summary_counts_every_outcome_and_skip_reason(import_elements):
     assert summary == "1 created, 1 updated, 1 unchanged, 3 skipped (no name: 2, duplicate: 1)"
 
 
+def test_other_amenities_in_a_query_result_are_counted_as_skipped(import_elements):
+    summary = import_elements(build_node(1), build_node(2, amenity="restaurant"))
+
+    assert summary == "1 created, 0 updated, 0 unchanged, 1 skipped (not a café: 1)"
+
+
 def test_repeated_import_changes_no_row(import_elements):
     import_elements(build_node(), snapshot_at="2025-01-01T00:00:00Z")
     expected_row = Cafe.objects.values().get()
