@@ -1,13 +1,23 @@
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from copy import copy
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import transaction
 from rest_framework.exceptions import NotFound
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts_around
-from cupstamp.cafes.city_locator import find_locality
+from cupstamp.cafes.city_locator import CityLocator, Locality, find_locality
+from cupstamp.cafes.grid import CELL_RADIUS_METERS, group_by_cell
 from cupstamp.cafes.models import Cafe, build_cafe_search_text
+
+
+class NewCafe(NamedTuple):
+    cafe_id: UUID
+    name: str
+    lat: float
+    lng: float
+    address: str | None = None
 
 
 def add_cafe(
@@ -20,23 +30,23 @@ def add_cafe(
     address: str | None = None,
 ) -> tuple[Cafe, bool]:
     """Return the café and whether it was created. Only profile_id sees it until `publish_cafe`."""
-    cafe, is_created = Cafe.objects.get_or_create(
-        id=cafe_id,
-        defaults={
-            "provider_place_id": f"member:{cafe_id}",
-            "name": name,
-            "search_text": build_cafe_search_text(name),
-            "address": address or "",
-            "lat": lat,
-            "lng": lng,
-            "added_by_id": profile_id,
-            "private_to_id": profile_id,
-            **find_locality(lat, lng),
-        },
-    )
+    new_cafe = NewCafe(cafe_id, name, lat, lng, address)
+    values = _build_field_values(profile_id, new_cafe, find_locality(lat, lng))
+    cafe, is_created = Cafe.objects.get_or_create(id=cafe_id, defaults=values)
     if cafe.added_by_id != profile_id:
         raise NotFound
     return cafe, is_created
+
+
+def add_cafes_in_bulk(profile_id: UUID, new_cafes: Iterable[NewCafe]) -> None:
+    """Add cafés as `add_cafe` does, ignoring the ids that are already stored."""
+    for center, rows in group_by_cell(new_cafes).items():
+        locator = CityLocator.load_area(*center, CELL_RADIUS_METERS)
+        cafes = [
+            Cafe(**_build_field_values(profile_id, row, locator.find_locality(row.lat, row.lng)))
+            for row in rows
+        ]
+        Cafe.objects.bulk_create(cafes, ignore_conflicts=True)
 
 
 def publish_cafe(cafe: Cafe) -> None:
@@ -69,6 +79,21 @@ def correct_cafe(cafe_id: UUID, corrections: Mapping[str, object]) -> Cafe:
 
     _refresh_counts_on_commit(cafe)
     return cafe
+
+
+def _build_field_values(profile_id: UUID, cafe: NewCafe, locality: Locality) -> dict[str, object]:
+    return {
+        "id": cafe.cafe_id,
+        "provider_place_id": f"member:{cafe.cafe_id}",
+        "name": cafe.name,
+        "search_text": build_cafe_search_text(cafe.name),
+        "address": cafe.address or "",
+        "lat": cafe.lat,
+        "lng": cafe.lng,
+        "added_by_id": profile_id,
+        "private_to_id": profile_id,
+        **locality,
+    }
 
 
 def _refresh_counts_on_commit(cafe: Cafe) -> None:

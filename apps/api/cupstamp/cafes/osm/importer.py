@@ -9,16 +9,13 @@ from django.db import transaction
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts
 from cupstamp.cafes.city_locator import CityLocator, Locality
+from cupstamp.cafes.grid import CELL_RADIUS_METERS, CellCenter, group_by_cell
 from cupstamp.cafes.models import Cafe, City
 from cupstamp.cafes.osm.addresses import format_address
 from cupstamp.cafes.osm.duplicates import build_name_key, is_same_site
-from cupstamp.cafes.osm.elements import Position
 from cupstamp.cafes.osm.reader import CafeExtract
 from cupstamp.cafes.osm.tags import CafeRecord, SkipReason
 
-CELL_SIZE_DEGREES = 0.5
-# From a cell's centre to its corner at the equator, plus the radius of a district.
-CELL_RADIUS_METERS = 42_000
 BATCH_SIZE = 1000
 
 
@@ -40,11 +37,8 @@ class CafeImporter:
 
     def import_cafes(self, on_progress: Callable[[int], None] | None = None) -> ImportCounts:
         """`on_progress` receives the number of records processed so far."""
-        records_by_cell = defaultdict(list)
-        for record in self._records:
-            records_by_cell[_get_cell_center(record)].append(record)
         processed_count = 0
-        for center, records in sorted(records_by_cell.items()):
+        for center, records in sorted(group_by_cell(self._records).items()):
             self._import_cell(center, records)
             processed_count += len(records)
             if on_progress:
@@ -52,7 +46,7 @@ class CafeImporter:
         return self._counts
 
     @transaction.atomic
-    def _import_cell(self, center: Position, records: list[CafeRecord]) -> None:
+    def _import_cell(self, center: CellCenter, records: list[CafeRecord]) -> None:
         locator = CityLocator.load_area(*center, CELL_RADIUS_METERS)
         stored_cafes = self._lock_stored_cafes(center, records)
         city_ids = {cafe.city_id for cafe in stored_cafes.values()}
@@ -84,7 +78,7 @@ class CafeImporter:
         self._counts.updated += len(updated)
         self._counts.unchanged += len(unchanged)
 
-    def _lock_stored_cafes(self, center: Position, records: list[CafeRecord]) -> dict[str, Cafe]:
+    def _lock_stored_cafes(self, center: CellCenter, records: list[CafeRecord]) -> dict[str, Cafe]:
         """Return the stored café of each record that has one, by the record's place id."""
         cafes = Cafe.objects.select_for_update(no_key=True).order_by("id")
         stored_cafes = cafes.in_bulk(
@@ -96,7 +90,9 @@ class CafeImporter:
             stored_cafes[place_ids_by_cafe_id[cafe.id]] = cafe
         return stored_cafes
 
-    def _match_remapped_cafes(self, center: Position, records: list[CafeRecord]) -> dict[UUID, str]:
+    def _match_remapped_cafes(
+        self, center: CellCenter, records: list[CafeRecord]
+    ) -> dict[UUID, str]:
         """Find records stored under another id: redrawn by a mapper, or first added by a member."""
         if not records:
             return {}
@@ -116,13 +112,6 @@ class CafeImporter:
         if snapshot_at := self._metadata.snapshot_at:
             cafe_ids = [cafe.id for cafe in cafes if cafe.last_fetched_at != snapshot_at]
             Cafe.objects.filter(id__in=cafe_ids).update(last_fetched_at=snapshot_at)
-
-
-def _get_cell_center(record: CafeRecord) -> Position:
-    return Position(
-        round(record.lat / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES,
-        round(record.lng / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES,
-    )
 
 
 def _build_field_values(record: CafeRecord, locality: Locality) -> dict[str, object]:

@@ -6,7 +6,7 @@ from rest_framework.exceptions import NotFound
 from cupstamp.accounts.tests.factories import ProfileFactory
 from cupstamp.cafes.models import Cafe, City
 from cupstamp.cafes.serializers import CafeCorrectionSerializer
-from cupstamp.cafes.services import add_cafe, correct_cafe, publish_cafe
+from cupstamp.cafes.services import NewCafe, add_cafe, add_cafes_in_bulk, correct_cafe, publish_cafe
 from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
 
 pytestmark = pytest.mark.usefixtures("helsinki")
@@ -40,6 +40,21 @@ def test_add_with_another_members_cafe_id_is_not_found(profile):
 
     with pytest.raises(NotFound):
         add_cafe(profile_id=profile.id, **NEW_CAFE)
+
+
+def test_bulk_add_assigns_each_cafe_its_own_city(profile):
+    CityFactory(name="Tampere", lat=61.5, lng=23.8)
+
+    add_cafes_in_bulk(profile.id, [NewCafe(**NEW_CAFE), NewCafe(uuid4(), "Pala", 61.5, 23.8)])
+
+    city_names = dict(profile.private_cafes.values_list("name", "city_name"))
+    assert city_names == {"Kaffa": "Helsinki", "Pala": "Tampere"}
+
+
+def test_bulk_add_stores_a_repeated_id_once(profile):
+    add_cafes_in_bulk(profile.id, [NewCafe(**NEW_CAFE), NewCafe(**NEW_CAFE)])
+
+    assert Cafe.objects.count() == 1
 
 
 def test_published_cafe_counts_for_its_city(profile, django_capture_on_commit_callbacks):
