@@ -76,9 +76,9 @@ export function useApiQuery<Path extends ApiPath<'get'>>(
   const fetchBody = useFetcher(path, params);
   return useQuery({
     queryKey: queryKeys.request(path, params),
-    queryFn: ({ signal }) => fetchBody(signal),
+    queryFn: ({ signal }) => fetchBody(signal) as Promise<ResponseBody<'get', Path>>,
     ...resolveOptions(options),
-  }) as UseQueryResult<ResponseBody<'get', Path>>;
+  });
 }
 
 /** Reads a `{results, next}` list. `data` holds the rows of every loaded page. */

@@ -47,7 +47,7 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
   // Deleting an account can expire its sign-in just before `signOut` is called.
   let lastProfileId: string | null = null;
 
-  function openAccount(me: Me) {
+  function openAccount(me: Me): Account {
     const profileId = me.id;
     lastProfileId = profileId;
     const onExpire = ({ code }: RequestError) =>
@@ -55,6 +55,7 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
     const credentials = createCredentials({ profileId, transport, secureStorage, onExpire });
     const account = createAccount({ profileId, credentials, connectivity, device });
     store.setState({ me, account, isExpired: false });
+    return account;
   }
 
   function closeAccount({ isExpired }: { isExpired: boolean }) {
@@ -83,7 +84,7 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
     await saveTokens(secureStorage, { ...tokens, profileId: me.id });
     storedMe.write(me);
     lastVerification = null;
-    openAccount(me);
+    openAccount(me).credentials.store.setState({ tokens });
   }
 
   function signOut() {

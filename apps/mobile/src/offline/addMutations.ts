@@ -6,9 +6,9 @@ import type { Mutation, MutationOf, Queue, QueueEntry } from './types';
 export type CreateEntry = (mutation: Mutation) => QueueEntry;
 
 /**
- * Appends `mutations`, and rewrites or removes the unsynced entries that they make obsolete, so that
- * their content is never published. A rewritten entry gets a new id: the response to an attempt
- * that is still in flight then no longer applies to it.
+ * Appends `mutations`, and rewrites or removes the unsynced entries that they make obsolete, whose
+ * content is then never published. A rewritten entry gets a new id, so that the response to an
+ * attempt still in flight no longer applies to it.
  */
 export function addMutations(queue: Queue, mutations: Mutation[], createEntry: CreateEntry): Queue {
   return mutations.reduce((result, mutation) => addMutation(result, mutation, createEntry), queue);

@@ -99,7 +99,6 @@ function applyEntry(draft: Draft, { mutation, queuedAt, status }: QueueEntry) {
       draft.savedCafes.delete(mutation.cafeId);
       break;
     case 'createVisit':
-      if (draft.visits.has(mutation.visitId)) break;
       createVisit(draft, mutation, queuedAt);
       if (status === 'rejected') break;
       setSaveState(draft, mutation.cafe.id, getStateForAnswer(mutation.fields), queuedAt);
@@ -149,7 +148,14 @@ export function getStateForAnswer({ wouldGoBack }: VisitFields): SaveState {
 function createVisit(draft: Draft, mutation: MutationOf<'createVisit'>, createdAt: string) {
   const { visitId: id, cafe, fields } = mutation;
   addCafe(draft, cafe);
-  draft.visits.set(id, { ...fields, id, cafeId: cafe.id, hidden: false, photos: [], createdAt });
+  const visit = draft.visits.get(id) ?? {
+    id,
+    cafeId: cafe.id,
+    hidden: false,
+    photos: [],
+    createdAt,
+  };
+  draft.visits.set(id, { ...visit, ...fields });
 }
 
 function updateVisit(draft: Draft, mutation: MutationOf<'updateVisit'>, updatedAt: string) {
@@ -157,7 +163,7 @@ function updateVisit(draft: Draft, mutation: MutationOf<'updateVisit'>, updatedA
   if (!previous) return;
   const visit = { ...previous, ...mutation.changes };
   draft.visits.set(visit.id, visit);
-  if (visit.wouldGoBack !== previous.wouldGoBack && isLatestVisit(draft, visit)) {
+  if ('wouldGoBack' in mutation.changes && isLatestVisit(draft, visit)) {
     setSaveState(draft, visit.cafeId, getStateForAnswer(visit), updatedAt);
   }
 }

@@ -70,6 +70,9 @@ export function createQueryUpdater(queryClient: QueryClient): SyncObserver {
         patchFeedVisit(mutation.visitId, ({ commentCount }) => ({
           commentCount: Math.max(0, commentCount + difference),
         }));
+      } else if (mutation.type === 'setBlock' && mutation.isBlocked) {
+        // Queries that are off screen are not refetched, and would keep the member's rows.
+        queryClient.removeQueries({ ...matchPaths(VISIT_PATHS), type: 'inactive' });
       }
     },
     onVisitsChange: () => void invalidatePaths(queryClient, VISIT_PATHS),

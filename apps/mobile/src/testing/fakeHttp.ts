@@ -24,8 +24,9 @@ export class FakeResponse {
 export type FakeHandler = (request: FakeRequest) => unknown;
 
 /**
- * Answers by route, such as `'GET /cafes/{id}'`. An answer is a JSON body, a `FakeResponse`, or a
- * function that returns either, possibly as a promise. A function that returns nothing gives a 204.
+ * Answers by route: a regular expression with placeholders, such as `'GET /cafes/{id}'`. An answer
+ * is a JSON body, a `FakeResponse`, or a function that returns either, possibly as a promise. A
+ * function that returns nothing gives a 204.
  */
 export type FakeResponses = Record<string, object | FakeHandler>;
 

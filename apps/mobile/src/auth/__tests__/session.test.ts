@@ -98,13 +98,14 @@ describe('sign-out', () => {
   });
 
   it('revokes the refresh token', async () => {
-    const app = await createHeadlessApp();
-    await app.syncEngine.syncNow();
+    const http = createFakeBackend();
+    const session = createSession(createFakeDevice(), http.adapter);
+    await session.verifyCode(VERIFICATION);
 
-    app.session.signOut();
+    session.signOut();
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(app.http.getRequests('POST /auth/sign-out')).toMatchObject([
+    expect(http.getRequests('POST /auth/sign-out')).toMatchObject([
       { body: { refreshToken: 'refresh-1' } },
     ]);
   });

@@ -45,6 +45,23 @@ it.each([
   expect(applyMutation(mutation).savedCafes.get('cafe-1').state).toBe(expectedState);
 });
 
+it.each([
+  ['creation', buildVisitCreation({ wouldGoBack: true }, 'latest')],
+  ['edit', buildVisitUpdate({ wouldGoBack: true }, 'latest')],
+])(
+  'lets a visit’s %s that the snapshot already holds override an earlier save',
+  (_name, mutation) => {
+    const earlierSave = { type: 'saveCafe', cafe: buildCafe(), state: 'want_to_try' };
+
+    const { savedCafes } = applyMutations(SNAPSHOT, [
+      { mutation: earlierSave, status: 'accepted' },
+      { mutation, status: 'accepted' },
+    ]);
+
+    expect(savedCafes.get('cafe-1').state).toBe('go_back');
+  },
+);
+
 it('keeps the private note when the save state changes', () => {
   const { savedCafes } = applyMutation({ type: 'saveCafe', cafe: buildCafe(), state: 'visited' });
 

@@ -25,9 +25,14 @@ describe('data stored with schema version 1', () => {
 
     expect([...visits.values()]).toMatchObject([
       { id: 'visit-1', note: 'From the journal', cupScore: 5, photos: [] },
-      { id: 'visit-3', note: 'Rejected' },
       { id: 'visit-4', note: 'Waiting', photos: [{ fileName: 'photo-2.jpg' }] },
     ]);
+  });
+
+  it('keeps its rejected visit', async () => {
+    const { rejectedVisits } = (await launchWithFixture()).getOwnData();
+
+    expect(rejectedVisits.get('visit-3').note).toBe('Rejected');
   });
 
   it('shows its saved cafés', async () => {

@@ -1,4 +1,4 @@
-import { buildCafe, buildProfile, buildVisit } from '@/testing/builders';
+import { buildProfile, buildVisit } from '@/testing/builders';
 import { buildError, FakeResponse, NETWORK_FAILURE, NO_RESPONSE } from '@/testing/fakeHttp';
 import { createHeadlessApp, launchHeadlessApp } from '@/testing/headlessApp';
 import { buildVisitCreation, buildVisitUpdate, createPhotoUpload } from '@/testing/mutations';
