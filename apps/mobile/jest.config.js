@@ -12,6 +12,9 @@ const UNTRANSPILED_PACKAGES = [
   'supercluster',
 ];
 
+// Worklets are mocked, and compiling Reanimated's would slow every run with an empty cache.
+const BABEL_PRESETS = [['babel-preset-expo', { reanimated: false, worklets: false }]];
+
 function createProject({ watchPlugins, ...preset }, platform, testFiles) {
   // Tests run the code as the app ships it, through React Compiler.
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
@@ -21,7 +24,7 @@ function createProject({ watchPlugins, ...preset }, platform, testFiles) {
     setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }],
+      '\\.[jt]sx?$': ['babel-jest', { presets: BABEL_PRESETS, caller }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
