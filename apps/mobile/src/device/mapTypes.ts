@@ -19,7 +19,6 @@ export interface MapMarker {
   label: string;
   /** Centred on `position`. */
   content: ReactNode;
-  /** A selected marker is drawn above the others. */
   isSelected: boolean;
   onPress: () => void;
 }

@@ -8,7 +8,7 @@ export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export interface PermissionService {
   getPermission: () => Promise<PermissionState>;
-  /** Shows the system prompt, unless the permission is already granted or blocked. */
+  /** Shows the system prompt, unless the permission is blocked. */
   requestPermission: () => Promise<PermissionState>;
 }
 
@@ -37,7 +37,7 @@ export interface ImageSize {
 }
 
 /** A file as `FormData.append` takes it. */
-export type FormFile = Blob | { uri: string; name: string; type: string };
+type FormFile = Blob | { uri: string; name: string; type: string };
 
 /** Photos kept across restarts. Persist a file's name: its URI changes on an iOS update. */
 export interface PhotoFileStore {

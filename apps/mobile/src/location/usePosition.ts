@@ -48,9 +48,11 @@ export function usePosition(): PositionResult {
   }, [isFocused, location]);
 
   async function requestPosition() {
-    const wasBlocked = (await location.getPermission()) === 'blocked';
+    const permission = await location.getPermission();
+    const wasBlocked = permission === 'blocked';
     // Android also reports "Ask every time" as blocked, and only a request tells them apart.
-    if ((await location.requestPermission()) === 'granted') {
+    // After approximate location was granted, another request would prompt for precise location.
+    if (permission === 'granted' || (await location.requestPermission()) === 'granted') {
       setState({ status: 'locating', position: null });
     }
     const result = await readPosition(location);

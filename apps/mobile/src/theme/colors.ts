@@ -27,7 +27,7 @@ export const lightColors = {
   scrim: 'rgba(36, 22, 14, 0.45)',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
@@ -63,3 +63,8 @@ export const stampColors = {
   light: ['#A8392B', '#1F5C73', '#2F6B3F', '#5B3F8C', '#8A4B14', '#24407A'],
   dark: ['#F08E7E', '#7CC0D8', '#86C996', '#B9A2EA', '#E2A866', '#94B0F0'],
 } as const;
+
+export const mapColors = {
+  light: { land: '#EFE7D9', road: '#FFFCF6', park: '#D6E1C3', water: '#C6DBDE', border: '#CDBDA9' },
+  dark: { land: '#1E1813', road: '#362B21', park: '#1E2819', water: '#17282E', border: '#4A3B2E' },
+};

@@ -4,7 +4,6 @@ import * as Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import type { MapViewProps } from '@/device';
-import { mapColors } from '@/map/mapColors';
 import { useTheme } from '@/theme';
 
 import { addBackdrop } from './backdrop';
@@ -19,7 +18,7 @@ export function LeafletMap({
   onRegionChange,
   onPress,
 }: MapViewProps) {
-  const { scheme } = useTheme();
+  const { mapColors } = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const map = useLeafletMap(containerRef, initialRegion);
   const handleRegionChange = useEffectEvent(onRegionChange);
@@ -39,7 +38,7 @@ export function LeafletMap({
     return () => void map.off(handlers);
   }, [map]);
 
-  useEffect(() => (map ? addBackdrop(map, mapColors[scheme]) : undefined), [map, scheme]);
+  useEffect(() => (map ? addBackdrop(map, mapColors) : undefined), [map, mapColors]);
 
   useEffect(() => {
     if (!map || !userPosition) return;
@@ -53,7 +52,7 @@ export function LeafletMap({
   }, [map, userPosition]);
 
   return (
-    <div ref={containerRef} className="preview-map" data-testid="map">
+    <div ref={containerRef} role="region" aria-label="Map" className="preview-map" data-testid="map">
       {map && markers.map((marker) => <LeafletMarker key={marker.key} map={map} marker={marker} />)}
     </div>
   );

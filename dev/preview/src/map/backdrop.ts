@@ -4,7 +4,7 @@ import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import worldAtlas from 'world-atlas/countries-50m.json';
 
-import type { MapColors } from '@/map/mapColors';
+import type { Theme } from '@/theme';
 
 import helsinki from './helsinki.json';
 
@@ -17,6 +17,7 @@ const ANTARCTICA_ID = '010';
 const AREA_STYLE: Leaflet.PathOptions = { fillOpacity: 1, fillRule: 'nonzero', stroke: false };
 const EDGE_STYLE: Leaflet.PathOptions = { className: 'preview-map-edge', fill: false, weight: 44 };
 
+type MapColors = Theme['mapColors'];
 type CityLayerName = 'water' | 'parks' | keyof typeof ROAD_WIDTHS_METERS;
 
 // TypeScript widens the tuples and literals of imported JSON to arrays and strings.

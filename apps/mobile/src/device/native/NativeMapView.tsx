@@ -1,4 +1,5 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import { useTheme } from '@/theme';
 import type { MapRegion, MapViewProps } from '../mapTypes';
 import { createGoogleMapStyle } from './googleMapStyle';
 import { NativeMarker } from './NativeMarker';
+import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 
 const ANIMATION_DURATION_MS = 350;
 
@@ -31,8 +33,13 @@ export function NativeMapView({
 }: MapViewProps) {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapView>(null);
   const requestedRegionRef = useRef<MapRegion>(null);
+  const [lastRegion, setLastRegion] = useState<Region | null>(null);
+  // On Android, a marker inserted at an occupied index overwrites the library's reference to the
+  // marker at that index, which can then never be removed.
+  const orderedMarkers = useAppendOnlyOrder(markers);
 
   function animateToRegion(region: MapRegion) {
     requestedRegionRef.current = region;
@@ -41,11 +48,13 @@ export function NativeMapView({
   }
   useImperativeHandle(ref, () => ({ animateToRegion }));
 
+  // Android detaches an unfocused screen, and a detached map ignores the removal of its markers.
+  if (Platform.OS === 'android' && !isFocused) return null;
   return (
     <MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={toNativeRegion(initialRegion)}
+      initialRegion={lastRegion ?? toNativeRegion(initialRegion)}
       // Apple Maps takes no custom style; its muted type is the closest.
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       customMapStyle={createGoogleMapStyle(theme)}
@@ -63,6 +72,7 @@ export function NativeMapView({
       }}
       onRegionChangeComplete={(region) => {
         requestedRegionRef.current = null;
+        setLastRegion(region);
         onRegionChange(toMapRegion(region));
       }}
       onPress={({ nativeEvent: { action, coordinate } }) => {
@@ -70,7 +80,7 @@ export function NativeMapView({
         onPress({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
     >
-      {markers.map((marker) => (
+      {orderedMarkers.map((marker) => (
         <NativeMarker key={`${theme.scheme}:${marker.key}`} marker={marker} />
       ))}
     </MapView>

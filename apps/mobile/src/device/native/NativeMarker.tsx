@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import { useTimeout } from '@/lib/useTimeout';
@@ -20,7 +20,8 @@ export function NativeMarker({ marker }: { marker: MapMarker }) {
     <Marker
       coordinate={{ latitude: position.lat, longitude: position.lng }}
       anchor={CENTER_ANCHOR}
-      zIndex={isSelected ? 1 : 0}
+      // React Native sorts native children by `zIndex`, and Android's markers must keep their order.
+      zIndex={isSelected && Platform.OS === 'ios' ? 1 : 0}
       tracksViewChanges={!isDrawn}
       stopPropagation
       onPress={onPress}

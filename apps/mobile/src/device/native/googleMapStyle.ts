@@ -1,13 +1,12 @@
 import type { MapStyleElement } from 'react-native-maps';
 
-import { mapColors } from '@/map/mapColors';
 import type { Theme } from '@/theme';
 
 const HIDDEN = [{ visibility: 'off' }];
 
 /** Later rules override earlier ones. Google's own places are hidden to leave the pins clear. */
-export function createGoogleMapStyle({ colors, scheme }: Theme): MapStyleElement[] {
-  const { land, road, park, water, border } = mapColors[scheme];
+export function createGoogleMapStyle({ colors, mapColors }: Theme): MapStyleElement[] {
+  const { land, road, park, water, border } = mapColors;
   return [
     { elementType: 'geometry', stylers: [{ color: land }] },
     { elementType: 'labels.icon', stylers: HIDDEN },

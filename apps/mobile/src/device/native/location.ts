@@ -5,6 +5,9 @@ import type { Coordinates } from '../mapTypes';
 import type { LocationService } from '../types';
 import { toPermissionState } from './permissions';
 
+/** iOS withholds a fix while it tries to reach `High` indoors. Android uses GPS only from `High`. */
+const ACCURACY = Platform.OS === 'ios' ? Location.Accuracy.Balanced : Location.Accuracy.High;
+
 function toCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
@@ -19,7 +22,7 @@ export const location: LocationService = {
       : Linking.openSettings(),
   getCurrentPosition: () =>
     Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
+      accuracy: ACCURACY,
       // Android's accuracy dialog would otherwise reappear on every return to the app.
       mayShowUserSettingsDialog: false,
     }).then(toCoordinates),

@@ -20,7 +20,8 @@ export default function MapScreen() {
   return (
     <>
       {hasMap && (
-        <View aria-hidden={isListShown} style={StyleSheet.absoluteFill}>
+        // Without `collapsable`, a change of `aria-hidden` would reparent the native map.
+        <View aria-hidden={isListShown} collapsable={false} style={StyleSheet.absoluteFill}>
           <SavedCafeMap
             entries={entries}
             filter={filter}

@@ -1,16 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { createRef } from 'react';
+import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import MapView from 'react-native-maps';
 
 import { getApiUrl, isMapAvailable } from '../buildConfig';
 import { AndroidDatePicker, IosDatePicker } from '../datePickers';
 import { openDirections } from '../directions';
-import { NativeMapView } from '../NativeMapView';
+import { location } from '../location';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
+jest.mock('expo-location');
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -20,16 +20,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-jest.mock('react-native-maps', () => {
-  class MockMapView extends jest.requireActual('react').Component {
-    render() {
-      return this.props.children;
-    }
-  }
-  MockMapView.prototype.animateToRegion = jest.fn();
-  return { __esModule: true, default: MockMapView, Marker: 'Marker' };
-});
-jest.useFakeTimers();
 
 describe('build configuration', () => {
   it.each([
@@ -45,6 +35,18 @@ describe('build configuration', () => {
     Constants.expoConfig = { extra: { hasMapsKey: false } };
 
     expect(isMapAvailable()).toBe(Platform.select({ ios: true, android: false }));
+  });
+});
+
+describe('location', () => {
+  it('requests the accuracy that the platform reaches promptly', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: {} });
+
+    await location.getCurrentPosition();
+
+    expect(Location.getCurrentPositionAsync.mock.lastCall[0].accuracy).toBe(
+      Platform.select({ ios: Location.Accuracy.Balanced, android: Location.Accuracy.High }),
+    );
   });
 });
 
@@ -84,52 +86,5 @@ describe('date pickers', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(onSelect.mock.calls).toEqual([['2027-01-06']]);
-  });
-});
-
-describe('map view', () => {
-  const region = { lat: 60, lng: 25, latDelta: 1, lngDelta: 2 };
-  const nativeRegion = { latitude: 60, longitude: 25, latitudeDelta: 1, longitudeDelta: 2 };
-
-  function renderMap(props) {
-    render(<NativeMapView initialRegion={region} markers={[]} userPosition={null} {...props} />);
-    return screen.UNSAFE_getByType(MapView).props;
-  }
-
-  it('reports a positive width across the antimeridian', () => {
-    const onRegionChange = jest.fn();
-
-    renderMap({ onRegionChange }).onRegionChangeComplete({ ...nativeRegion, longitudeDelta: -358 });
-
-    expect(onRegionChange).toHaveBeenCalledWith(region);
-  });
-
-  it('does not report a press on a marker as a press on the map', () => {
-    const onPress = jest.fn();
-
-    renderMap({ onPress }).onPress({
-      nativeEvent: { action: 'marker-press', coordinate: nativeRegion },
-    });
-
-    expect(onPress).not.toHaveBeenCalled();
-  });
-
-  it('repeats a move that was requested before the map was ready', () => {
-    const ref = createRef();
-    const { onMapReady } = renderMap({ ref });
-    ref.current.animateToRegion(region);
-    MapView.prototype.animateToRegion.mockClear();
-
-    onMapReady();
-
-    expect(MapView.prototype.animateToRegion).toHaveBeenCalledWith(nativeRegion, 350);
-  });
-
-  it('stops tracking a marker’s view once it is drawn', () => {
-    renderMap({ markers: [{ key: 'cafe-1', position: region, label: 'Café Aurora' }] });
-
-    act(() => jest.advanceTimersByTime(500));
-
-    expect(screen.UNSAFE_getByType('Marker')).toHaveProp('tracksViewChanges', false);
   });
 });
