@@ -18,3 +18,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* A phone draws no focus ring; the app's fields show focus with their border. */
+input:not([role='switch']),
+textarea {
+  outline: none;
+}

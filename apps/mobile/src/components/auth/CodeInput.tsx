@@ -38,7 +38,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
         autoFocus
         autoComplete="one-time-code"
-        caretHidden
         keyboardAppearance={scheme}
         keyboardType="number-pad"
         style={styles.input}
@@ -61,6 +60,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   active: { borderWidth: 2, borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The opacity also hides the caret;
+  // `caretHidden` would disable Android's Paste menu.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.surface },
 }));

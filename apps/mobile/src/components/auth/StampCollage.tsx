@@ -7,7 +7,7 @@ import { createStyles } from '@/theme';
 const CANVAS = { width: 390, height: 350 };
 const MAX_HEIGHT_FRACTION = 0.42;
 
-/** Positions are in canvas points. Each id is a seed that gives a different ink and glyph. */
+/** Positions are in canvas points. Each id is a seed that gives a different colour and glyph. */
 const STAMPS = [
   {
     id: '1694',

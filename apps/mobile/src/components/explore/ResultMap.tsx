@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { PlaceFilters } from '@/api/places';
 import { useAutoPaging } from '@/api/useAutoPaging';
 import { CafeMap } from '@/components/map/CafeMap';
-import { Banner, Card, Chip } from '@/components/ui';
+import { Banner, Card, Chip, Spinner } from '@/components/ui';
 import type { Coordinates } from '@/device';
 import { getVisibleRadiusMeters, hasMovedFrom, type SearchArea } from '@/explore/searchArea';
 import { useAreaCafes } from '@/explore/useAreaCafes';
@@ -12,7 +12,7 @@ import { useAreaCamera } from '@/explore/useAreaCamera';
 import { useNow } from '@/hours/useNow';
 import { getDistanceMeters } from '@/map/regions';
 import { useOwnData } from '@/offline/hooks';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { CafeRow } from './CafeRow';
 import { DataCredit } from './ResultsFooter';
@@ -36,7 +36,6 @@ export function ResultMap({
   onShowList,
 }: ResultMapProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const now = useNow();
   const { savedCafes } = useOwnData();
   const { query, cafes } = useAreaCafes(area, filters, now);
@@ -87,9 +86,7 @@ export function ResultMap({
               onPress={() => onChooseArea({ source: 'map', lat: region.lat, lng: region.lng })}
             />
           )}
-          {!hasMoved && query.isFetching && (
-            <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />
-          )}
+          {!hasMoved && query.isFetching && <Spinner label="Loading" style={styles.spinner} />}
         </View>
         {selectedCafe ? (
           <Card isFloating style={styles.card}>

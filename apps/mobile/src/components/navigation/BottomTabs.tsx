@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon, Text, Touchable, UnreadMark, type IconName } from '@/components/ui';
 import { createStyles } from '@/theme';
@@ -16,6 +16,10 @@ const TAB_ICONS: Record<string, [IconName, IconName]> = {
 /** Five labels fit at 320 points up to this scale. iOS shows larger ones on a long press. */
 const MAX_LABEL_SCALE = 1.25;
 
+/** `tablist` has no iOS trait, and Android throws on `tabbar`. */
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function BottomTabs({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
 
@@ -25,7 +29,11 @@ export function BottomTabs({ state, descriptors, navigation, insets }: BottomTab
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const isActive = index === state.index;
         const options = descriptors[route.key]?.options ?? {};

@@ -1,10 +1,10 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, InlineError, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, InlineError, Spinner, Text, Touchable, type IconName } from '@/components/ui';
 import { useDevice } from '@/device';
 import { useCameraPermission } from '@/photos/useCameraPermission';
 import type { DraftPhotos } from '@/photos/useDraftPhotos';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 import { MAX_PHOTO_COUNT } from '@/visits/visitForm';
 
 import { VisitPhoto } from './VisitPhoto';
@@ -21,7 +21,6 @@ const REMOVAL_DIALOG = {
 
 export function PhotoField({ draftPhotos }: { draftPhotos: DraftPhotos }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { confirm } = useDevice();
   const { isDenied, requestAccess } = useCameraPermission();
   const { photos, remainingCount, isAwaitingPhotos } = draftPhotos;
@@ -50,9 +49,7 @@ export function PhotoField({ draftPhotos }: { draftPhotos: DraftPhotos }) {
           </Touchable>
         ))}
         {remainingCount > 0 && isAwaitingPhotos && (
-          <View style={styles.addTile}>
-            <ActivityIndicator aria-label="Adding photo" color={colors.textTertiary} />
-          </View>
+          <Spinner label="Adding photo" style={styles.addTile} />
         )}
         {remainingCount > 0 && !isAwaitingPhotos && (
           <>

@@ -37,6 +37,8 @@ export function Button({
   const contentColor = CONTENT_COLORS[variant];
   return (
     <Touchable
+      // Without a label, Android names the button "busy", also after it has finished loading.
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isLoading || disabled}
       style={[styles.button, styles[size], styles[variant], style]}

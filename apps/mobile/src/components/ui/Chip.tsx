@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View, type Role, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme';
 
@@ -10,18 +10,19 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** When defined, the chip is a checkbox; otherwise it is a button. */
   isSelected?: boolean;
+  /** Defaults to checkbox when `isSelected` is defined, and to button otherwise. */
+  role?: Role;
   icon?: IconName;
   isFloating?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, isFloating }: ChipProps) {
+export function Chip({ label, onPress, isSelected, role, icon, isFloating }: ChipProps) {
   const styles = useStyles();
   const contentColor = isSelected ? 'onPrimary' : 'textPrimary';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.touchTarget}

@@ -7,6 +7,9 @@ import { createStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** A tab's title fits beside two buttons at 320 points up to this scale. */
+const MAX_TITLE_SCALE = 1.25;
+
 /** The large title of a tab. */
 export function TitleHeader({ title, actions }: { title: string; actions?: ReactNode }) {
   const styles = useStyles();
@@ -16,7 +19,7 @@ export function TitleHeader({ title, actions }: { title: string; actions?: React
         role="heading"
         variant="display"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.titles}
       >
         {title}

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PagedQuery } from '@/api/queries';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { List, type ListProps } from './List';
+import { Spinner } from './Spinner';
 
 interface PagedListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem'> {
   query: PagedQuery<Row>;
@@ -23,6 +24,15 @@ interface PagedListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem'
   isErrorCompact?: boolean;
 }
 
+/** By itself, `fetchNextPage` cancels a running refetch, which leaves outdated rows on screen. */
+async function fetchNextPageAfterRefetch(query: PagedQuery<unknown>): Promise<void> {
+  if (query.isRefetching) {
+    const { isError } = await query.refetch({ cancelRefetch: false });
+    if (isError) return;
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** Renders an infinite query with its loading, error, empty, paging and refreshing states. */
 export function PagedList<Row extends { id: string | number }>({
   query,
@@ -37,13 +47,12 @@ export function PagedList<Row extends { id: string | number }>({
   ...props
 }: PagedListProps<Row>) {
   const styles = useStyles();
-  const { colors } = useTheme();
 
   // A failure caused by being offline is reported by the screen's sync banner.
   const hasRefetchFailed = query.isRefetchError && !query.error.isOffline && !query.isFetching;
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (query.hasNextPage) void fetchNextPageAfterRefetch(query);
   }
 
   function renderPlaceholder() {
@@ -77,13 +86,7 @@ export function PagedList<Row extends { id: string | number }>({
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         <>
-          {query.isFetchingNextPage && (
-            <ActivityIndicator
-              aria-label="Loading more"
-              color={colors.accent}
-              style={styles.status}
-            />
-          )}
+          {query.isFetchingNextPage && <Spinner label="Loading more" style={styles.status} />}
           {query.isFetchNextPageError && !query.isFetching && (
             <RetryBanner message="The rest didn’t load." onRetry={loadNextPage} />
           )}

@@ -119,8 +119,6 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   inputAfterIcon: { paddingLeft: spacing.sm },
   multiline: {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -37,7 +37,10 @@ export function ToastHost() {
   useEffect(() => hideToast, []);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       {toast && (
         <Animated.View
           entering={FadeIn.duration(150)}
@@ -49,7 +52,7 @@ export function ToastHost() {
           </Text>
         </Animated.View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -17,7 +17,8 @@ export function Touchable({ role = 'button', disabled, style, ...props }: Toucha
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      // Android keeps a view disabled when the prop changes from true to undefined.
+      disabled={disabled ?? false}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

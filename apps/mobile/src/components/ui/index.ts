@@ -22,6 +22,7 @@ export { SearchBox } from './SearchBox';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl, type Segment } from './SegmentedControl';
 export { LoadingState, RowsSkeleton, SkeletonBlock } from './Skeleton';
+export { Spinner } from './Spinner';
 export { GoBackTag, Tag } from './Tag';
 export { Text } from './Text';
 export { TextField } from './TextField';

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { buildMe } from '@/testing/builders';
 import { buildError, NO_RESPONSE } from '@/testing/fakeHttp';
@@ -33,6 +33,18 @@ describe('route guards', () => {
     await pressButton('Back to Cupstamp');
 
     expect(screen).toHavePathname('/');
+  });
+});
+
+describe('tab bar', () => {
+  it('has the role that the platform’s screen reader supports', async () => {
+    await renderRoute('/');
+
+    const roleProps = Platform.select({
+      ios: { accessibilityRole: 'tabbar' },
+      android: { role: 'tablist' },
+    });
+    expect(within(screen.UNSAFE_getByProps(roleProps)).getAllByRole('tab')).toHaveLength(5);
   });
 });
 
