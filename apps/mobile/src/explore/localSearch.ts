@@ -4,7 +4,7 @@ import type { KnownCafe } from '@/cafes/knownCafes';
 import type { Coordinates } from '@/device';
 import { getOpenStatus } from '@/hours/openStatus';
 import { foldText } from '@/lib/text';
-import { getDistanceMeters } from '@/map/regions';
+import { filterByDistance, sortByDistance } from '@/map/regions';
 
 /** Returns the cafés within `radiusMeters` of `origin`, nearest first. */
 export function findCafesNear(
@@ -12,9 +12,7 @@ export function findCafesNear(
   origin: Coordinates,
   radiusMeters: number,
 ): KnownCafe[] {
-  return cafes
-    .filter((cafe) => getDistanceMeters(origin, cafe) <= radiusMeters)
-    .sort((a, b) => getDistanceMeters(origin, a) - getDistanceMeters(origin, b));
+  return sortByDistance(filterByDistance(cafes, origin, radiusMeters), origin);
 }
 
 export function findCafesByName(cafes: readonly KnownCafe[], query: string): KnownCafe[] {

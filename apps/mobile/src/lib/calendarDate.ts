@@ -15,7 +15,7 @@ export function getToday(): string {
 }
 
 /** Returns "today", "yesterday", "6 Jan", or "19 Nov 2026" for a date in another year. */
-export function formatRelativeDate(calendarDate: string, today = getToday()): string {
+export function formatRelativeDate(calendarDate: string, today: string): string {
   const date = parseCalendarDate(calendarDate);
   const todayDate = parseCalendarDate(today);
   const ageInDays = differenceInCalendarDays(todayDate, date);

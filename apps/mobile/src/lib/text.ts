@@ -1,4 +1,5 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const EXTENDED_LATIN_LETTERS = /[\u00df-\u017f]/g;
 const APOSTROPHES = /['’‘ʼ`]/g;
 
 /** Latin letters that Unicode normalisation does not decompose. */
@@ -17,9 +18,11 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 /** Removes case, accents, apostrophes and extra whitespace, for comparing search text. */
 export function foldText(text: string): string {
-  const baseLetters = text.normalize('NFKD').toLowerCase().replace(COMBINING_ACCENTS, '');
-  return Array.from(baseLetters, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .join('')
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENTS, '')
+    .replace(EXTENDED_LATIN_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(APOSTROPHES, '')
     .replace(/\s+/g, ' ')
     .trim();

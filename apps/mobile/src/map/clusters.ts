@@ -1,6 +1,7 @@
 import Supercluster from 'supercluster';
 
 import type { Coordinates, MapRegion } from '@/device';
+import { sortBy } from '@/lib/sortBy';
 
 import { getDistanceMeters, getLongitudeScale, getRegionContaining } from './regions';
 
@@ -21,7 +22,7 @@ export interface Cluster<Item> {
   items: Item[];
 }
 
-export type ClusterIndex<Item> = Supercluster<{ item: Item }, object>;
+type ClusterIndex<Item> = Supercluster<{ item: Item }, object>;
 
 export function createClusterIndex<Item extends Coordinates>(
   items: readonly Item[],
@@ -49,7 +50,7 @@ export function getVisibleClusters<Item>(
   const degreesPerPoint = region.lngDelta / mapWidth;
   const zoom = Math.min(MAX_ZOOM, Math.round(Math.log2(360 / TILE_SIZE / degreesPerPoint)));
 
-  return index
+  const clusters = index
     .getClusters(getQueryBounds(region), zoom)
     .map(({ geometry, properties }) => {
       const [lng = 0, lat = 0] = geometry.coordinates;
@@ -59,9 +60,9 @@ export function getVisibleClusters<Item>(
           : index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.item);
       return { position: { lat, lng }, items };
     })
-    .flatMap((cluster) => (zoom === MAX_ZOOM ? spreadCluster(cluster, degreesPerPoint) : cluster))
-    .sort((a, b) => getDistanceMeters(region, a.position) - getDistanceMeters(region, b.position))
-    .slice(0, MAX_CLUSTER_COUNT);
+    .flatMap((cluster) => (zoom === MAX_ZOOM ? spreadCluster(cluster, degreesPerPoint) : cluster));
+  const nearestFirst = sortBy(clusters, ({ position }) => getDistanceMeters(region, position));
+  return nearestFirst.slice(0, MAX_CLUSTER_COUNT);
 }
 
 /** Returns the region that a press on a cluster opens: its items, at least one zoom level closer. */

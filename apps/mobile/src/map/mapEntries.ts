@@ -1,11 +1,8 @@
 import type { SaveState } from '@/api/types';
-import type { Coordinates } from '@/device';
 import { groupBy } from '@/lib/groupBy';
 import { sortBy } from '@/lib/sortBy';
 import { foldText } from '@/lib/text';
 import type { LocalCafe, LocalVisit, OwnData } from '@/offline/types';
-
-import { getDistanceMeters } from './regions';
 
 /** A saved café with everything that the Map tab shows of it. */
 export interface MapEntry extends LocalCafe {
@@ -51,10 +48,6 @@ export function searchEntries(entries: readonly MapEntry[], query: string): read
     const text = foldText([name, address, city, countryName, note].join(' '));
     return words.every((word) => text.includes(word));
   });
-}
-
-export function sortByDistance(entries: readonly MapEntry[], origin: Coordinates): MapEntry[] {
-  return sortBy(entries, (entry) => getDistanceMeters(origin, entry));
 }
 
 export function groupEntriesByCity(entries: readonly MapEntry[]): CityGroup[] {

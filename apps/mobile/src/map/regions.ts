@@ -1,4 +1,5 @@
 import type { Coordinates, MapRegion } from '@/device';
+import { sortBy } from '@/lib/sortBy';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -17,6 +18,21 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
       getLongitudeScale(from.lat) *
       getLongitudeScale(to.lat);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function sortByDistance<Item extends Coordinates>(
+  items: readonly Item[],
+  origin: Coordinates,
+): Item[] {
+  return sortBy(items, (item) => getDistanceMeters(origin, item));
+}
+
+export function filterByDistance<Item extends Coordinates>(
+  items: readonly Item[],
+  origin: Coordinates,
+  radiusMeters: number,
+): Item[] {
+  return items.filter((item) => getDistanceMeters(origin, item) <= radiusMeters);
 }
 
 /** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
@@ -54,7 +70,7 @@ export function getRegionContaining(
 
 /** The narrowest range lies opposite the widest gap, and may cross the antimeridian. */
 function getLongitudeRange(positions: readonly Coordinates[]): { west: number; width: number } {
-  const longitudes = positions.map(({ lng }) => lng).sort((a, b) => a - b);
+  const longitudes = positions.map(({ lng }) => lng).sort((first, second) => first - second);
   let range = { west: -180, width: 360 };
   let previousLng = Math.max(...longitudes) - 360;
   for (const lng of longitudes) {

@@ -1,6 +1,6 @@
 import type { Coordinates, MapRegion } from '@/device';
 
-import { getDistanceMeters, getRegionContaining, WORLD_REGION } from './regions';
+import { filterByDistance, getRegionContaining, WORLD_REGION } from './regions';
 
 const CITY_RADIUS_METERS = 25_000;
 
@@ -15,10 +15,7 @@ export function getStartRegion(
   const [firstCafe] = cafes;
   if (!firstCafe) return position ? getRegionContaining([position]) : WORLD_REGION;
 
-  const nearbyCafes = position ? getCafesNear(position, cafes) : [];
-  return getRegionContaining(nearbyCafes.length > 0 ? nearbyCafes : getCafesNear(firstCafe, cafes));
-}
-
-function getCafesNear(origin: Coordinates, cafes: readonly Coordinates[]): Coordinates[] {
-  return cafes.filter((cafe) => getDistanceMeters(origin, cafe) <= CITY_RADIUS_METERS);
+  const nearbyCafes = position ? filterByDistance(cafes, position, CITY_RADIUS_METERS) : [];
+  if (nearbyCafes.length > 0) return getRegionContaining(nearbyCafes);
+  return getRegionContaining(filterByDistance(cafes, firstCafe, CITY_RADIUS_METERS));
 }

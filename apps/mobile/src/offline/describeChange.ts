@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/components/ui';
-import { formatRelativeDate } from '@/lib/calendarDate';
+import { formatRelativeDate, getToday } from '@/lib/calendarDate';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 
 import type { Snapshot } from './snapshot';
@@ -40,7 +40,7 @@ export function describeChange(
   function getVisitName(visitId: string) {
     const visit = findVisit(visitId) ?? snapshot.visits.get(visitId);
     if (!visit) return 'A visit';
-    return `${getCafeName(visit.cafeId)}, ${formatRelativeDate(visit.visitedOn)}`;
+    return `${getCafeName(visit.cafeId)}, ${formatRelativeDate(visit.visitedOn, getToday())}`;
   }
 
   function describeOwnVisit(visitId: string): Pick<ChangeDescription, 'subject' | 'editHref'> {

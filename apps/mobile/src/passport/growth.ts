@@ -2,13 +2,12 @@ import { eachMonthOfInterval, endOfYear, format, max, min, subMonths } from 'dat
 
 import { parseCalendarDate } from '@/lib/calendarDate';
 import { groupBy, type Group } from '@/lib/groupBy';
+import { sortBy } from '@/lib/sortBy';
 import { capitalizeText, foldText } from '@/lib/text';
 
-import type { StampedVisit } from './stamps';
+import type { CountedField, StampedVisit } from './stamps';
 
 const RANKING_LENGTH = 5;
-
-export type GrowthField = 'id' | 'cityId' | 'countryCode';
 
 export interface MonthlyCount {
   /** `YYYY-MM` */
@@ -69,9 +68,10 @@ export function countStampsPerMonth(
 export function countRunningTotals(
   stamps: readonly StampedVisit[],
   months: readonly string[],
-  field: GrowthField,
+  field: CountedField,
   today: string,
 ): MonthlyCount[] {
+  // A later entry replaces an earlier one with the same key, so the oldest stamp remains.
   const oldestStamps = new Map(stamps.map((stamp) => [stamp.cafe[field], stamp]));
   oldestStamps.delete(null);
   let total = 0;
@@ -86,9 +86,9 @@ function rankGroups<Item>(
   groups: Map<string, Group<Item>>,
   getName: (item: Item) => string,
 ): RankedItem[] {
-  return Array.from(groups, ([id, items]) => ({ id, name: getName(items[0]), count: items.length }))
-    .sort((first, second) => second.count - first.count)
-    .slice(0, RANKING_LENGTH);
+  return sortBy(groups, ([, items]) => -items.length)
+    .slice(0, RANKING_LENGTH)
+    .map(([id, items]) => ({ id, name: getName(items[0]), count: items.length }));
 }
 
 export function rankCafes(stamps: readonly StampedVisit[]): RankedItem[] {

@@ -13,7 +13,7 @@ export type PassportRow =
   | { type: 'stamps'; id: string; stamps: StampedVisit[] }
   | { type: 'pageEnd'; id: string };
 
-export function formatFlag(countryCode: string): string {
+function formatFlag(countryCode: string): string {
   return Array.from(countryCode, (letter) =>
     String.fromCodePoint(letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET),
   ).join('');

@@ -1,3 +1,4 @@
+import { sortBy } from '@/lib/sortBy';
 import type { LocalCafe, LocalVisit } from '@/offline/types';
 
 /** Every visit is one stamp. */
@@ -13,27 +14,24 @@ export interface PassportTotals {
   countryCount: number;
 }
 
-function compareNewestFirst({ visit: first }: StampedVisit, { visit: second }: StampedVisit) {
-  if (first.visitedOn !== second.visitedOn) return first.visitedOn < second.visitedOn ? 1 : -1;
-  return first.createdAt < second.createdAt ? 1 : -1;
-}
+/** The café fields whose distinct values are the passport's cafés, cities and countries. */
+export type CountedField = 'id' | 'cityId' | 'countryCode';
 
 /** Returns the member's stamps, newest first. */
 export function listStamps(
   visits: ReadonlyMap<string, LocalVisit>,
   cafes: ReadonlyMap<string, LocalCafe>,
 ): StampedVisit[] {
-  return Array.from(visits.values())
-    .flatMap((visit) => {
-      const cafe = cafes.get(visit.cafeId);
-      return cafe ? [{ visit, cafe }] : [];
-    })
-    .sort(compareNewestFirst);
+  const stamps = Array.from(visits.values()).flatMap((visit) => {
+    const cafe = cafes.get(visit.cafeId);
+    return cafe ? [{ visit, cafe }] : [];
+  });
+  return sortBy(stamps, ({ visit }) => `${visit.visitedOn} ${visit.createdAt}`).reverse();
 }
 
 /** A café that was added offline has no city or country until it has synced. */
 export function countPassport(stamps: readonly StampedVisit[]): PassportTotals {
-  const countDistinct = (field: 'id' | 'cityId' | 'countryCode') =>
+  const countDistinct = (field: CountedField) =>
     new Set(stamps.map(({ cafe }) => cafe[field]).filter((value) => value !== null)).size;
   return {
     stampCount: stamps.length,

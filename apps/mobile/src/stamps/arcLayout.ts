@@ -1,4 +1,4 @@
-export const MAX_ARC_LENGTH = 15;
+const MAX_ARC_LENGTH = 15;
 
 /** Latin, Greek and Cyrillic letters keep their form when drawn one by one; other scripts join. */
 const ARC_CHARACTERS = /^[\u0020-\u024f\u0370-\u052f\u1e00-\u1fff\u2010-\u2026]+$/;

@@ -15,7 +15,7 @@ export interface TextBox {
   height: number;
 }
 
-export interface TextFit {
+interface TextFit {
   fontSize: number;
   maxLineCount: number;
 }

@@ -13,7 +13,7 @@ import { VisitPhoto } from '@/components/photos/VisitPhoto';
 import { PassportStamp } from '@/components/stamps/PassportStamp';
 import { useStampColor } from '@/components/stamps/useStampColor';
 import { Touchable } from '@/components/ui';
-import { formatRelativeDate } from '@/lib/calendarDate';
+import { formatRelativeDate, getToday } from '@/lib/calendarDate';
 import type { LocalVisit } from '@/offline/types';
 
 /** Without the status bar. */
@@ -97,7 +97,7 @@ function PhotoGap() {
 }
 
 function describePhoto({ profile, visitedOn }: StripPhoto): string {
-  return `Photo by ${profile.displayName}, ${formatRelativeDate(visitedOn)}`;
+  return `Photo by ${profile.displayName}, ${formatRelativeDate(visitedOn, getToday())}`;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { Button, Icon, Scores, SectionLabel, Text, Touchable } from '@/component
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { formatCount } from '@/lib/plural';
 import { capitalizeText } from '@/lib/text';
+import { useToday } from '@/lib/useToday';
 import type { LocalVisit } from '@/offline/types';
 import { createStyles } from '@/theme';
 
@@ -14,6 +15,7 @@ const ROW_COUNT_STEP = 10;
 
 export function OwnVisits({ visits }: { visits: LocalVisit[] }) {
   const styles = useStyles();
+  const today = useToday();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <View style={styles.section}>
@@ -26,7 +28,7 @@ export function OwnVisits({ visits }: { visits: LocalVisit[] }) {
         >
           <Text variant="callout" color="textSecondary" numberOfLines={2} style={styles.summary}>
             <Text variant="calloutStrong">
-              {capitalizeText(formatRelativeDate(visit.visitedOn))}
+              {capitalizeText(formatRelativeDate(visit.visitedOn, today))}
             </Text>
             {visit.drink !== null && ` · ${visit.drink}`}
           </Text>

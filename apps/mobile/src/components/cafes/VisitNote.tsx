@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
+import { useToday } from '@/lib/useToday';
 import { openReportForm } from '@/reports/openReportForm';
 import { createStyles } from '@/theme';
 
@@ -21,8 +22,9 @@ const AVATAR_SIZE = 36;
 /** Another member's visit on a café's page. */
 export function VisitNote({ visit }: { visit: CafeVisit }) {
   const styles = useStyles();
+  const today = useToday();
   const { id, profile, drink, visitedOn, note } = visit;
-  const details = [drink, formatRelativeDate(visitedOn)].filter(Boolean).join(' · ');
+  const details = [drink, formatRelativeDate(visitedOn, today)].filter(Boolean).join(' · ');
   const openVisit = () => router.push(`/visits/${id}`);
 
   function showMenu() {

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { PassportCounts } from '@/components/passport/PassportCounts';
-import { Card, Chip, ChipRow, SegmentedControl, Text } from '@/components/ui';
-import { getToday } from '@/lib/calendarDate';
+import { Card, Chip, ChipRow, SegmentedControl, Text, type Segment } from '@/components/ui';
+import { useToday } from '@/lib/useToday';
 import {
   countRunningTotals,
   countStampsPerMonth,
@@ -12,14 +12,13 @@ import {
   listYears,
   rankCafes,
   rankDrinks,
-  type GrowthField,
 } from '@/passport/growth';
-import { countPassport, type StampedVisit } from '@/passport/stamps';
+import { countPassport, type CountedField, type StampedVisit } from '@/passport/stamps';
 
 import { MonthlyChart } from './MonthlyChart';
 import { Ranking } from './Ranking';
 
-const FIELD_SEGMENTS: { value: GrowthField; label: string }[] = [
+const FIELD_SEGMENTS: Segment<CountedField>[] = [
   { value: 'id', label: 'Cafés' },
   { value: 'cityId', label: 'Cities' },
   { value: 'countryCode', label: 'Countries' },
@@ -27,9 +26,9 @@ const FIELD_SEGMENTS: { value: GrowthField; label: string }[] = [
 
 export function GrowthCharts({ stamps }: { stamps: StampedVisit[] }) {
   const [selectedYear, setSelectedYear] = useState<string | null>(null);
-  const [field, setField] = useState<GrowthField>('id');
+  const [field, setField] = useState<CountedField>('id');
   const periodStamps = filterByYear(stamps, selectedYear);
-  const today = getToday();
+  const today = useToday();
   const months = listMonths(stamps, selectedYear, today);
 
   return (
@@ -38,6 +37,7 @@ export function GrowthCharts({ stamps }: { stamps: StampedVisit[] }) {
         {[null, ...listYears(stamps)].map((year) => (
           <Chip
             key={year}
+            role="radio"
             label={year ?? 'All time'}
             isSelected={year === selectedYear}
             onPress={() => setSelectedYear(year)}

@@ -11,14 +11,14 @@ const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 3;
 const VISIBLE_MONTH_COUNT = 12;
 
-interface BarProps extends MonthlyCount {
+interface MonthBarProps extends MonthlyCount {
   maxCount: number;
   minWidth: number;
   color: ColorName;
   hasYearLabel: boolean;
 }
 
-function Bar({ month, count, maxCount, minWidth, color, hasYearLabel }: BarProps) {
+function MonthBar({ month, count, maxCount, minWidth, color, hasYearLabel }: MonthBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const date = parseCalendarDate(`${month}-01`);
@@ -61,7 +61,7 @@ export function MonthlyChart({ counts, color }: { counts: MonthlyCount[]; color:
       data={[...counts].reverse()}
       keyExtractor={({ month }) => month}
       renderItem={({ item }) => (
-        <Bar
+        <MonthBar
           {...item}
           maxCount={maxCount}
           minWidth={chartWidth / VISIBLE_MONTH_COUNT}

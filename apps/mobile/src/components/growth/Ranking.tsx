@@ -19,28 +19,49 @@ export function Ranking({ title, items, unit, onPressItem }: RankingProps) {
   const maxCount = items[0]?.count;
   if (maxCount === undefined) return null;
 
-  const Row = onPressItem ? Touchable : View;
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="subtitle">
         {title}
       </Text>
-      {items.map(({ id, name, count }) => (
-        <Row key={id} accessible onPress={() => onPressItem?.(id)} style={styles.row}>
-          <View style={styles.labels}>
-            <Text variant="calloutStrong" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="number" color="textTertiary">
-              {formatCount(count, unit)}
-            </Text>
+      {items.map((item) => {
+        const row = <RankingRow item={item} unit={unit} maxCount={maxCount} />;
+        return onPressItem ? (
+          <Touchable key={item.id} onPress={() => onPressItem(item.id)}>
+            {row}
+          </Touchable>
+        ) : (
+          <View key={item.id} accessible>
+            {row}
           </View>
-          <View style={styles.track}>
-            <View style={[styles.bar, { flex: count / maxCount }]} />
-          </View>
-        </Row>
-      ))}
+        );
+      })}
     </Card>
+  );
+}
+
+interface RankingRowProps {
+  item: RankedItem;
+  unit: string;
+  maxCount: number;
+}
+
+function RankingRow({ item, unit, maxCount }: RankingRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="calloutStrong" numberOfLines={1} style={styles.name}>
+          {item.name}
+        </Text>
+        <Text variant="number" color="textTertiary">
+          {formatCount(item.count, unit)}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.bar, { flex: item.count / maxCount }]} />
+      </View>
+    </View>
   );
 }
 

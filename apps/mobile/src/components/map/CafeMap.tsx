@@ -20,10 +20,10 @@ import { SAVE_STATE_LABELS } from '@/map/saveStates';
 
 import { CafePin, CenterPin, ClusterPin } from './pins';
 
-/** A selected pin rests this share of the map's height above its middle, clear of its card. */
+/** A selected pin's offset above the centre, as a fraction of the map's height. Clears its card. */
 const SELECTED_PIN_OFFSET = 0.1;
 
-export interface MapCafe extends Coordinates {
+interface MapCafe extends Coordinates {
   id: string;
   name: string;
   /** Null for a café that is not saved. */

@@ -4,6 +4,7 @@ import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
 import { Icon, Scores, Tag, Text } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
+import { useToday } from '@/lib/useToday';
 import type { MapEntry } from '@/map/mapEntries';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 import { createStyles, type TextVariant } from '@/theme';
@@ -18,8 +19,9 @@ interface EntrySummaryProps {
 /** A saved café's picture, name, state, last ratings and private note. */
 export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryProps) {
   const styles = useStyles();
+  const today = useToday();
   const { name, state, note, lastVisit, isClosed } = entry;
-  const visitText = lastVisit && `last visit ${formatRelativeDate(lastVisit.visitedOn)}`;
+  const visitText = lastVisit && `last visit ${formatRelativeDate(lastVisit.visitedOn, today)}`;
   const details = [isClosed && 'Closed for good', locationText, visitText ?? entry.address];
   const detailText = capitalizeText(details.filter(Boolean).join(' · '));
   const tag = (
@@ -30,7 +32,7 @@ export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryP
     <View style={styles.summary}>
       <CafeThumbnail cafe={entry} photo={lastVisit?.photos[0]} />
       <View style={styles.details}>
-        <Text variant={nameVariant} align="left" numberOfLines={2}>
+        <Text variant={nameVariant} numberOfLines={2}>
           {name}
         </Text>
         {detailText !== '' && (

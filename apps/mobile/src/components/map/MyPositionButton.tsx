@@ -17,12 +17,14 @@ interface MyPositionButtonProps {
 
 export function MyPositionButton({ positionResult, onPosition }: MyPositionButtonProps) {
   const { confirm } = useDevice();
-  const { status, requestPosition } = positionResult;
+  const { status, position, requestPosition } = positionResult;
 
   async function showPosition() {
     if (status === 'undetermined' && !(await confirm(RATIONALE_DIALOG))) return;
-    const position = await requestPosition();
+    // A new fix can take seconds, so the known position is shown first.
     if (position) onPosition(position);
+    const currentPosition = await requestPosition();
+    if (currentPosition) onPosition(currentPosition);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Button, Card, Touchable } from '@/components/ui';
+import { Button, Card, Touchable, useAnnouncement } from '@/components/ui';
 import type { MapEntry } from '@/map/mapEntries';
 import { createStyles } from '@/theme';
 
@@ -10,6 +10,7 @@ import { EntrySummary } from './EntrySummary';
 export function PinCard({ entry }: { entry: MapEntry }) {
   const styles = useStyles();
   const openCafe = () => router.push(`/cafes/${entry.id}`);
+  useAnnouncement(entry.name);
   return (
     <Card isFloating style={styles.card}>
       <Touchable role="link" onPress={openCafe}>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 
 import { SyncBanner } from '@/components/offline/SyncBanner';
 import {
@@ -17,14 +16,8 @@ import {
 import { useDevice, type Coordinates } from '@/device';
 import { formatDistance } from '@/explore/distance';
 import { formatCount } from '@/lib/plural';
-import {
-  groupEntriesByCity,
-  searchEntries,
-  sortByDistance,
-  type CityGroup,
-  type MapEntry,
-} from '@/map/mapEntries';
-import { getDistanceMeters } from '@/map/regions';
+import { groupEntriesByCity, searchEntries, type CityGroup, type MapEntry } from '@/map/mapEntries';
+import { getDistanceMeters, sortByDistance } from '@/map/regions';
 import type { StateFilter } from '@/map/useStateFilter';
 import { useSyncNow } from '@/offline/hooks';
 import { createStyles } from '@/theme';
@@ -105,9 +98,11 @@ function isCityGroup(row: CityGroup | MapEntry): row is CityGroup {
 function CityRow({ group }: { group: CityGroup }) {
   const styles = useStyles();
   return (
-    <View style={styles.cityRow}>
-      <SectionLabel label={group.title} detail={formatCount(group.entries.length, 'café')} />
-    </View>
+    <SectionLabel
+      label={group.title}
+      detail={formatCount(group.entries.length, 'café')}
+      style={styles.cityRow}
+    />
   );
 }
 

@@ -60,9 +60,10 @@ function RectangleShape({ name, city, date, glyph, unit, styles }: ShapeProps) {
   );
 }
 
-function OvalShape({ name, city, date, unit, styles }: ShapeProps) {
+function OvalShape({ name, city, date, glyph, unit, styles }: ShapeProps) {
   return (
     <View style={styles.oval}>
+      <Icon name={glyph} size={12 * unit} style={styles.glyph} />
       <StampText style={[styles.city, styles.cityInOval]}>{city}</StampText>
       <FittedName name={name} box={{ width: 80, height: 31 }} unit={unit} styles={styles} />
       <View style={styles.dateBadge}>

@@ -42,9 +42,9 @@ interface ArcTextProps {
 /** Draws each character at one end of a diameter, and rotates the diameter about the centre. */
 export function ArcText({ text, edge, styles }: ArcTextProps) {
   const isBottom = edge === 'bottom';
-  return layOutArc(text, ARC_DEGREES_PER_CHARACTER).map(({ character, angle }) => (
+  return layOutArc(text, ARC_DEGREES_PER_CHARACTER).map(({ character, angle }, index) => (
     <View
-      key={angle}
+      key={index}
       style={[
         styles.arcCharacter,
         isBottom && styles.arcCharacterBottom,

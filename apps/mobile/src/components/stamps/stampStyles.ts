@@ -28,16 +28,20 @@ export function buildStampStyles({ colors, fonts }: Theme, color: string, unit: 
     borderTopRightRadius: topRadius * unit,
   });
 
+  const tint = { backgroundColor: `${color}0F` };
+
   return StyleSheet.create({
-    circle: { ...defineOutline(98, 98, 1.8), borderRadius: 49 * unit },
+    circle: { ...defineOutline(98, 98, 1.8), ...tint, borderRadius: 49 * unit },
     circleInner: { ...defineOutline(60, 60, 0.9), borderRadius: 30 * unit },
-    arch: { ...defineOutline(82, 96, 1.8), ...defineArch(41, 8) },
+    arch: { ...defineOutline(82, 96, 1.8), ...tint, ...defineArch(41, 8) },
     archInner: { ...defineOutline(74, 88, 0.8), ...defineArch(37, 4.5), gap: 1.5 * unit },
-    rectangle: { ...defineOutline(96, 78, 1.8), borderRadius: 9 * unit },
+    rectangle: { ...defineOutline(96, 78, 1.8), ...tint, borderRadius: 9 * unit },
     rectangleInner: { ...defineOutline(88, 70, 0.8), borderRadius: 5 * unit, gap: 2 * unit },
     oval: {
-      ...defineOutline(100, 78, 1.7),
-      gap: 2 * unit,
+      ...defineOutline(100, 86, 1.7),
+      ...tint,
+      gap: 1.5 * unit,
+      paddingBottom: 5 * unit,
       borderRadius: '50%',
       borderStyle: 'dashed',
     },

@@ -1,6 +1,6 @@
 import { buildCafe, buildSavedCafe, buildVisit } from '@/testing/builders';
 
-import { getMapEntries, groupEntriesByCity, searchEntries, sortByDistance } from '../mapEntries';
+import { getMapEntries, groupEntriesByCity, searchEntries } from '../mapEntries';
 
 function buildOwnData({ savedCafes, visits = [] }) {
   return {
@@ -51,14 +51,6 @@ describe('searchEntries', () => {
 
   it('requires every word', () => {
     expect(searchEntries([entry], 'back garden')).toEqual([]);
-  });
-});
-
-describe('sortByDistance', () => {
-  it('puts the nearest café first', () => {
-    const entries = [buildCafe({ id: 'far', lat: 61 }), buildCafe({ id: 'near', lat: 60 })];
-
-    expect(sortByDistance(entries, { lat: 59, lng: 25 })[0].id).toBe('near');
   });
 });
 

@@ -1,4 +1,10 @@
-import { getDistanceMeters, getRegionAround, getRegionContaining, WORLD_REGION } from '../regions';
+import {
+  getDistanceMeters,
+  getRegionAround,
+  getRegionContaining,
+  sortByDistance,
+  WORLD_REGION,
+} from '../regions';
 import { getStartRegion } from '../startRegion';
 
 const HELSINKI = { lat: 60.17, lng: 24.94 };
@@ -8,6 +14,12 @@ const MONTEVIDEO = { lat: -34.9, lng: -56.19 };
 describe('getDistanceMeters', () => {
   it('measures along the globe', () => {
     expect(Math.round(getDistanceMeters(HELSINKI, BERLIN) / 1000)).toBe(1106);
+  });
+});
+
+describe('sortByDistance', () => {
+  it('puts the nearest position first', () => {
+    expect(sortByDistance([MONTEVIDEO, BERLIN], HELSINKI)).toEqual([BERLIN, MONTEVIDEO]);
   });
 });
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { buildCafe, buildSavedCafe, buildVisit } from '@/testing/builders';
 import { buildError, NO_RESPONSE } from '@/testing/fakeHttp';
@@ -22,13 +23,22 @@ const ownData = {
 };
 
 describe('without saved cafés', () => {
-  it('leads from the empty state to Explore', async () => {
+  it('shows the empty state', async () => {
     await renderRoute('/');
+
     expect(screen.getByText('Your map is empty.')).toBeVisible();
+    expect(screen.getByText('Find a café in Explore.')).toBeVisible();
+  });
 
-    await pressButton('Explore cafés');
+  it.each([
+    ['Explore cafés', '/explore'],
+    ['Import saved places', '/import'],
+  ])('leads from %s to %s', async (buttonName, expectedPath) => {
+    await renderRoute('/');
 
-    expect(screen).toHavePathname('/explore');
+    await pressButton(buttonName);
+
+    expect(screen).toHavePathname(expectedPath);
   });
 
   it('shows a loading state during the first sync', async () => {
@@ -85,6 +95,7 @@ describe('pins', () => {
 describe('pin card', () => {
   beforeEach(async () => {
     await renderRoute('/', { ownData });
+    AppState.addEventListener.mockClear();
     await pressButton('Café Aurora, go back');
   });
 
@@ -104,6 +115,20 @@ describe('pin card', () => {
     expect(screen).toHavePathname(expectedPath);
   });
 
+  it('announces the café to screen readers', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Café Aurora');
+  });
+
+  it('updates the relative date when the app returns on another day', async () => {
+    jest.setSystemTime(new Date(2025, 2, 15));
+
+    await act(async () => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+    });
+
+    expect(screen.getByText('Helsinki · last visit yesterday')).toBeVisible();
+  });
+
   it('closes on a press outside the pins', () => {
     fireEvent.press(screen.getByTestId('map'), BERLIN);
 
@@ -119,6 +144,24 @@ describe('my position', () => {
     await pressButton('My position');
 
     expect(screen.getByRole('button', { name: /Café Aurora/ })).toBeVisible();
+  });
+
+  it('shows no system prompt when the permission is already granted', async () => {
+    const { device } = await renderRoute('/', { ownData });
+
+    await pressButton('My position');
+
+    expect(device.location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('moves to the known position without waiting for a new fix', async () => {
+    const { device } = await renderRoute('/', { ownData });
+    await pressButton('Show all cities');
+    device.location.getCurrentPosition.mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('My position');
+
+    expect(screen.getByRole('button', { name: 'Café Aurora, go back' })).toBeVisible();
   });
 
   it('shows no system prompt when the user declines the explanation', async () => {
@@ -147,7 +190,7 @@ describe('my position', () => {
     expect(device.location.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('says so when the phone finds no position', async () => {
+  it('shows a toast when the phone finds no position', async () => {
     const { device } = await renderRoute('/', { ownData });
     device.location.getCurrentPosition.mockRejectedValue(new Error('No fix.'));
 

@@ -106,7 +106,7 @@ describe('Growth', () => {
   it('counts only the chosen year', async () => {
     await renderRoute('/growth', { ownData });
 
-    await pressControl('checkbox', '2024');
+    await pressControl('radio', '2024');
 
     expect(screen.getByLabelText('1 stamp')).toBeVisible();
   });
@@ -132,7 +132,7 @@ describe('sharing', () => {
     expect(device.shareView.mock.calls.map(([, baseName]) => baseName)).toEqual([expected]);
   });
 
-  it('says so when sharing fails', async () => {
+  it('shows a toast when sharing fails', async () => {
     const { device } = await renderRoute('/share', { ownData });
     device.shareView.mockRejectedValue(new Error('Capture failed'));
 
