@@ -10,14 +10,14 @@ from django.utils import timezone
 from cupstamp.account_data.imports.rows import SourceRow
 from cupstamp.account_data.imports.selectors import list_source_rows
 from cupstamp.account_data.models import ImportJob
-from cupstamp.cafes.services import add_cafe
+from cupstamp.cafes.services import NewCafe, add_cafes_in_bulk
 from cupstamp.discovery.places.request_serializers import MAX_NAME_LENGTH
 from cupstamp.visits.changes.revisions import advance_revision
 from cupstamp.visits.locks import lock_profile
 from cupstamp.visits.models import SavedCafe
 from cupstamp.visits.saved_cafes.services import CafeToSave, save_cafes_in_bulk
 
-PROGRESS_INTERVAL = 100
+BATCH_SIZE = 250
 
 
 class Choice(TypedDict):
@@ -33,13 +33,20 @@ def resolve_choices(
     """Return what to save for each choice, after adding the new cafés. Safe to repeat."""
     rows_by_number = {row.number: row for row in list_source_rows(job)}
     choices: list[Choice] = job.choices
-    entries = []
-    for index, choice in enumerate(choices):
-        if index % PROGRESS_INTERVAL == 0:
-            report_progress(index, len(choices))
+    entries, new_cafes = [], []
+    for choice in choices:
         row = rows_by_number[choice["row_number"]]
-        cafe_id = UUID(choice["cafe_id"]) if choice["cafe_id"] else _add_cafe_from_row(job, row)
+        if choice["cafe_id"]:
+            cafe_id = UUID(choice["cafe_id"])
+        else:
+            # A repeated row or a repeated task derives the same id, and so adds the café once.
+            cafe_id = uuid5(job.id, f"{row.name} {row.position}")
+            new_cafes.append(_build_new_cafe(cafe_id, row))
         entries.append(CafeToSave(cafe_id, row.state, row.note))
+
+    for start in range(0, len(new_cafes), BATCH_SIZE):
+        report_progress(start, len(new_cafes))
+        add_cafes_in_bulk(job.profile_id, new_cafes[start : start + BATCH_SIZE])
     return entries
 
 
@@ -49,20 +56,10 @@ def save_entries(profile_id: UUID, entries: Sequence[CafeToSave]) -> int:
     return len(save_cafes_in_bulk(profile_id, entries) | _add_missing_notes(profile_id, entries))
 
 
-def _add_cafe_from_row(job: ImportJob, row: SourceRow) -> UUID:
-    if row.name is None or row.lat is None or row.lng is None:
-        raise ValueError(f"Row {row.number} of import {job.id} has no name or no position.")
-    # A repeated row or a repeated task derives the same id, and so adds the café once.
-    cafe_id = uuid5(job.id, f"{row.name} {row.position}")
-    add_cafe(
-        profile_id=job.profile_id,
-        cafe_id=cafe_id,
-        name=row.name[:MAX_NAME_LENGTH],
-        lat=row.lat,
-        lng=row.lng,
-        address=row.address,
-    )
-    return cafe_id
+def _build_new_cafe(cafe_id: UUID, row: SourceRow) -> NewCafe:
+    if row.name is None or row.position is None:
+        raise ValueError(f"Row {row.number} has no name or no position.")
+    return NewCafe(cafe_id, row.name[:MAX_NAME_LENGTH], *row.position, row.address)
 
 
 def _add_missing_notes(profile_id: UUID, entries: Sequence[CafeToSave]) -> set[UUID]:
