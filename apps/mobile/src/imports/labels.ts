@@ -18,7 +18,7 @@ export const SKIP_REASON_LABELS: Record<NonNullable<ImportRow['skipReason']>, st
   invalid_position: 'Its position isn’t a latitude and longitude in decimal degrees',
   extra_cells: 'It has more cells than there are headings',
   needs_city: 'It has no position, so it needs a city',
-  not_in_city: 'No café by this name there',
+  not_in_city: 'Not found in the chosen cities',
   no_cafe_at_position: 'It has no name, and there’s no café at its position',
   duplicate: 'The same café as an earlier row',
   already_saved: 'Already on your map, and left as it is',

@@ -4,7 +4,7 @@ import { useSetImportCities, type CafeImport } from '@/api/imports';
 import { useCitiesByName, type City } from '@/api/places';
 import { CityRow } from '@/components/explore/CityRow';
 import { ConnectionNotice } from '@/components/offline/ConnectionNotice';
-import { EmptyState, PagedList, RowsSkeleton, SearchBox, Text, Toolbar } from '@/components/ui';
+import { EmptyState, PagedList, RowsSkeleton, SearchBox, Toolbar } from '@/components/ui';
 import { listUnlocatedRows } from '@/imports/reviewItems';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 

@@ -15,7 +15,7 @@ export function ImportProgress({ cafeImport }: { cafeImport: CafeImport }) {
       <EmptyState
         icon={isSaving ? 'map-marker-plus-outline' : 'map-search-outline'}
         title={title}
-        message="You can leave and come back. We’ll carry on."
+        message="You can leave and come back later."
       >
         <ProgressBar label={title} processedCount={processedCount} totalCount={totalCount} />
       </EmptyState>

@@ -24,7 +24,7 @@ export function ImportResult({ savedCount }: { savedCount: number }) {
       title={title}
       message={
         savedCount > 0
-          ? 'Your map is up to date, notes included. Each visit you log earns a stamp.'
+          ? 'Your map is up to date, notes included.'
           : 'Everything you chose was already on your map.'
       }
       action={{ label: 'Show my map', onPress: () => router.dismissTo('/') }}

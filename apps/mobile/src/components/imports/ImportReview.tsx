@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import type { CafeImport } from '@/api/imports';
 import { List, Toolbar } from '@/components/ui';
@@ -7,8 +6,7 @@ import {
   buildReviewSections,
   flattenSections,
   isSection,
-  type ReviewItem,
-  type ReviewSection,
+  type Outcome,
 } from '@/imports/reviewItems';
 
 import { CityChips } from './CityChips';
@@ -18,22 +16,25 @@ import { ReviewSectionHeader } from './ReviewSectionHeader';
 import { ReviewSummary } from './ReviewSummary';
 
 export function ImportReview({ cafeImport }: { cafeImport: CafeImport }) {
-  const listRef = useRef<FlashListRef<ReviewItem>>(null);
+  const [shownOutcome, setShownOutcome] = useState<Outcome | null>(null);
   const sections = buildReviewSections(cafeImport.rows);
-  const items = flattenSections(sections);
+  const shownSection = sections.find(
+    ({ outcome, rows }) => outcome === shownOutcome && rows.length > 0,
+  );
+  const items = flattenSections(shownSection ? [shownSection] : sections);
   const candidatesById = new Map(cafeImport.candidates.map((cafe) => [cafe.id, cafe]));
-
-  function scrollToSection(section: ReviewSection) {
-    void listRef.current?.scrollToIndex({ index: items.indexOf(section) });
-  }
 
   return (
     <>
       <Toolbar>
-        <ReviewSummary sections={sections} onPressSection={scrollToSection} />
+        <ReviewSummary
+          sections={sections}
+          shownOutcome={shownSection?.outcome}
+          onChange={setShownOutcome}
+        />
       </Toolbar>
       <List
-        ref={listRef}
+        key={shownOutcome}
         data={items}
         separator="none"
         ListHeaderComponent={<CityChips cafeImport={cafeImport} />}

@@ -33,7 +33,7 @@ export function ReviewSectionHeader({ section: { outcome, rows } }: { section: R
         )}
       </View>
       {hint !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
           {hint}
         </Text>
       )}
@@ -44,5 +44,6 @@ export function ReviewSectionHeader({ section: { outcome, rows } }: { section: R
 const useStyles = createStyles(({ size, spacing }) => ({
   heading: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
+  hint: { marginBottom: spacing.xs },
   toggle: { marginRight: -spacing.sm },
 }));

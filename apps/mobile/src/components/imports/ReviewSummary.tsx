@@ -1,27 +1,30 @@
 import { Card, Text, Touchable } from '@/components/ui';
 import { OUTCOME_LABELS } from '@/imports/labels';
-import type { ReviewSection } from '@/imports/reviewItems';
+import type { Outcome, ReviewSection } from '@/imports/reviewItems';
 import { createStyles } from '@/theme';
 
 interface ReviewSummaryProps {
   sections: readonly ReviewSection[];
-  onPressSection: (section: ReviewSection) => void;
+  shownOutcome?: Outcome;
+  onChange: (outcome: Outcome | null) => void;
 }
 
-export function ReviewSummary({ sections, onPressSection }: ReviewSummaryProps) {
+/** The row counts. Pressing one shows only its rows, and pressing it again shows all. */
+export function ReviewSummary({ sections, shownOutcome, onChange }: ReviewSummaryProps) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {sections.map((section) => {
-        const { outcome, rows } = section;
+      {sections.map(({ outcome, rows }) => {
+        const isShown = outcome === shownOutcome;
         const needsAttention = outcome === 'ambiguous' && rows.length > 0;
         return (
           <Touchable
             key={outcome}
             aria-label={`${OUTCOME_LABELS[outcome].heading}: ${rows.length}`}
             disabled={rows.length === 0}
-            onPress={() => onPressSection(section)}
-            style={styles.column}
+            aria-selected={isShown}
+            onPress={() => onChange(isShown ? null : outcome)}
+            style={[styles.column, isShown && styles.shownColumn]}
           >
             <Text variant="count" color={needsAttention ? 'accent' : 'textPrimary'}>
               {rows.length}
@@ -36,8 +39,15 @@ export function ReviewSummary({ sections, onPressSection }: ReviewSummaryProps) 
   );
 }
 
-const useStyles = createStyles(({ size, spacing }) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 0 },
-  column: { flexGrow: 1, minWidth: size.button, alignItems: 'center', paddingVertical: spacing.md },
+const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.xs },
+  column: {
+    flexGrow: 1,
+    minWidth: size.button,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radius.field,
+  },
+  shownColumn: { backgroundColor: colors.surfaceMuted },
   label: { letterSpacing: 0.8 },
 }));

@@ -92,6 +92,14 @@ describe('import', () => {
     expect(screen.getByText('Row 5 · It has no name or position')).toBeVisible();
   });
 
+  it('shows only the rows of a pressed count', async () => {
+    await chooseFile();
+
+    await pressButton('Can be added: 1');
+
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Bica/);
+  });
+
   it('confirms exactly the selected rows', async () => {
     const { http } = await chooseFile();
     await pressControl('checkbox', /Café Aurora/);
