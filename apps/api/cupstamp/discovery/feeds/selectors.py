@@ -1,6 +1,9 @@
+from heapq import nlargest
+from itertools import chain
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Subquery
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Subquery
 
 from cupstamp.core.pagination import PAGE_SIZE, Page, filter_after_cursor, paginate_queryset
 from cupstamp.interactions.selectors import annotate_interactions
@@ -16,17 +19,8 @@ def get_community_page(viewer_id: UUID, cursor: str | None) -> Page[Visit]:
 
 
 def get_following_page(viewer_id: UUID, cursor: str | None) -> Page[Visit]:
-    """Read only the followees who can appear on the page.
-
-    Given all followees at once, PostgreSQL scans every member's visits from the newest until it
-    has a page, which takes seconds when the followees are inactive.
-    """
-    latest_sequences = _get_latest_sequences(viewer_id, cursor, limit=PAGE_SIZE + 1)
-    visits = Visit.objects.filter(profile_id__in=latest_sequences)
-    if len(latest_sequences) > PAGE_SIZE:
-        # Their latest visits alone fill the page, so no older visit is on it.
-        visits = visits.filter(sequence__gte=min(latest_sequences.values()))
-    return paginate_visible_visits(visits, viewer_id, cursor)
+    sequences = _list_next_sequences(viewer_id, cursor, limit=PAGE_SIZE + 1)
+    return paginate_visible_visits(Visit.objects.filter(sequence__in=sequences), viewer_id, cursor)
 
 
 def paginate_visible_visits(
@@ -37,14 +31,18 @@ def paginate_visible_visits(
     return paginate_queryset(annotate_interactions(visible_visits, viewer_id), NEWEST_FIRST, cursor)
 
 
-def _get_latest_sequences(viewer_id: UUID, cursor: str | None, limit: int) -> dict[UUID, int]:
-    """Map the `limit` most recently active followees to their next visit after `cursor`."""
+def _list_next_sequences(viewer_id: UUID, cursor: str | None, limit: int) -> list[int]:
+    """Merge the next `limit` visits of each of the `limit` most recently active followees.
+
+    Given several followees in one condition, PostgreSQL scans every member's visits from the
+    newest until it has a page, which takes seconds when the followees are inactive.
+    """
     visits = Visit.objects.visible_to(viewer_id).filter(profile_id=OuterRef("followee_id"))
     next_visits = filter_after_cursor(visits, NEWEST_FIRST, cursor).order_by(*NEWEST_FIRST)
-    rows = (
+    sequences = next_visits.values("sequence")
+    sequence_lists = (
         Follow.objects.filter(follower_id=viewer_id, is_pending=False)
-        .annotate(latest_sequence=Subquery(next_visits.values("sequence")[:1]))
-        .order_by(F("latest_sequence").desc(nulls_last=True))
-        .values_list("followee_id", "latest_sequence")
+        .order_by(Subquery(sequences[:1]).desc(nulls_last=True))
+        .values_list(ArraySubquery(sequences[:limit]), flat=True)
     )
-    return {followee_id: sequence for followee_id, sequence in rows[:limit] if sequence is not None}
+    return nlargest(limit, chain.from_iterable(sequence_lists[:limit]))

@@ -18,6 +18,8 @@ from cupstamp.discovery.places.selectors import select_explorable_cafes
 
 TRIGRAM_LENGTH = 3
 MAX_CANDIDATE_COUNT = 300
+NAME_SAMPLE_SIZE = 200
+MIN_COMMON_NAME_MATCH_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -33,7 +35,7 @@ def search_area(
     """Return the cafés in `area`. A search by name alone fills its last page from elsewhere."""
     cafes = select_explorable_cafes(viewer_id).select_related("stats")
     if filters.name:
-        cafes = _scan_for_name(cafes, filters.name)
+        cafes = _filter_area_by_name(cafes, area, filters.name)
     if filters.is_recommended:
         cafes = cafes.filter(id__in=select_recommended_cafe_ids(viewer_id, area))
     if filters.is_open_now:
@@ -54,25 +56,42 @@ def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
     return Page(list(matches[:PAGE_SIZE]), None)
 
 
+def _filter_area_by_name(cafes: CafeQuerySet, area: SearchArea, name: str) -> CafeQuerySet:
+    """Scanning outwards soon fills a page with a common name, but reads the city for a rare one."""
+    long_words = _drop_short_words(name)
+    if long_words and not _is_common_name(area, name):
+        cafes = cafes.matching_name(long_words)
+    return _scan_for_name(cafes, name)
+
+
+def _is_common_name(area: SearchArea, name: str) -> bool:
+    words = fold_text(name).split()
+    texts = Cafe.objects.nearest(area.lat, area.lng).values_list("search_text", flat=True)
+    match_count = sum(all(word in text for word in words) for text in texts[:NAME_SAMPLE_SIZE])
+    return match_count >= MIN_COMMON_NAME_MATCH_COUNT
+
+
+def _drop_short_words(name: str) -> str:
+    return " ".join(word for word in fold_text(name).split() if len(word) >= TRIGRAM_LENGTH)
+
+
 def _select_worldwide_matches(viewer_id: UUID, name: str) -> CafeQuerySet:
     """Take limited candidates from each index, because a word such as "cafe" matches most rows.
 
     The trigram index cannot find short words, and the prefix index only the start of a name.
     """
-    folded_name = fold_text(name)
-    long_words = " ".join(word for word in folded_name.split() if len(word) >= TRIGRAM_LENGTH)
-    prefix_ids = Cafe.objects.filter(search_text__startswith=folded_name).values("id")
-    trigram_ids = Cafe.objects.matching_name(long_words).values("id")
+    long_words = _drop_short_words(name)
+    prefix_ids = Cafe.objects.filter(search_text__startswith=fold_text(name)).values("id")
+    # The repeated condition lowers PostgreSQL's estimate. It would otherwise expect two common
+    # words to fill the limit at once, and read the whole table when no name has both.
+    trigram_ids = _scan_for_name(Cafe.objects.matching_name(long_words), long_words).values("id")
     candidate_ids = prefix_ids[:MAX_CANDIDATE_COUNT].union(trigram_ids[:MAX_CANDIDATE_COUNT])
     cafes = select_explorable_cafes(viewer_id).select_related("stats")
     return _scan_for_name(cafes.filter(id__in=candidate_ids), name)
 
 
 def _scan_for_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
-    """Match as `matching_name` does, in a form that the trigram index cannot answer.
-
-    PostgreSQL would otherwise read every café in the world for a common word beside a rare one.
-    """
+    """Match as `matching_name` does, in a form that the trigram index cannot answer."""
     words = fold_text(name).split()
     conditions = [GreaterThan(StrIndex("search_text", Value(word)), 0) for word in words]
     return cafes.filter(*conditions) if words else cafes.none()

@@ -33,6 +33,15 @@ def test_query_without_letters_matches_nothing(api_client, query):
     assert get_names(search_places(api_client, q=query)) == []
 
 
+@pytest.mark.parametrize("names", [["Kaph A"], ["Kaph A", "Kaph B", "Kaph C"]])
+def test_rare_and_common_names_are_listed_nearest_first(api_client, names):
+    create_cafe_north(0, name="Other")
+    for index, name in enumerate(names):
+        create_cafe_north(100 * index, name=name)
+
+    assert get_names(search_places(api_client, q="kaph")) == names
+
+
 def test_matches_in_other_cities_follow_the_nearby_ones(api_client):
     create_cafe_north(900_000, name="Kaph Lapland")
     create_cafe_north(160_000, name="Kaph Tampere")
