@@ -17,8 +17,10 @@ from cupstamp.visits.models import SavedCafe, Stamp, Visit
 
 def propagate_cafe_correction(locked_cafe: Cafe) -> None:
     """Call in the transaction that changed the café."""
-    locked_cafe.visits.update(cafe_lat=locked_cafe.lat, cafe_lng=locked_cafe.lng)
-    locked_cafe.stamps.update(city_id=locked_cafe.city_id, country_code=locked_cafe.country_code)
+    position = {"cafe_lat": locked_cafe.lat, "cafe_lng": locked_cafe.lng}
+    locality = {"city_id": locked_cafe.city_id, "country_code": locked_cafe.country_code}
+    locked_cafe.visits.exclude(**position).update(**position)
+    locked_cafe.stamps.exclude(**locality).update(**locality)
     enqueue_task(resend_cafe, locked_cafe.id)
 
 

@@ -72,13 +72,19 @@ def _convert_to_srgb(source: Image.Image) -> Image.Image:
 
 
 def _encode_thumbnail(image: Image.Image) -> bytes:
+    largest_thumbnail = _shrink_image(image, THUMBNAIL_EDGES[0])
     for edge in THUMBNAIL_EDGES:
-        thumbnail = image.copy()
-        thumbnail.thumbnail((edge, edge))
-        content = _encode_jpeg(thumbnail, THUMBNAIL_QUALITY)
+        content = _encode_jpeg(_shrink_image(largest_thumbnail, edge), THUMBNAIL_QUALITY)
         if len(content) <= MAX_THUMBNAIL_BYTES:
             break
     return content
+
+
+def _shrink_image(image: Image.Image, max_edge: int) -> Image.Image:
+    shrunk_image = image.copy()
+    # For shrinking, Hamming is about as sharp as the default, bicubic, and faster.
+    shrunk_image.thumbnail((max_edge, max_edge), Image.Resampling.HAMMING)
+    return shrunk_image
 
 
 def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
