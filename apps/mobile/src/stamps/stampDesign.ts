@@ -1,4 +1,5 @@
 import { pickByHash } from '@/lib/hash';
+import { getInitials } from '@/lib/text';
 
 import { canDrawOnArc } from './arcLayout';
 
@@ -14,6 +15,7 @@ const GLYPHS = [
   'seed',
 ] as const;
 const ROTATIONS_IN_DEGREES = [-8, -6, -4, -2, 3, 5, 7] as const;
+const GENERIC_PREFIX = /^(?:(?:the|caff?[eéè]|kaffee|coffee)\s+)+(?=\S)/i;
 
 export type StampShape = (typeof ALL_SHAPES)[number];
 export type StampGlyph = (typeof GLYPHS)[number];
@@ -35,6 +37,11 @@ export function pickStampGlyph(cafeId: string): StampGlyph {
 
 export function pickStampColor(cafeId: string, colors: readonly [string, ...string[]]): string {
   return pickByHash(`color:${cafeId}`, colors);
+}
+
+/** Skips a leading "Café", which would give most cafés in a list the same letter. */
+export function getMonogram(cafeName: string): string {
+  return getInitials(cafeName.replace(GENERIC_PREFIX, ''), 1);
 }
 
 export function pickStampRotation(visitId: string): number {

@@ -52,7 +52,13 @@ export function LeafletMap({
   }, [map, userPosition]);
 
   return (
-    <div ref={containerRef} role="region" aria-label="Map" className="preview-map" data-testid="map">
+    <div
+      ref={containerRef}
+      role="region"
+      aria-label="Map"
+      className="preview-map"
+      data-testid="map"
+    >
       {map && markers.map((marker) => <LeafletMarker key={marker.key} map={map} marker={marker} />)}
     </div>
   );

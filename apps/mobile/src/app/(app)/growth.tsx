@@ -8,7 +8,7 @@ export default function GrowthScreen() {
   const stamps = useStamps();
   return (
     <ScrollScreen header={<BackHeader title="Growth" />}>
-      <OwnDataBoundary errorTitle="Your passport didn’t load">
+      <OwnDataBoundary errorTitle="Your passport didn’t load" hasSidePadding={false}>
         {stamps.length > 0 ? <GrowthCharts stamps={stamps} /> : <UnstampedPage />}
       </OwnDataBoundary>
     </ScrollScreen>

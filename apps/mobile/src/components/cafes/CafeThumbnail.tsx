@@ -11,10 +11,12 @@ interface CafeThumbnailProps {
 
 export function CafeThumbnail({ cafe, photo, size = 68 }: CafeThumbnailProps) {
   const { radius } = useTheme();
-  if (!photo) return <CafeMonogram cafe={cafe} size={size} />;
+  const monogram = <CafeMonogram cafe={cafe} size={size} />;
+  if (!photo) return monogram;
   return (
     <VisitPhoto
       photo={photo}
+      placeholder={monogram}
       isStatusHidden
       style={{ width: size, height: size, borderRadius: radius.field }}
     />

@@ -93,7 +93,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     columnGap: spacing.xl,
   },
   goBack: { flexGrow: 1, marginRight: -spacing.md },
-  percentage: { fontSize: 40, lineHeight: 44, letterSpacing: -2 },
+  percentage: { fontSize: 40, lineHeight: 44, letterSpacing: 0 },
   track: {
     marginVertical: spacing.xxs,
     borderRadius: radius.full,

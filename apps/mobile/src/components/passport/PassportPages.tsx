@@ -40,5 +40,5 @@ export function PassportPages({ stamps }: { stamps: StampedVisit[] }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  unstampedPage: { marginTop: spacing.md, paddingVertical: '14%' },
+  unstampedPage: { flexGrow: 1, marginTop: spacing.md, padding: 0 },
 }));

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePhotoSource, type PhotoSize } from '@/api/usePhotoSource';
@@ -12,6 +13,8 @@ interface VisitPhotoProps {
   /** The name for screen readers. Omit it inside a control that has its own. */
   label?: string;
   isStatusHidden?: boolean;
+  /** Shows until the photo has loaded, which may be never while offline. */
+  placeholder?: ReactNode;
   /** Sets the size and the corner radius. The photo is cropped to fill it. */
   style?: StyleProp<ViewStyle>;
 }
@@ -26,6 +29,7 @@ export function VisitPhoto({
   size = 'thumbnail',
   label,
   isStatusHidden = false,
+  placeholder,
   style,
 }: VisitPhotoProps) {
   const styles = useStyles();
@@ -33,7 +37,9 @@ export function VisitPhoto({
   const status = isStatusHidden ? null : getPhotoStatus(photo);
   return (
     <View style={[styles.frame, style]}>
-      <Icon name="image-outline" size={24} color="textTertiary" style={styles.placeholder} />
+      {placeholder ?? (
+        <Icon name="image-outline" size={24} color="textTertiary" style={styles.placeholder} />
+      )}
       <Image
         source={source}
         onError={onError}

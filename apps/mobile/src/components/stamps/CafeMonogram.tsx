@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getInitials } from '@/lib/text';
+import { getMonogram } from '@/stamps/stampDesign';
 import { createStyles } from '@/theme';
 
 import { StampText } from './StampText';
@@ -19,7 +19,7 @@ export function CafeMonogram({ cafe, size }: CafeMonogramProps) {
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
       <View style={[styles.ring, { borderColor: color }]}>
         <StampText style={[styles.initial, { color, fontSize: size / 3 }]}>
-          {getInitials(cafe.name, 1)}
+          {getMonogram(cafe.name)}
         </StampText>
       </View>
     </View>

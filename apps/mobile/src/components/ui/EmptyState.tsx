@@ -1,11 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** In a shorter window the ring shrinks, so that the action stays in view. */
+const MIN_HEIGHT_FOR_LARGE_RING = 700;
 
 interface Action {
   label: string;
@@ -32,15 +35,16 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const ringSize = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_RING ? 64 : 96;
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.ring}>
-        <Icon name={icon} size={40} color="accent" />
+      <View style={[styles.ring, { width: ringSize, height: ringSize }]}>
+        <Icon name={icon} size={ringSize * 0.44} color="accent" />
       </View>
-      <Text role="heading" variant="titleItalic" align="center" style={styles.text}>
+      <Text role="heading" variant="titleItalic" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text variant="callout" color="textSecondary" align="center" style={styles.text}>
+      <Text variant="callout" color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -50,7 +54,7 @@ export function EmptyState({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -59,17 +63,16 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     padding: spacing.md,
   },
   ring: {
-    width: 96,
-    height: 96,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.sm,
-    borderRadius: 48,
+    borderRadius: radius.full,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.textTertiary,
     transform: [{ rotate: '-8deg' }],
   },
-  text: { width: '100%', maxWidth: 320 },
-  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+  title: { width: '100%', maxWidth: 320 },
+  message: { width: '100%', maxWidth: 276 },
+  action: { minWidth: 140, marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 }));

@@ -24,7 +24,7 @@ export { SegmentedControl, type Segment } from './SegmentedControl';
 export { LoadingState, RowsSkeleton, SkeletonBlock } from './Skeleton';
 export { Spinner } from './Spinner';
 export { GoBackTag, Tag } from './Tag';
-export { Text } from './Text';
+export { MAX_FONT_SCALE, Text } from './Text';
 export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';

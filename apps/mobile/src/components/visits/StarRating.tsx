@@ -1,6 +1,6 @@
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 
-import { Text, Touchable } from '@/components/ui';
+import { MAX_FONT_SCALE, Text, Touchable } from '@/components/ui';
 import { useDevice } from '@/device';
 import { formatCount } from '@/lib/plural';
 import { createStyles } from '@/theme';
@@ -9,6 +9,8 @@ import { describeScore, SCORES } from '@/visits/labels';
 import { Star } from './Star';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Fits the longest description, so that rating never moves the stars. */
+const LABEL_WIDTH = 88;
 
 interface StarRatingProps {
   label: string;
@@ -21,6 +23,7 @@ interface StarRatingProps {
 export function StarRating({ label, value, error, onChange }: StarRatingProps) {
   const styles = useStyles();
   const { haptics } = useDevice();
+  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const starCount = value ?? 0;
   const description = error ?? describeScore(value);
 
@@ -47,9 +50,15 @@ export function StarRating({ label, value, error, onChange }: StarRatingProps) {
       onAccessibilityAction={adjustScore}
       style={styles.row}
     >
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{label}</Text>
-        <Text variant="caption" color={error ? 'danger' : 'textTertiary'}>
+      <View style={[styles.labels, { flexBasis: labelWidth }]}>
+        <Text variant="bodyStrong" style={{ minWidth: labelWidth }}>
+          {label}
+        </Text>
+        <Text
+          variant="caption"
+          color={error ? 'danger' : 'textTertiary'}
+          style={{ minWidth: labelWidth }}
+        >
           {description}
         </Text>
       </View>
@@ -72,9 +81,14 @@ export function StarRating({ label, value, error, onChange }: StarRatingProps) {
 
 const useStyles = createStyles(({ size, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  // Wide enough for the longest description, so that rating never moves the stars.
-  labels: { flexGrow: 1, minWidth: 88 },
-  stars: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  // Beside the stars the two labels stack; above them, on a narrow screen, they share a line.
+  labels: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  stars: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: -spacing.xs,
+  },
   star: {
     width: size.touchTarget,
     height: size.touchTarget,

@@ -114,5 +114,5 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  drink: { flexGrow: 1, flexBasis: 160 },
+  drink: { flexGrow: 1, flexBasis: 136 },
 }));

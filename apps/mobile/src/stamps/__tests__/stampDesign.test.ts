@@ -1,4 +1,10 @@
-import { pickStampColor, pickStampGlyph, pickStampRotation, pickStampShape } from '../stampDesign';
+import {
+  getMonogram,
+  pickStampColor,
+  pickStampGlyph,
+  pickStampRotation,
+  pickStampShape,
+} from '../stampDesign';
 
 const CAFE_IDS = Array.from({ length: 100 }, (_, index) => `cafe-${index}`);
 
@@ -31,4 +37,14 @@ it('derives a fixed design from the café id', () => {
 
 it('varies the rotation between visits', () => {
   expect(new Set(CAFE_IDS.map(pickStampRotation)).size).toBe(7);
+});
+
+it.each([
+  ['Bewley’s', 'B'],
+  ['Café Aalto', 'A'],
+  ['The Coffee Dock', 'D'],
+  ['Cafetería Sol', 'C'],
+  ['Café', 'C'],
+])('gives %s the monogram %s', (name, expected) => {
+  expect(getMonogram(name)).toBe(expected);
 });
