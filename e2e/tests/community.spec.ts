@@ -45,6 +45,12 @@ test('acceptance 10: a photo that a moderator hides leaves the café page and th
   const report = moderatorPage
     .getByRole('article')
     .filter({ hasText: `@${String(author.me.handle)}` });
+  // The list is virtualized, and the newest report is its last row.
+  await moderatorPage.getByRole('article').first().hover();
+  await expect(async () => {
+    await moderatorPage.mouse.wheel(0, 600);
+    await expect(report).toBeAttached({ timeout: 500 });
+  }).toPass();
   await expect(report.getByRole('img', { name: 'Reported photo' })).toBeVisible();
   await report.getByRole('button', { name: 'Hide' }).click();
   await moderatorPage.getByRole('alertdialog').getByRole('button', { name: 'Hide' }).click();

@@ -1,10 +1,10 @@
-import { useApiQuery, usePagedQuery } from './queries';
+import { useApiQuery, usePagedQuery, type QueryOptions } from './queries';
 import type { Schemas } from './types';
 
 export type VisitComment = Schemas['Comment'];
 
-export function useInteractions(visitId: string) {
-  return useApiQuery('/visits/{visit_id}/interactions', { path: { visit_id: visitId } });
+export function useInteractions(visitId: string, options?: QueryOptions) {
+  return useApiQuery('/visits/{visit_id}/interactions', { path: { visit_id: visitId } }, options);
 }
 
 export function useComments(visitId: string) {

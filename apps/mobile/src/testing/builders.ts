@@ -1,4 +1,5 @@
 import type { FeedVisit } from '@/api/feeds';
+import type { ProfileDetail } from '@/api/profiles';
 import type { CafeWithHours, Me, OwnVisit, Photo, ProfileSummary, SavedCafe } from '@/api/types';
 import type { PendingPhoto, VisitFields } from '@/offline/types';
 
@@ -90,7 +91,7 @@ export const buildFeedVisit = createBuilder<FeedVisit>({
   isLiked: false,
 });
 
-export const buildProfileDetail = createBuilder<Schemas['ProfileDetail']>({
+export const buildProfileDetail = createBuilder<ProfileDetail>({
   ...buildProfile(),
   followState: 'none',
   approvesFollowers: false,

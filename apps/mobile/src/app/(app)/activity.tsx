@@ -4,7 +4,7 @@ import { useFollowRequests } from '@/api/activity';
 import { FollowRequestActions } from '@/components/activity/FollowRequestActions';
 import { NotificationList } from '@/components/activity/NotificationList';
 import { SyncBanner } from '@/components/offline/SyncBanner';
-import { MemberRow } from '@/components/profiles/MemberRow';
+import { ProfileListItem } from '@/components/profiles/ProfileListItem';
 import {
   BackHeader,
   EmptyState,
@@ -46,9 +46,9 @@ export default function ActivityScreen() {
         <PagedList
           query={requestsQuery}
           renderRow={(profile) => (
-            <MemberRow profile={profile}>
+            <ProfileListItem profile={profile}>
               <FollowRequestActions profile={profile} />
-            </MemberRow>
+            </ProfileListItem>
           )}
           skeleton={<RowsSkeleton leading="avatar" />}
           empty={

@@ -1,5 +1,5 @@
 import { useReportGroups } from '@/api/reports';
-import { SyncBanner } from '@/components/offline/SyncBanner';
+import { ConnectionNotice } from '@/components/offline/ConnectionNotice';
 import { ReportCard } from '@/components/reports/ReportCard';
 import {
   BackHeader,
@@ -21,7 +21,7 @@ export default function ReportsScreen() {
     <Screen>
       <BackHeader title="Reports" />
       <Toolbar>
-        <SyncBanner />
+        <ConnectionNotice activity="Moderating" error={null} />
       </Toolbar>
       <PagedList
         query={query}

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import type { ActivityNotification } from '@/api/activity';
 import { Avatar, Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { formatElapsedTime } from '@/feed/elapsedTime';
+import { formatElapsedTime } from '@/lib/elapsedTime';
 import { createStyles } from '@/theme';
 
 import { FollowRequestActions } from './FollowRequestActions';
 
 const AVATAR_SIZE = 44;
+/** Without it, a right-to-left name at the start reverses the order of the sentence. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 const KINDS: Record<ActivityNotification['kind'], { icon: IconName; text: string }> = {
   follow: { icon: 'account-plus', text: 'started following you' },
@@ -34,15 +36,19 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
   const { actor, cafeName, commentText, kind } = notification;
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => router.push(getSubjectHref(notification))} style={styles.content}>
-        <View>
+      <View style={styles.columns}>
+        <Touchable
+          aria-label={`Profile of ${actor.displayName}`}
+          onPress={() => router.push(`/members/${actor.id}`)}
+        >
           <Avatar profile={actor} size={AVATAR_SIZE} />
           <View style={styles.kind}>
             <Icon name={KINDS[kind].icon} size={12} color="accent" />
           </View>
-        </View>
-        <View style={styles.texts}>
+        </Touchable>
+        <Touchable onPress={() => router.push(getSubjectHref(notification))} style={styles.texts}>
           <Text variant="callout" color="textSecondary">
+            {LEFT_TO_RIGHT_MARK}
             <Text variant="calloutStrong">{actor.displayName}</Text> {KINDS[kind].text}
             {cafeName !== null && <Text variant="calloutStrong"> {cafeName}</Text>}
           </Text>
@@ -59,9 +65,9 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
             )}
             {formatElapsedTime(notification.createdAt, now)}
           </Text>
-        </View>
+        </Touchable>
         {isNew && <View style={styles.unreadDot} />}
-      </Touchable>
+      </View>
       {kind === 'follow_request' && (
         <View style={styles.actions}>
           <FollowRequestActions profile={actor} />
@@ -71,9 +77,9 @@ export function NotificationRow({ notification, isNew, now }: NotificationRowPro
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
+const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
-  content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   kind: {
     position: 'absolute',
     right: -8,
@@ -87,7 +93,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.background,
     backgroundColor: colors.accentSurface,
   },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flex: 1, minHeight: size.touchTarget, gap: spacing.xxs },
   unreadDot: {
     width: 8,
     height: 8,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { FeedKind } from '@/api/feeds';
 import { useSuggestedProfiles } from '@/api/profiles';
 import { FollowButton } from '@/components/profiles/FollowButton';
-import { MemberRow } from '@/components/profiles/MemberRow';
+import { ProfileListItem } from '@/components/profiles/ProfileListItem';
 import { EmptyState, SectionLabel } from '@/components/ui';
 import { createStyles } from '@/theme';
 
@@ -29,12 +29,12 @@ export function EmptyFeed({ kind }: { kind: FeedKind }) {
         message="Find your next café through people you trust."
         action={{ label: 'Find people', onPress: () => router.push('/members/search') }}
       />
-      <SuggestedMembers />
+      <SuggestedProfiles />
     </>
   );
 }
 
-function SuggestedMembers() {
+function SuggestedProfiles() {
   const styles = useStyles();
   const profiles = useSuggestedProfiles().data?.slice(0, SUGGESTION_COUNT) ?? [];
   if (profiles.length === 0) return null;
@@ -42,9 +42,9 @@ function SuggestedMembers() {
     <View style={styles.suggestions}>
       <SectionLabel label="Suggested for you" />
       {profiles.map((profile) => (
-        <MemberRow key={profile.id} profile={profile}>
+        <ProfileListItem key={profile.id} profile={profile}>
           <FollowButton profile={profile} />
-        </MemberRow>
+        </ProfileListItem>
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { FeedVisit } from '@/api/feeds';
+import { useCacheVisitDetail, type FeedVisit } from '@/api/feeds';
 import { useMe } from '@/auth/useAccount';
 import { InteractionBar } from '@/components/interactions/InteractionBar';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
@@ -18,10 +18,16 @@ export function VisitCard({ visit }: { visit: FeedVisit }) {
   const { cafe } = visit;
   const isOwnVisit = useMe().id === visit.profile.id;
   const commentCount = useCommentCount(visit.id, visit.commentCount);
+  const cacheVisitDetail = useCacheVisitDetail();
+
+  function openVisit(section?: 'comments') {
+    cacheVisitDetail(visit);
+    router.push({ pathname: '/visits/[visitId]', params: { visitId: visit.id, section } });
+  }
 
   return (
     <Card role="article" style={styles.card}>
-      <VisitCardHeader visit={visit} isOwnVisit={isOwnVisit} />
+      <VisitCardHeader visit={visit} isOwnVisit={isOwnVisit} onOpenVisit={() => openVisit()} />
       {/* The key closes the photo viewer if the list recycles this card. */}
       <PhotoGrid key={visit.id} photos={visit.photos} isReportable={!isOwnVisit} />
       <View>
@@ -52,7 +58,7 @@ export function VisitCard({ visit }: { visit: FeedVisit }) {
         <InteractionBar
           visitId={visit.id}
           interactions={{ ...visit, commentCount }}
-          onPressComments={() => router.push(`/visits/${visit.id}?section=comments`)}
+          onPressComments={() => openVisit('comments')}
         />
         <View>
           <AudienceTag visit={visit} />

@@ -12,14 +12,22 @@ import {
 } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
+import { useToday } from '@/lib/useToday';
 import { openReportForm } from '@/reports/openReportForm';
 import { createStyles } from '@/theme';
 
-function getMenuActions({ id, photos, profile }: FeedVisit, isOwnVisit: boolean): MenuAction[] {
+interface VisitCardHeaderProps {
+  visit: FeedVisit;
+  isOwnVisit: boolean;
+  onOpenVisit: () => void;
+}
+
+function getMenuActions({ visit, isOwnVisit, onOpenVisit }: VisitCardHeaderProps): MenuAction[] {
+  const { id, photos, profile } = visit;
   const viewAction: MenuAction = {
     label: 'View visit',
     icon: 'coffee-outline',
-    onPress: () => router.push(`/visits/${id}`),
+    onPress: onOpenVisit,
   };
   if (isOwnVisit) {
     return [
@@ -48,10 +56,11 @@ function getMenuActions({ id, photos, profile }: FeedVisit, isOwnVisit: boolean)
   ];
 }
 
-export function VisitCardHeader({ visit, isOwnVisit }: { visit: FeedVisit; isOwnVisit: boolean }) {
+export function VisitCardHeader(props: VisitCardHeaderProps) {
   const styles = useStyles();
-  const { cafe, drink, profile } = visit;
-  const date = formatRelativeDate(visit.visitedOn);
+  const today = useToday();
+  const { cafe, drink, profile, visitedOn } = props.visit;
+  const date = formatRelativeDate(visitedOn, today);
   return (
     <View style={styles.header}>
       <Touchable onPress={() => router.push(`/members/${profile.id}`)} style={styles.author}>
@@ -70,9 +79,7 @@ export function VisitCardHeader({ visit, isOwnVisit }: { visit: FeedVisit; isOwn
         label={`Options for the visit to ${cafe.name}`}
         variant="plain"
         color="textTertiary"
-        onPress={() =>
-          showActionMenu({ title: cafe.name, actions: getMenuActions(visit, isOwnVisit) })
-        }
+        onPress={() => showActionMenu({ title: cafe.name, actions: getMenuActions(props) })}
       />
     </View>
   );

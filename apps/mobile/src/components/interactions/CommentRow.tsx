@@ -13,7 +13,7 @@ import {
   type MenuAction,
 } from '@/components/ui';
 import { useDevice } from '@/device';
-import { formatElapsedTime } from '@/feed/elapsedTime';
+import { formatElapsedTime } from '@/lib/elapsedTime';
 import { useEnqueue } from '@/offline/hooks';
 import { openReportForm } from '@/reports/openReportForm';
 import { createStyles } from '@/theme';

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useComments, useInteractions, type VisitComment } from '@/api/interactions';
+import { SyncBanner } from '@/components/offline/SyncBanner';
 import { PagedList, RowsSkeleton, SectionLabel, Text } from '@/components/ui';
 import { useNow } from '@/hours/useNow';
 import { createStyles } from '@/theme';
@@ -44,8 +45,8 @@ export function CommentThread({ visitId, isOwnVisit, header }: CommentThreadProp
   const [headerHeight, setHeaderHeight] = useState(0);
   const initialOffset = section === 'comments' && !commentsQuery.isPending ? headerHeight : 0;
   useEffect(() => {
-    if (initialOffset > 0)
-      listRef.current?.scrollToOffset({ offset: initialOffset, animated: true });
+    if (initialOffset === 0) return;
+    listRef.current?.scrollToOffset({ offset: initialOffset, animated: true });
   }, [initialOffset]);
 
   return (
@@ -71,6 +72,7 @@ export function CommentThread({ visitId, isOwnVisit, header }: CommentThreadProp
                   interactions={{ ...interactions, commentCount }}
                   onPressComments={() => inputRef.current?.focus()}
                 />
+                <SyncBanner />
                 <SectionLabel label="Comments" />
               </View>
             </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useInteractions } from '@/api/interactions';
 import { useMe } from '@/auth/useAccount';
 import { List } from '@/components/ui';
 import { useOwnData, useVisitSyncState } from '@/offline/hooks';
@@ -13,13 +14,16 @@ interface VisitInteractionsProps {
   header: ReactElement;
 }
 
-/** The scrolling body of a visit's screen. A private or unsynced visit shows `header` alone. */
+/** The scrolling body of a visit's screen. */
 export function VisitInteractions({ visitId, ownerId, header }: VisitInteractionsProps) {
   const isOwnVisit = useMe().id === ownerId;
   const isPrivate = useOwnData().visits.get(visitId)?.visibility === 'private';
   const isSynced = useVisitSyncState(visitId) === 'synced';
+  // A private visit keeps the comments from when it was shared, and its owner may delete them.
+  const hasComments = Boolean(useInteractions(visitId, { enabled: isSynced }).data?.commentCount);
 
-  if (isPrivate || !isSynced)
+  if (!isSynced || (isPrivate && !hasComments)) {
     return <List data={[]} renderItem={null} ListHeaderComponent={header} />;
+  }
   return <CommentThread visitId={visitId} isOwnVisit={isOwnVisit} header={header} />;
 }

@@ -27,11 +27,11 @@ export function FollowButton({
   const { follows } = usePendingRelations();
   const { id, displayName, handle } = profile;
   const followState = resolveFollowState(profile, follows.get(id));
+  const isRequest = followState === 'requested';
 
   async function toggleFollow() {
     const isFollowing = followState === 'none';
     if (!isFollowing && profile.approvesFollowers) {
-      const isRequest = followState === 'requested';
       const isConfirmed = await confirm({
         title: isRequest ? 'Withdraw your request?' : `Unfollow ${displayName}?`,
         message: `To follow ${displayName} later, you’ll have to ask again.`,
@@ -47,7 +47,7 @@ export function FollowButton({
   return (
     <Button
       label={LABELS[followState]}
-      aria-label={`${LABELS[followState]} ${displayName}`}
+      aria-label={`${isRequest ? 'Requested to follow' : LABELS[followState]} ${displayName}`}
       variant={followState === 'none' ? 'primary' : 'secondary'}
       size="small"
       onPress={() => void toggleFollow()}

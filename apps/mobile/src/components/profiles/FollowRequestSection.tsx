@@ -2,7 +2,7 @@ import { useFollowRequests } from '@/api/activity';
 import { FollowRequestActions } from '@/components/activity/FollowRequestActions';
 import { SectionLabel } from '@/components/ui';
 
-import { MemberRow } from './MemberRow';
+import { ProfileListItem } from './ProfileListItem';
 
 /** The first page of follow requests, above the follower list. It refills as they are answered. */
 export function FollowRequestSection() {
@@ -12,9 +12,9 @@ export function FollowRequestSection() {
     <>
       <SectionLabel label="Requests" />
       {requesters.map((profile) => (
-        <MemberRow key={profile.id} profile={profile}>
+        <ProfileListItem key={profile.id} profile={profile}>
           <FollowRequestActions profile={profile} />
-        </MemberRow>
+        </ProfileListItem>
       ))}
       <SectionLabel label="Approved" />
     </>

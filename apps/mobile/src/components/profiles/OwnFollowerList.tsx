@@ -10,7 +10,7 @@ import { useEnqueue } from '@/offline/hooks';
 import { usePendingRelations } from '@/offline/overlays';
 
 import { FollowRequestSection } from './FollowRequestSection';
-import { MemberRow } from './MemberRow';
+import { ProfileListItem } from './ProfileListItem';
 
 export function OwnFollowerList({ query }: { query: PagedQuery<ProfileRow> }) {
   const me = useMe();
@@ -34,7 +34,7 @@ export function OwnFollowerList({ query }: { query: PagedQuery<ProfileRow> }) {
       query={query}
       rows={query.data?.filter(({ id }) => followers.get(id) !== false && !blocks.get(id))}
       renderRow={(profile) => (
-        <MemberRow profile={profile}>
+        <ProfileListItem profile={profile}>
           <Button
             label="Remove"
             aria-label={`Remove ${profile.displayName}`}
@@ -42,7 +42,7 @@ export function OwnFollowerList({ query }: { query: PagedQuery<ProfileRow> }) {
             size="small"
             onPress={() => void removeFollower(profile)}
           />
-        </MemberRow>
+        </ProfileListItem>
       )}
       header={<FollowRequestSection />}
       skeleton={<RowsSkeleton leading="avatar" />}

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { ProfileDetail } from '@/api/profiles';
 import { useMe } from '@/auth/useAccount';
 import { SyncBanner } from '@/components/offline/SyncBanner';
-import { PassportCounts } from '@/components/passport/PassportCounts';
-import { Button, Card, MenuGroup, MenuRow, SectionLabel } from '@/components/ui';
+import { Button, MenuGroup, MenuRow, SectionLabel } from '@/components/ui';
 import type { PassportTotals } from '@/passport/stamps';
 import { createStyles } from '@/theme';
 
 import { ProfileIdentity } from './ProfileIdentity';
+import { ProfilePassport } from './ProfilePassport';
 
 interface OwnProfileHeaderProps {
   /** Supplies the follower counts, the only part that is not on the phone. */
@@ -44,9 +44,7 @@ export function OwnProfileHeader({ profile, passportCounts }: OwnProfileHeaderPr
           style={styles.action}
         />
       </View>
-      <Card>
-        <PassportCounts counts={passportCounts} />
-      </Card>
+      <ProfilePassport counts={passportCounts} />
       {me.isModerator && (
         <MenuGroup>
           <MenuRow

@@ -4,15 +4,17 @@ import { View } from 'react-native';
 import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
 import { Scores, Tag, Text, Touchable } from '@/components/ui';
 import { formatRelativeDate } from '@/lib/calendarDate';
+import { useToday } from '@/lib/useToday';
 import { isPendingPhoto } from '@/offline/types';
 import type { StampedVisit } from '@/passport/stamps';
 import { createStyles } from '@/theme';
-
-const AUDIENCE_LABELS = { public: null, followers: 'Followers only', private: 'Private' };
+import { VISIBILITY_OPTIONS } from '@/visits/labels';
 
 export function OwnVisitRow({ visit, cafe }: StampedVisit) {
   const styles = useStyles();
-  const details = [visit.drink, cafe.city, AUDIENCE_LABELS[visit.visibility]].filter(Boolean);
+  const today = useToday();
+  const audience = visit.visibility !== 'public' && VISIBILITY_OPTIONS[visit.visibility].label;
+  const details = [visit.drink, cafe.city, audience].filter(Boolean);
   return (
     <Touchable onPress={() => router.push(`/visits/${visit.id}`)} style={styles.row}>
       <CafeThumbnail
@@ -25,7 +27,7 @@ export function OwnVisitRow({ visit, cafe }: StampedVisit) {
             {cafe.name}
           </Text>
           <Text variant="caption" color="textTertiary">
-            {formatRelativeDate(visit.visitedOn)}
+            {formatRelativeDate(visit.visitedOn, today)}
           </Text>
         </View>
         <Text variant="caption" color="textTertiary" numberOfLines={2}>

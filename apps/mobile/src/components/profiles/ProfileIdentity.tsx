@@ -72,6 +72,11 @@ const useStyles = createStyles(({ size, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
   details: { flexGrow: 1, flexShrink: 1 },
   // The negative margin keeps full-height touch targets from spreading the three lines apart.
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginVertical: -10 },
-  countLink: { minHeight: size.touchTarget, justifyContent: 'center' },
+  counts: { flexDirection: 'row', gap: spacing.md, marginVertical: -10 },
+  countLink: {
+    flexShrink: 1,
+    minHeight: size.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+  },
 }));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useCorrectCafe } from '@/api/reports';
 import type { Cafe } from '@/api/types';
+import { ConnectionNotice } from '@/components/offline/ConnectionNotice';
 import {
   Button,
   CloseHeader,
@@ -56,9 +57,11 @@ export function CafeCorrectionForm({ cafe }: { cafe: Cafe }) {
       header={<CloseHeader overline="Correct café" title={initialFields.name} />}
       footer={
         <>
-          <InlineError
-            message={error?.status === 400 ? 'Check the marked fields.' : error?.message}
-          />
+          {error?.status === 400 ? (
+            <InlineError message="Check the marked fields." />
+          ) : (
+            <ConnectionNotice activity="Correcting a café" error={error} />
+          )}
           <Button
             label="Save correction"
             isLoading={isPending}
@@ -81,6 +84,8 @@ export function CafeCorrectionForm({ cafe }: { cafe: Cafe }) {
       <TextField
         label="Opening hours"
         hint="Such as Mo-Fr 08:00-18:00; Sa 10:00-16:00"
+        multiline
+        submitBehavior="blurAndSubmit"
         autoCapitalize="words"
         {...getFieldProps('hoursText')}
       />

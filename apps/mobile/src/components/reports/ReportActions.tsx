@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useSettleReport, type ReportAction, type ReportGroup } from '@/api/reports';
-import { Button, InlineError, showToast } from '@/components/ui';
+import { Button, showToast } from '@/components/ui';
 import { useDevice } from '@/device';
 import { capitalizeText } from '@/lib/text';
 import { TARGET_NOUNS } from '@/reports/reasons';
@@ -11,7 +11,7 @@ import { createStyles } from '@/theme';
 export function ReportActions({ group }: { group: ReportGroup }) {
   const styles = useStyles();
   const { confirm } = useDevice();
-  const { mutateAsync, isPending, variables, error } = useSettleReport();
+  const { mutateAsync, isPending, variables } = useSettleReport();
   const { author, targetId, targetType } = group;
   const noun = TARGET_NOUNS[targetType];
 
@@ -52,50 +52,46 @@ export function ReportActions({ group }: { group: ReportGroup }) {
     }) as const;
 
   return (
-    <View style={styles.container}>
-      <InlineError message={error?.isOffline ? 'Moderating needs a connection.' : null} />
-      <View style={styles.row}>
+    <View style={styles.row}>
+      <Button
+        label="Dismiss"
+        variant="secondary"
+        {...getButtonProps('dismiss')}
+        onPress={() => settleReport('dismiss', 'Report dismissed')}
+        style={styles.button}
+      />
+      {targetType === 'cafe' && (
         <Button
-          label="Dismiss"
-          variant="secondary"
-          {...getButtonProps('dismiss')}
-          onPress={() => settleReport('dismiss', 'Report dismissed')}
+          label="Correct"
+          size="small"
+          disabled={isPending}
+          onPress={() => router.push(`/cafes/${targetId}/correct`)}
           style={styles.button}
         />
-        {targetType === 'cafe' && (
-          <Button
-            label="Correct"
-            size="small"
-            disabled={isPending}
-            onPress={() => router.push(`/cafes/${targetId}/correct`)}
-            style={styles.button}
-          />
-        )}
-        {targetType !== 'cafe' && targetType !== 'profile' && (
-          <Button
-            label="Hide"
-            {...getButtonProps('hide')}
-            onPress={() => void hideContent()}
-            style={styles.button}
-          />
-        )}
-        {author && (
-          <Button
-            label="Suspend"
-            aria-label={`Suspend ${author.displayName}`}
-            variant="danger"
-            {...getButtonProps('suspend')}
-            onPress={() => void suspendAuthor(author.displayName)}
-            style={styles.button}
-          />
-        )}
-      </View>
+      )}
+      {targetType !== 'cafe' && targetType !== 'profile' && (
+        <Button
+          label="Hide"
+          {...getButtonProps('hide')}
+          onPress={() => void hideContent()}
+          style={styles.button}
+        />
+      )}
+      {author && (
+        <Button
+          label="Suspend"
+          aria-label={`Suspend ${author.displayName}`}
+          variant="danger"
+          {...getButtonProps('suspend')}
+          onPress={() => void suspendAuthor(author.displayName)}
+          style={styles.button}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  container: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { ReportGroup } from '@/api/reports';
 import { Card, SectionLabel, Tag, Text } from '@/components/ui';
-import { formatElapsedTime } from '@/feed/elapsedTime';
+import { formatElapsedTime } from '@/lib/elapsedTime';
 import { REASON_TEXTS, TARGET_NOUNS } from '@/reports/reasons';
 import { createStyles } from '@/theme';
 

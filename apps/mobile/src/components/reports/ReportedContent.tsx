@@ -11,7 +11,7 @@ import { createStyles } from '@/theme';
 /** The content as it was reported, which may differ from what it is now. */
 export function ReportedContent({ group }: { group: ReportGroup }) {
   const styles = useStyles();
-  const { author, cafe, photo } = group;
+  const { author, cafe, photos } = group;
   return (
     <View style={styles.content}>
       {author && (
@@ -25,7 +25,9 @@ export function ReportedContent({ group }: { group: ReportGroup }) {
           </View>
         </View>
       )}
-      {photo && <ReportedPhoto reportId={group.id} photo={photo} />}
+      {photos.map((photo) => (
+        <ReportedPhoto key={photo.id} photo={photo} />
+      ))}
       {cafe && (
         <View>
           <Text variant="subtitle">{cafe.name}</Text>
@@ -43,18 +45,18 @@ export function ReportedContent({ group }: { group: ReportGroup }) {
   );
 }
 
-function ReportedPhoto({ reportId, photo }: { reportId: string; photo: Photo }) {
+function ReportedPhoto({ photo }: { photo: Photo }) {
   const styles = useStyles();
   const { apiUrl } = useDevice();
   const { source, onError } = usePhotoSource(photo, 'full');
+  // The photo's own address is a 404 for a moderator who may not see its visit.
+  const uri = `${apiUrl}/moderation/photos/${photo.storageKey}`;
   return (
     <Image
-      // The photo's own address is a 404 for a moderator who may not see its visit.
-      source={source && { uri: `${apiUrl}/reports/${reportId}/photo`, headers: source.headers }}
+      source={source && { uri, headers: source.headers }}
       onError={onError}
       cachePolicy="memory"
       contentFit="contain"
-      recyclingKey={reportId}
       accessible
       accessibilityLabel="Reported photo"
       style={styles.photo}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
 import { useProfileSearch, useSuggestedProfiles } from '@/api/profiles';
-import { MemberList } from '@/components/profiles/MemberList';
+import { SyncBanner } from '@/components/offline/SyncBanner';
+import { ProfileList } from '@/components/profiles/ProfileList';
 import { BackHeader, EmptyState, Screen, SearchBox, SectionLabel, Toolbar } from '@/components/ui';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
-export default function MemberSearchScreen() {
+export default function ProfileSearchScreen() {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim().replace(/^@/, ''));
   return (
@@ -13,6 +14,7 @@ export default function MemberSearchScreen() {
       <BackHeader title="Find people" />
       <Toolbar>
         <SearchBox label="Search by name or handle" value={text} onChangeText={setText} />
+        <SyncBanner />
       </Toolbar>
       {searchText ? <SearchResults searchText={searchText} /> : <Suggestions />}
     </Screen>
@@ -22,7 +24,7 @@ export default function MemberSearchScreen() {
 function SearchResults({ searchText }: { searchText: string }) {
   const query = useProfileSearch(searchText);
   return (
-    <MemberList
+    <ProfileList
       query={query}
       empty={
         <EmptyState
@@ -38,7 +40,7 @@ function SearchResults({ searchText }: { searchText: string }) {
 function Suggestions() {
   const query = useSuggestedProfiles();
   return (
-    <MemberList
+    <ProfileList
       query={query}
       header={Boolean(query.data?.length) && <SectionLabel label="People to follow" />}
       empty={

@@ -1,6 +1,7 @@
 import { useBlockedProfiles } from '@/api/profiles';
 import type { ProfileSummary } from '@/api/types';
-import { MemberRow } from '@/components/profiles/MemberRow';
+import { SyncBanner } from '@/components/offline/SyncBanner';
+import { ProfileListItem } from '@/components/profiles/ProfileListItem';
 import {
   BackHeader,
   Button,
@@ -9,11 +10,12 @@ import {
   RowsSkeleton,
   Screen,
   showToast,
+  Toolbar,
 } from '@/components/ui';
 import { useEnqueue } from '@/offline/hooks';
 import { usePendingRelations } from '@/offline/overlays';
 
-export default function BlockedMembersScreen() {
+export default function BlockedProfilesScreen() {
   const query = useBlockedProfiles();
   const enqueue = useEnqueue();
   const { blocks, blockedProfiles: queuedProfiles } = usePendingRelations();
@@ -27,11 +29,14 @@ export default function BlockedMembersScreen() {
   return (
     <Screen>
       <BackHeader title="Blocked members" />
+      <Toolbar>
+        <SyncBanner />
+      </Toolbar>
       <PagedList
         query={query}
         rows={[...queuedProfiles, ...storedProfiles]}
         renderRow={(profile) => (
-          <MemberRow profile={profile} opensProfile={false}>
+          <ProfileListItem profile={profile} opensProfile={false}>
             <Button
               label="Unblock"
               aria-label={`Unblock ${profile.displayName}`}
@@ -39,14 +44,14 @@ export default function BlockedMembersScreen() {
               size="small"
               onPress={() => unblockProfile(profile)}
             />
-          </MemberRow>
+          </ProfileListItem>
         )}
         skeleton={<RowsSkeleton leading="avatar" rowCount={3} />}
         empty={
           <EmptyState
             icon="account-cancel-outline"
             title="Nobody is blocked"
-            message="Block someone from their profile, and you won’t see each other anywhere in Cupstamp."
+            message="You can block a member from their profile."
           />
         }
         errorTitle="The list didn’t load"

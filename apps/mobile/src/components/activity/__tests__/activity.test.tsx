@@ -34,7 +34,8 @@ it.each([
     { kind: 'like', visitId: 'visit-1', cafeName: 'Regatta' },
     '/visits/visit-1',
   ],
-])('opens the subject of the row %s', async (name, fields, expectedPath) => {
+  ['Profile of Jonas Weber', { kind: 'like', visitId: 'visit-1' }, '/members/profile-jonas'],
+])('opens the subject of %s', async (name, fields, expectedPath) => {
   await renderActivity([buildNotification(fields)]);
 
   await pressButton(name);

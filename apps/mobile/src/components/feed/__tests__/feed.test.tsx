@@ -4,7 +4,7 @@ import {
   buildCafe,
   buildFeedVisit,
   buildPhoto,
-  buildProfile,
+  buildProfileDetail,
   buildSavedCafe,
 } from '@/testing/builders';
 import { buildError, buildPage, NO_RESPONSE } from '@/testing/fakeHttp';
@@ -50,6 +50,15 @@ describe('visit card', () => {
     await pressButton(name);
 
     expect(screen).toHavePathname(expectedPath);
+  });
+
+  it('opens the comment field offline', async () => {
+    const { setOnline } = await renderFeed();
+    await setOnline(false);
+
+    await pressButton('Comment, 1 comment');
+
+    expect(screen.getByLabelText('Add a comment')).toBeVisible();
   });
 
   it('offers to report the photo', async () => {
@@ -109,6 +118,41 @@ describe('feed', () => {
     expect(screen.getByText('Regatta')).toBeVisible();
   });
 
+  it('finishes a refetch before it loads the next page', async () => {
+    const answerWith = (firstPage, secondPage) => ({
+      'GET /feeds/following': ({ query }) => (query.cursor ? secondPage : firstPage),
+    });
+    const { http, emitLiveEvent } = await renderFeed({
+      responses: answerWith(buildPage([VISIT], 'cursor-2'), NO_RESPONSE),
+    });
+    const slowPage = new Promise((resolve) => setTimeout(resolve, 1000, buildPage([OTHER_VISIT])));
+    http.respond(answerWith(slowPage, buildPage([])));
+    await pressControl('radio', 'Community');
+    await emitLiveEvent('people');
+
+    await pressControl('radio', 'Following');
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Café Aurora')).toBeNull();
+  });
+
+  it('shows no cached row of a member who was blocked from the other feed', async () => {
+    const { setOnline } = await renderFeed({
+      responses: {
+        'GET /feeds/community': buildPage([OTHER_VISIT]),
+        'GET /profiles/profile-jonas': buildProfileDetail(),
+      },
+    });
+    await pressControl('radio', 'Community');
+    await pressButton('Jonas Weber');
+    await pressButton('Block');
+    await setOnline(false);
+
+    await pressControl('radio', 'Following');
+
+    expect(screen.queryByText('Café Aurora')).toBeNull();
+  });
+
   it('shows a new visit only after the pill is pressed', async () => {
     const { http, emitLiveEvent } = await renderFeed();
     http.respond({ 'GET /feeds/following': buildPage([OTHER_VISIT, VISIT]) });
@@ -131,7 +175,7 @@ describe('feed', () => {
   });
 
   it('suggests members when Following is empty', async () => {
-    const suggestions = buildPage([{ ...buildProfile(), followState: 'none' }]);
+    const suggestions = buildPage([buildProfileDetail()]);
 
     await renderFeed({
       responses: {

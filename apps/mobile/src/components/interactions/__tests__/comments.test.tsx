@@ -5,7 +5,7 @@ import { buildPage } from '@/testing/fakeHttp';
 import { renderRoute } from '@/testing/renderRoute';
 import { pressButton, typeText } from '@/testing/userActions';
 
-function renderVisit({ author = buildProfile(), ownVisits = [] } = {}) {
+function renderVisit({ author = buildProfile(), ownVisits = [], commentCount = 1 } = {}) {
   const comment = {
     id: 'comment-1',
     profile: author,
@@ -17,7 +17,7 @@ function renderVisit({ author = buildProfile(), ownVisits = [] } = {}) {
     ownData: { visits: ownVisits, cafes: [buildCafe()] },
     responses: {
       'GET /visits/visit-1': buildFeedVisit(),
-      'GET /visits/visit-1/interactions': { likeCount: 0, commentCount: 1, isLiked: false },
+      'GET /visits/visit-1/interactions': { likeCount: 0, commentCount, isLiked: false },
       'GET /visits/visit-1/comments': buildPage([comment]),
     },
   });
@@ -85,8 +85,14 @@ it('offers other members Report but not Delete', async () => {
   expect(screen.queryByRole('button', { name: 'Delete comment' })).toBeNull();
 });
 
-it('has no comment field on a private visit', async () => {
+it('keeps the comments of a visit that was made private', async () => {
   await renderVisit({ ownVisits: [buildVisit({ visibility: 'private' })] });
+
+  expect(await screen.findByText('Which beans?')).toBeVisible();
+});
+
+it('has no comment field on a private visit without comments', async () => {
+  await renderVisit({ ownVisits: [buildVisit({ visibility: 'private' })], commentCount: 0 });
 
   expect(screen.queryByLabelText('Add a comment')).toBeNull();
 });

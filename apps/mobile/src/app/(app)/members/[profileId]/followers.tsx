@@ -2,9 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useFollowers } from '@/api/profiles';
 import { useMe } from '@/auth/useAccount';
-import { MemberList } from '@/components/profiles/MemberList';
+import { SyncBanner } from '@/components/offline/SyncBanner';
+import { ProfileList } from '@/components/profiles/ProfileList';
 import { OwnFollowerList } from '@/components/profiles/OwnFollowerList';
-import { BackHeader, EmptyState, Screen } from '@/components/ui';
+import { BackHeader, EmptyState, Screen, Toolbar } from '@/components/ui';
 
 export default function FollowersScreen() {
   const { profileId } = useLocalSearchParams<{ profileId: string }>();
@@ -13,10 +14,13 @@ export default function FollowersScreen() {
   return (
     <Screen>
       <BackHeader title="Followers" />
+      <Toolbar>
+        <SyncBanner />
+      </Toolbar>
       {profileId === me.id ? (
         <OwnFollowerList query={query} />
       ) : (
-        <MemberList
+        <ProfileList
           query={query}
           empty={
             <EmptyState

@@ -6,30 +6,30 @@ import { PagedList, RowsSkeleton } from '@/components/ui';
 import { usePendingRelations } from '@/offline/overlays';
 
 import { FollowButton } from './FollowButton';
-import { MemberRow } from './MemberRow';
+import { ProfileListItem } from './ProfileListItem';
 
-interface MemberListProps {
+interface ProfileListProps {
   query: PagedQuery<ProfileRow>;
   empty: ReactElement;
   header?: ReactNode;
 }
 
 /** Members with a Follow button each. A member with a queued block is left out. */
-export function MemberList({ query, empty, header }: MemberListProps) {
+export function ProfileList({ query, empty, header }: ProfileListProps) {
   const { blocks } = usePendingRelations();
   return (
     <PagedList
       query={query}
       rows={query.data?.filter((profile) => !blocks.get(profile.id))}
       renderRow={(profile) => (
-        <MemberRow profile={profile}>
+        <ProfileListItem profile={profile}>
           <FollowButton profile={profile} />
-        </MemberRow>
+        </ProfileListItem>
       )}
       header={header}
       skeleton={<RowsSkeleton leading="avatar" />}
       empty={empty}
-      errorTitle="The members didn’t load"
+      errorTitle="The list didn’t load"
     />
   );
 }

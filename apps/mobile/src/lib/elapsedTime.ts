@@ -1,6 +1,6 @@
 import { differenceInHours, differenceInMinutes } from 'date-fns';
 
-import { formatRelativeDate, toCalendarDate } from '@/lib/calendarDate';
+import { formatRelativeDate, toCalendarDate } from './calendarDate';
 
 /** Returns "just now", "5 min ago", "3 h ago", and a date from 24 hours on. */
 export function formatElapsedTime(timestamp: string, now: Date): string {

@@ -1,15 +1,16 @@
 import type { ProfileSummary } from '@/api/types';
-import { showToast } from '@/components/ui';
+import { Button, showToast } from '@/components/ui';
 import { useDevice } from '@/device';
 import { navigateBack } from '@/lib/navigation';
 import { useEnqueue } from '@/offline/hooks';
 
-/** Returns a function that confirms, queues the block, and leaves the blocked member's screen. */
-export function useBlockProfile(): (profile: ProfileSummary) => Promise<void> {
+/** Confirms, queues the block, and leaves the blocked member's screen. */
+export function BlockButton({ profile }: { profile: ProfileSummary }) {
   const enqueue = useEnqueue();
   const { confirm } = useDevice();
+  const { id, displayName, handle } = profile;
 
-  return async ({ id, displayName, handle }) => {
+  async function blockProfile() {
     const isConfirmed = await confirm({
       title: `Block ${displayName}?`,
       message:
@@ -21,5 +22,9 @@ export function useBlockProfile(): (profile: ProfileSummary) => Promise<void> {
     enqueue({ type: 'setBlock', profile: { id, displayName, handle }, isBlocked: true });
     showToast(`You blocked ${displayName}. You can undo this in Settings.`);
     navigateBack();
-  };
+  }
+
+  return (
+    <Button label="Block" variant="secondary" size="small" onPress={() => void blockProfile()} />
+  );
 }

@@ -9,13 +9,13 @@ import { createStyles } from '@/theme';
 /** With less width than this, multiplied by the text scale, the actions wrap under the name. */
 const MIN_IDENTITY_WIDTH = 140;
 
-interface MemberRowProps extends PropsWithChildren {
+interface ProfileListItemProps extends PropsWithChildren {
   profile: ProfileSummary;
   opensProfile?: boolean;
 }
 
 /** A member's avatar, name and handle, followed by the actions in `children`. */
-export function MemberRow({ profile, opensProfile = true, children }: MemberRowProps) {
+export function ProfileListItem({ profile, opensProfile = true, children }: ProfileListItemProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const identityStyle = [styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }];
