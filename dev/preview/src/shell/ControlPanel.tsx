@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import demoLogins from '../../../../apps/api/dev/demo/logins.json';
 import { getSettings, subscribeToSettings, updateSettings } from '../settings';
+import { FillButton } from './FillButton';
 import { useLatestCode } from './useLatestCode';
 
 export function ControlPanel() {
@@ -13,17 +14,19 @@ export function ControlPanel() {
   return (
     <aside aria-label="Preview controls">
       <h1>Cupstamp preview</h1>
+      <small>Sign in with a demo login or any address.</small>
 
       <h2>Demo logins</h2>
       {demoLogins.map(({ email, label }) => (
-        <CopyButton key={email} value={email} description={label} />
+        <FillButton key={email} fieldLabel="E-mail" value={email} description={label} />
       ))}
 
       <h2>Latest code</h2>
       <div role="status">
         {latestCode ? (
-          <CopyButton
+          <FillButton
             key={latestCode.code}
+            fieldLabel="6-digit code"
             value={latestCode.code}
             description={latestCode.email}
           />
@@ -49,24 +52,6 @@ export function ControlPanel() {
         onChange={(isOffline) => updateSettings({ isOffline })}
       />
     </aside>
-  );
-}
-
-function CopyButton({ value, description }: { value: string; description: string }) {
-  const [isCopied, setIsCopied] = useState(false);
-
-  return (
-    <button
-      type="button"
-      onClick={() => void navigator.clipboard.writeText(value).then(() => setIsCopied(true))}
-      onBlur={() => setIsCopied(false)}
-    >
-      <span>
-        <code>{value}</code>
-        <small>{description}</small>
-      </span>
-      {isCopied ? 'Copied' : 'Copy'}
-    </button>
   );
 }
 

@@ -67,6 +67,10 @@
   text-align: left;
 }
 
+.preview-shell button span {
+  flex: 1;
+}
+
 .preview-shell code {
   color: var(--text);
   font:
