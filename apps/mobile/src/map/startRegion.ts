@@ -1,8 +1,9 @@
 import type { Coordinates, MapRegion } from '@/device';
 
-import { filterByDistance, getRegionContaining, WORLD_REGION } from './regions';
+import { filterByDistance, getRegionAround, getRegionContaining, WORLD_REGION } from './regions';
 
 const CITY_RADIUS_METERS = 25_000;
+const EMPTY_MAP_SPAN_METERS = 400;
 
 /**
  * Frames one city instead of every country: the cafés near `position`, or else those near the first
@@ -13,7 +14,7 @@ export function getStartRegion(
   position: Coordinates | null,
 ): MapRegion {
   const [firstCafe] = cafes;
-  if (!firstCafe) return position ? getRegionContaining([position]) : WORLD_REGION;
+  if (!firstCafe) return position ? getRegionAround(position, EMPTY_MAP_SPAN_METERS) : WORLD_REGION;
 
   const nearbyCafes = position ? filterByDistance(cafes, position, CITY_RADIUS_METERS) : [];
   if (nearbyCafes.length > 0) return getRegionContaining(nearbyCafes);
