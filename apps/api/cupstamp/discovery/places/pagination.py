@@ -28,18 +28,31 @@ def paginate_by_distance(
 
     One call tests at most MAX_SCANNED_ROW_COUNT cafés, so a page before the last can be short.
     """
-    scope = f"places:{area.lat},{area.lng}"
-    last_key = SortKey(*decode_cursor(scope, cursor)) if cursor else None
+    last_key = _decode_sort_key(area, cursor) if cursor else None
     batch_size = FILTERED_BATCH_SIZE if predicate else PAGE_SIZE + 1
 
     results: list[Cafe] = []
     for scanned_count, cafe in enumerate(_iterate_cafes(cafes, area, last_key, batch_size)):
         if last_key and (len(results) == PAGE_SIZE or scanned_count == MAX_SCANNED_ROW_COUNT):
-            return Page(results, encode_cursor(scope, list(last_key)))
+            return Page(results, encode_cursor(_get_scope(area), list(last_key)))
         last_key = _get_sort_key(cafe)
         if predicate is None or predicate(cafe):
             results.append(cafe)
     return Page(results, None)
+
+
+def narrow_area(area: SearchArea, cursor: str | None, margin_meters: float) -> SearchArea:
+    """Return the part of `area` that ends `margin_meters` beyond the café at `cursor`."""
+    cursor_meters = _decode_sort_key(area, cursor).distance_meters if cursor else 0
+    return area._replace(radius_meters=min(cursor_meters + margin_meters, area.radius_meters))
+
+
+def _get_scope(area: SearchArea) -> str:
+    return f"places:{area.lat},{area.lng}"
+
+
+def _decode_sort_key(area: SearchArea, cursor: str) -> SortKey:
+    return SortKey(*decode_cursor(_get_scope(area), cursor))
 
 
 def _iterate_cafes(

@@ -12,7 +12,7 @@ from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.pagination import PAGE_SIZE, Page
 from cupstamp.core.text import fold_text
 from cupstamp.discovery.places.area import SearchArea
-from cupstamp.discovery.places.pagination import paginate_by_distance
+from cupstamp.discovery.places.pagination import narrow_area, paginate_by_distance
 from cupstamp.discovery.places.recommendations import select_recommended_cafe_ids
 from cupstamp.discovery.places.selectors import select_explorable_cafes
 
@@ -20,6 +20,7 @@ TRIGRAM_LENGTH = 3
 MAX_CANDIDATE_COUNT = 300
 NAME_SAMPLE_SIZE = 200
 MIN_COMMON_NAME_MATCH_COUNT = 3
+RECOMMENDATION_MARGIN_METERS = 1000
 
 
 @dataclass(frozen=True)
@@ -33,6 +34,25 @@ def search_area(
     viewer_id: UUID, area: SearchArea, filters: SearchFilters, cursor: str | None
 ) -> Page[Cafe]:
     """Return the cafés in `area`. A search by name alone fills its last page from elsewhere."""
+    if filters.is_recommended:
+        # The filter reads all the followees' visits in the area. Where they are many, a small
+        # area fills the page.
+        inner_area = narrow_area(area, cursor, RECOMMENDATION_MARGIN_METERS)
+        page = _fetch_area_page(viewer_id, inner_area, filters, cursor)
+        if page.next:
+            return page
+    return _fetch_area_page(viewer_id, area, filters, cursor)
+
+
+def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
+    """Return one page of the cafés that match `name`, the closest matches first."""
+    matches = _select_worldwide_matches(viewer_id, name).order_by(Length("name"), "name", "id")
+    return Page(list(matches[:PAGE_SIZE]), None)
+
+
+def _fetch_area_page(
+    viewer_id: UUID, area: SearchArea, filters: SearchFilters, cursor: str | None
+) -> Page[Cafe]:
     cafes = select_explorable_cafes(viewer_id).select_related("stats")
     if filters.name:
         cafes = _filter_area_by_name(cafes, area, filters.name)
@@ -48,12 +68,6 @@ def search_area(
     matches = _select_worldwide_matches(viewer_id, filters.name).nearest(area.lat, area.lng)
     distant_matches = matches.filter(Q(distance_meters__gt=area.radius_meters))
     return Page([*page.results, *distant_matches[: PAGE_SIZE - len(page.results)]], None)
-
-
-def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
-    """Return one page of the cafés that match `name`, the closest matches first."""
-    matches = _select_worldwide_matches(viewer_id, name).order_by(Length("name"), "name", "id")
-    return Page(list(matches[:PAGE_SIZE]), None)
 
 
 def _filter_area_by_name(cafes: CafeQuerySet, area: SearchArea, name: str) -> CafeQuerySet:
