@@ -28,9 +28,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     return store.subscribe(({ account }) => {
-      if (!account) clearPhotoCaches();
+      if (account) return;
+      clearPhotoCaches();
+      device.deleteCachedFiles();
     });
-  }, [store]);
+  }, [device, store]);
 
   return (
     <SessionContext value={session}>

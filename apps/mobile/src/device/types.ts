@@ -135,4 +135,6 @@ export interface DeviceServices {
   shareView: (view: View, baseName: string) => Promise<void>;
   /** Downloads the file and opens the share sheet. Rejects if the download fails. */
   shareRemoteFile: (file: RemoteFile) => Promise<void>;
+  /** Deletes the temporary copies that sharing, the camera and the pickers leave. */
+  deleteCachedFiles: () => void;
 }

@@ -64,6 +64,7 @@ export function createFakeDevice({
     shareText: mockAsync(undefined),
     shareView: mockAsync(undefined),
     shareRemoteFile: mockAsync(undefined),
+    deleteCachedFiles: jest.fn(),
     ...overrides,
   };
 }

@@ -52,6 +52,7 @@ export async function createPreviewDevice(): Promise<DeviceServices> {
       saveDownload(imageUrl, `${baseName}.png`);
     },
     shareRemoteFile: saveRemoteFile,
+    deleteCachedFiles: () => undefined,
   };
 }
 

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { DeviceServices, MeasurementSystem } from '../types';
 import { getApiUrl, isMapAvailable } from './buildConfig';
+import { deleteCachedFiles } from './cachedFiles';
 import { camera } from './camera';
 import { confirm } from './confirm';
 import { AndroidDatePicker, IosDatePicker } from './datePickers';
@@ -43,4 +44,5 @@ export const nativeDevice: DeviceServices = {
   shareText,
   shareView,
   shareRemoteFile,
+  deleteCachedFiles,
 };

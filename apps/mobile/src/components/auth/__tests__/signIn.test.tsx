@@ -205,6 +205,14 @@ describe('onboarding', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('That handle is taken.');
   });
 
+  it('deletes cached files on signing out', async () => {
+    const { device } = await renderRoute('/onboarding', { me: NEW_MEMBER });
+
+    await pressButton('Use another e-mail address');
+
+    expect(device.deleteCachedFiles).toHaveBeenCalled();
+  });
+
   it('requests location permission when the member asks', async () => {
     await renderRoute('/onboarding', { me: NEW_MEMBER, locationPermission: 'undetermined' });
 

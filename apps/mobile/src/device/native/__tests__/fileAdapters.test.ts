@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
+import { deleteCachedFiles } from '../cachedFiles';
 import { camera } from '../camera';
 import { pickDocument } from '../documents';
 import { photoFiles } from '../photoFiles';
@@ -119,5 +120,25 @@ describe('sharing', () => {
     await shareRemoteFile({ url, headers, fileName: 'cupstamp.zip', mimeType: 'application/zip' });
 
     expect(download).toHaveBeenCalledWith(url, expect.any(File), { headers, idempotent: true });
+  });
+});
+
+describe('cached files', () => {
+  it('deletes a file that was shared', async () => {
+    captureRef.mockResolvedValue(btoa('image bytes'));
+    await shareView({}, 'passport');
+
+    deleteCachedFiles();
+
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+  });
+
+  it.each(['DocumentPicker', 'ImagePicker'])('deletes the %s directory', (name) => {
+    const directory = new Directory(Paths.cache, name);
+    directory.create();
+
+    deleteCachedFiles();
+
+    expect(directory.exists).toBe(false);
   });
 });
