@@ -7,17 +7,18 @@ by population / (km + 1)² instead. docs/cafe-data.md has the whole rule.
 import math
 from collections import defaultdict
 from collections.abc import Iterable
-from typing import Self, TypedDict
+from typing import NamedTuple, Self, TypedDict
 
 from tzfpy import get_tz
 
-from cupstamp.cafes.geometry import EARTH_RADIUS_METERS, Vector, to_vector
+from cupstamp.cafes.geometry import EARTH_RADIUS_METERS, Circle, Vector, to_vector
+from cupstamp.cafes.grid import build_cell_filter, get_cell, list_cells
 from cupstamp.cafes.models import City
 from cupstamp.core.errors import ServiceUnavailableError
 
-SEARCH_RADIUS_KM = 60
+SEARCH_RADIUS_METERS = 60_000
+INNER_RADIUS_METERS = 10_000
 DISTANT_SEARCH_RADIUS_METERS = 500_000
-EARTH_RADIUS_KM = EARTH_RADIUS_METERS / 1000
 OTHER_ADMIN_AREA_DIVISOR = 5
 
 
@@ -35,21 +36,40 @@ class Locality(TypedDict):
     time_zone: str
 
 
-class CityLocator:
-    """Holds the cities of an area, to locate many positions with one query."""
+class CityRow(NamedTuple):
+    """Fields of `City`. An import reads too many cities to construct a model for each."""
 
-    def __init__(self, cities: Iterable[City]) -> None:
-        self._candidates = [
-            (to_vector(city.lat, city.lng), city)
-            for city in sorted(cities, key=lambda city: (-city.population, city.id))
-        ]
-        self._candidates_by_zone = defaultdict(list)
-        for vector, city in self._candidates:
-            self._candidates_by_zone[city.time_zone].append((vector, city))
+    id: int
+    name: str
+    lat: float
+    lng: float
+    population: int
+    is_district: bool
+    admin_codes: str
+    country_code: str
+    country_name: str
+    time_zone: str
+
+
+class Candidate(NamedTuple):
+    distance_meters: float
+    city: CityRow
+
+
+class CityLocator:
+    """Holds cities in memory, to locate many positions with one query."""
+
+    def __init__(self, cities: Iterable[CityRow]) -> None:
+        self._cities_by_cell: dict[int, list[tuple[Vector, CityRow]]] = defaultdict(list)
+        for city in sorted(cities, key=lambda city: -city.population):
+            cell = get_cell(city.lat, city.lng)
+            self._cities_by_cell[cell].append((to_vector(city.lat, city.lng), city))
 
     @classmethod
-    def load_area(cls, lat: float, lng: float, radius_meters: float) -> Self:
-        return cls(City.objects.within(lat, lng, radius_meters + SEARCH_RADIUS_KM * 1000))
+    def load_around(cls, positions: Iterable[tuple[float, float]]) -> Self:
+        circles = (Circle(lat, lng, SEARCH_RADIUS_METERS) for lat, lng in positions)
+        rows = City.objects.filter(build_cell_filter(circles)).values_list(*CityRow._fields)
+        return cls(map(CityRow._make, rows))
 
     def find_locality(self, lat: float, lng: float) -> Locality:
         time_zone = get_tz(lng, lat)
@@ -62,46 +82,60 @@ class CityLocator:
             time_zone=time_zone or city.time_zone,
         )
 
-    def find_city(self, lat: float, lng: float, time_zone: str) -> City | None:
-        origin = to_vector(lat, lng)
+    def find_city(self, lat: float, lng: float, time_zone: str) -> CityRow | None:
         # Zone boundaries follow national borders, which keeps a café in its own country.
-        city_in_zone = _choose_city(origin, self._candidates_by_zone[time_zone])
-        return city_in_zone or _choose_city(origin, self._candidates)
+        return self._choose_city(lat, lng, time_zone) or self._choose_city(lat, lng, time_zone=None)
+
+    def _choose_city(self, lat: float, lng: float, time_zone: str | None) -> CityRow | None:
+        candidates = self._list_candidates(Circle(lat, lng, INNER_RADIUS_METERS), time_zone)
+        inner_score, _ = _find_highest_score(candidates)
+        # Further out, only a city this large can score higher. That rules out hundreds of villages.
+        min_population = inner_score * _compute_distance_divisor(INNER_RADIUS_METERS) - 1
+        circle = Circle(lat, lng, SEARCH_RADIUS_METERS)
+        candidates += self._list_candidates(circle, time_zone, min_population)
+        _, city = _find_highest_score(candidates)
+        return city
+
+    def _list_candidates(
+        self, circle: Circle, time_zone: str | None, min_population: float = 0
+    ) -> list[Candidate]:
+        origin = to_vector(circle.lat, circle.lng)
+        candidates = []
+        for cell in list_cells(circle):
+            for vector, city in self._cities_by_cell.get(cell, ()):
+                if city.population < min_population:
+                    break
+                # Over 60 km, a chord is under a metre shorter than its arc.
+                distance_meters = math.dist(origin, vector) * EARTH_RADIUS_METERS
+                if distance_meters <= circle.radius_meters and time_zone in (city.time_zone, None):
+                    candidates.append(Candidate(distance_meters, city))
+        return candidates
 
 
 def find_locality(lat: float, lng: float) -> Locality:
-    return CityLocator.load_area(lat, lng, radius_meters=0).find_locality(lat, lng)
+    return CityLocator.load_around([(lat, lng)]).find_locality(lat, lng)
 
 
-def _choose_city(origin: Vector, candidates: list[tuple[Vector, City]]) -> City | None:
-    """Return the highest-scoring city of `candidates`, which run from largest to smallest."""
-    if not candidates:
-        return None
-    # Over 60 km, a chord is under a metre shorter than its arc.
-    distances_km = [math.dist(origin, vector) * EARTH_RADIUS_KM for vector, _ in candidates]
-    nearest_km = min(distances_km)
-    _, nearest_city = candidates[distances_km.index(nearest_km)]
-
-    best_city, best_score = None, 0.0
-    for (_, city), distance_km in zip(candidates, distances_km, strict=True):
-        if distance_km > SEARCH_RADIUS_KM or city.is_district:
+def _find_highest_score(candidates: list[Candidate]) -> tuple[float, CityRow | None]:
+    best_score, best_city = 0.0, None
+    nearest_first = sorted(candidates)
+    for distance_meters, city in nearest_first:
+        # GeoNames gives an unknown population as 0.
+        score = (city.population + 1) / _compute_distance_divisor(distance_meters)
+        if city.is_district or score <= best_score:
             continue
-        if _compute_score(city, nearest_km) <= best_score:
-            break  # No smaller city can win, however near it is.
-        score = _compute_score(city, distance_km)
-        if score > best_score and not _share_admin_area(city, nearest_city):
+        if not _share_admin_area(city, nearest_first[0].city):
             score /= OTHER_ADMIN_AREA_DIVISOR
         if score > best_score:
-            best_city, best_score = city, score
-    return best_city
+            best_score, best_city = score, city
+    return best_score, best_city
 
 
-def _compute_score(city: City, distance_km: float) -> float:
-    # GeoNames gives an unknown population as 0.
-    return (city.population + 1) / (distance_km + 1) ** 2
+def _compute_distance_divisor(distance_meters: float) -> float:
+    return (distance_meters / 1000 + 1) ** 2
 
 
-def _share_admin_area(first: City, second: City) -> bool:
+def _share_admin_area(first: CityRow, second: CityRow) -> bool:
     code_pairs = zip(first.admin_codes.split("."), second.admin_codes.split("."), strict=False)
     return all(left == right for left, right in code_pairs if left and right)
 

@@ -1,7 +1,13 @@
 """Finds cities and districts by the start of any of their names."""
 
-from django.db.models import Q
+import re
+from typing import NamedTuple
 
+from django.db.models import OuterRef, Q, QuerySet
+from django.db.models.functions import Coalesce, NullIf
+
+from cupstamp.cafes.cafe_counts import count_listed_cafes
+from cupstamp.cafes.geometry import build_radius_filter
 from cupstamp.cafes.models import City, CityName
 from cupstamp.core.text import fold_text
 
@@ -15,6 +21,14 @@ EXACT_MATCH_WEIGHT = 20
 HAS_CAFES_WEIGHT = 5
 # GeoNames gives many districts a population of 0.
 MIN_RANKED_POPULATION = 1000
+DISTRICT_RADIUS_METERS = 2_000
+COMMA_PATTERN = re.compile("[,\N{FULLWIDTH COMMA}\N{IDEOGRAPHIC COMMA}\N{ARABIC COMMA}]")
+
+
+class CityMatch(NamedTuple):
+    city: City
+    score: int
+    is_exact: bool
 
 
 def build_search_key(name: str) -> str:
@@ -28,30 +42,47 @@ def compute_name_rank(population: int, *, is_main_name: bool) -> int:
 
 def search_cities(query: str) -> list[City]:
     """Accept a name alone, or followed by a region or country: "Paris, France", "portland or"."""
-    name, comma, area = query.partition(",")
-    if comma:
-        return _find_cities(name, area)
-    words = query.split()
-    for name_word_count in range(len(words), 0, -1)[: MAX_AREA_WORD_COUNT + 1]:
-        name, area = " ".join(words[:name_word_count]), " ".join(words[name_word_count:])
-        if cities := _find_cities(name, area):
-            return cities
-    return []
+    name, *areas = COMMA_PATTERN.split(query)
+    if areas:
+        # Areas are stored in English only, so "Roma, Italia" falls back to the name alone.
+        matches = _find_matches(name, " ".join(areas)) or _find_matches(name, area="")
+    else:
+        matches = _find_matches_of_words(query.split())
+    matches.sort(key=lambda match: (-match.score, match.city.id))
+    return list(dict.fromkeys(match.city for match in matches))[:MAX_RESULT_COUNT]
 
 
-def _find_cities(name: str, area: str) -> list[City]:
+def _find_matches_of_words(words: list[str]) -> list[CityMatch]:
+    """The last words can be an area or not: "san francisco ca" also starts a village's name."""
+    matches = _find_matches(" ".join(words), area="")
+    for area_word_count in range(1, min(len(words), MAX_AREA_WORD_COUNT + 1)):
+        name, area = " ".join(words[:-area_word_count]), " ".join(words[-area_word_count:])
+        matches += [match for match in _find_matches(name, area) if match.is_exact or not matches]
+    return matches
+
+
+def _find_matches(name: str, area: str) -> list[CityMatch]:
     key = build_search_key(name)
     if not key:
         return []
     in_area = [Q(city__area_search_text__contains=f" {word}") for word in fold_text(area).split()]
     names = CityName.objects.filter(*in_area).select_related("city").order_by("-rank")
-    candidates = list(names.filter(search_key__startswith=key)[:CANDIDATE_NAME_COUNT])
+    candidates = _fetch_names(names.filter(search_key__startswith=key), CANDIDATE_NAME_COUNT)
     if len(candidates) == CANDIDATE_NAME_COUNT:
         # Larger cities that start with the key must not hide a small one with exactly that name.
-        candidates += names.filter(search_key=key)[:MAX_RESULT_COUNT]
-    matches = [candidate for candidate in candidates if _is_plausible_match(candidate, key)]
-    matches.sort(key=lambda match: (-_compute_score(match, key), match.city_id))
-    return list(dict.fromkeys(match.city for match in matches or candidates))[:MAX_RESULT_COUNT]
+        candidates += _fetch_names(names.filter(search_key=key), MAX_RESULT_COUNT)
+    plausible_names = [candidate for candidate in candidates if _is_plausible_match(candidate, key)]
+    return [_build_match(candidate, key) for candidate in plausible_names or candidates]
+
+
+def _fetch_names(names: QuerySet[CityName], limit: int) -> list[CityName]:
+    """Give a place that owns no cafés, such as a district, the count of those around its centre."""
+    is_nearby = build_radius_filter(OuterRef("city__position"), DISTRICT_RADIUS_METERS)
+    cafe_count = Coalesce(NullIf("city__cafe_count", 0), count_listed_cafes(is_nearby))
+    rows = names.annotate(cafe_count=cafe_count)[:limit]
+    for row in rows:
+        row.city.cafe_count = row.cafe_count
+    return list(rows)
 
 
 def _is_plausible_match(name: CityName, key: str) -> bool:
@@ -62,6 +93,8 @@ def _is_plausible_match(name: CityName, key: str) -> bool:
     return is_distinctive and 2 * len(key) >= len(name.search_key)
 
 
-def _compute_score(name: CityName, key: str) -> int:
-    exact_weight = EXACT_MATCH_WEIGHT if name.search_key == key else 1
-    return name.rank * exact_weight * (HAS_CAFES_WEIGHT if name.city.cafe_count else 1)
+def _build_match(name: CityName, key: str) -> CityMatch:
+    is_exact = name.search_key == key
+    exact_weight = EXACT_MATCH_WEIGHT if is_exact else 1
+    cafe_weight = HAS_CAFES_WEIGHT if name.city.cafe_count else 1
+    return CityMatch(name.city, name.rank * exact_weight * cafe_weight, is_exact)

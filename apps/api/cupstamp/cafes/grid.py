@@ -1,33 +1,38 @@
-"""Groups positions into cells, so that many of them need one query for each area."""
+"""Divides the map into cells, so that one query finds the rows around many positions."""
 
-from collections import defaultdict
 from collections.abc import Iterable
-from typing import Protocol, TypeVar
+from math import floor
 
-CELL_SIZE_DEGREES = 0.5
-# From a cell's centre to its corner at the equator, plus the radius of a district.
-CELL_RADIUS_METERS = 42_000
+from django.db.models import F, IntegerField
+from django.db.models.functions import Cast, Floor
+from django.db.models.lookups import In
 
-CellCenter = tuple[float, float]
+from cupstamp.cafes.geometry import Circle
 
+CELLS_PER_DEGREE = 2
+ROW_STRIDE = 1000
 
-class HasPosition(Protocol):
-    @property
-    def lat(self) -> float: ...
-
-    @property
-    def lng(self) -> float: ...
-
-
-RowT = TypeVar("RowT", bound=HasPosition)
+# The same number as `get_cell`, for queries and indexes.
+CELL = Cast(
+    Floor(F("lat") * CELLS_PER_DEGREE) * ROW_STRIDE + Floor(F("lng") * CELLS_PER_DEGREE),
+    IntegerField(),
+)
 
 
-def group_by_cell(rows: Iterable[RowT]) -> dict[CellCenter, list[RowT]]:
-    rows_by_cell = defaultdict(list)
-    for row in rows:
-        rows_by_cell[_round_to_cell(row.lat), _round_to_cell(row.lng)].append(row)
-    return rows_by_cell
+def get_cell(lat: float, lng: float) -> int:
+    return floor(lat * CELLS_PER_DEGREE) * ROW_STRIDE + floor(lng * CELLS_PER_DEGREE)
 
 
-def _round_to_cell(degrees: float) -> float:
-    return round(degrees / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES
+def list_cells(circle: Circle) -> list[int]:
+    """Return the cells that overlap the bounding box of `circle`."""
+    rows, columns = _list_indexes(*circle.lat_range), _list_indexes(*circle.lng_range)
+    return [row * ROW_STRIDE + column for row in rows for column in columns]
+
+
+def build_cell_filter(circles: Iterable[Circle]) -> In:
+    """Return a filter that keeps every row in `circles`, and others in the same cells."""
+    return In(CELL, sorted({cell for circle in circles for cell in list_cells(circle)}))
+
+
+def _list_indexes(min_degrees: float, max_degrees: float) -> range:
+    return range(floor(min_degrees * CELLS_PER_DEGREE), floor(max_degrees * CELLS_PER_DEGREE) + 1)

@@ -22,6 +22,8 @@ DASH_PATTERN = re.compile(r"(?<=\w) ?[-~\N{EN DASH}\N{WAVE DASH}] ?(?!\d+ day)")
 RULE_COMMA_PATTERN = re.compile(r'(:\d\d\+?|off|closed|open|"),(?!\d{1,2}:)')
 # Open ends, sun events and fallback rules state no times that could be shown as certain.
 INDEFINITE_SYNTAX_PATTERN = re.compile(r"\d:\d\d|sunrise|sunset|dawn|dusk|unknown|\|\|")
+# `PH Mo-Fr` means holidays that fall on those days, but the library applies it to every week.
+HOLIDAY_ON_WEEKDAY_PATTERN = re.compile(r"\b[PS]H (Mo|Tu|We|Th|Fr|Sa|Su)")
 COMMENT_PATTERN = re.compile(r'"[^"]*"')
 # The syntax has no empty span, so this one represents "nothing after midnight".
 SENTINEL_SPAN = "23:59-24:00"
@@ -69,6 +71,7 @@ def _has_definite_times(expression: str) -> bool:
     return (
         span_count > 0
         and not INDEFINITE_SYNTAX_PATTERN.search(remainder)
+        and not HOLIDAY_ON_WEEKDAY_PATTERN.search(expression)
         and opening_hours.validate(expression)
     )
 

@@ -2,14 +2,14 @@ import uuid
 from collections.abc import Mapping
 from typing import Self
 
-from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, GistIndex
 from django.core.validators import URLValidator
 from django.db import models
 from django.db.models import Q
 
-from cupstamp.cafes.geometry import PositionedModel, PositionedQuerySet, convert_to_degrees
-from cupstamp.core.text import build_search_text, fold_text
+from cupstamp.cafes.geometry import Circle, PositionedModel, PositionedQuerySet
+from cupstamp.cafes.grid import CELL, build_cell_filter
+from cupstamp.core.text import build_search_text
 
 # OpenStreetMap's limit for a tag value.
 MAX_TEXT_LENGTH = 255
@@ -25,14 +25,11 @@ def build_cafe_search_text(*names: str) -> str:
 
 class CityQuerySet(PositionedQuerySet["City"]):
     def within(self, lat: float, lng: float, radius_meters: float) -> Self:
-        radius_degrees = convert_to_degrees(radius_meters)
         cities = super().within(lat, lng, radius_meters)
-        return cities.filter(lat__range=(lat - radius_degrees, lat + radius_degrees))
+        return cities.filter(build_cell_filter([Circle(lat, lng, radius_meters)]))
 
     def with_cafes(self) -> Self:
-        """Keep the cities that have listed cafés of their own."""
-        own_cafes = Cafe.objects.listed().filter(city=models.OuterRef("id"))
-        return self.filter(models.Exists(own_cafes), cafe_count__gt=0)
+        return self.filter(cafe_count__gt=0)
 
 
 class City(PositionedModel):
@@ -51,7 +48,7 @@ class City(PositionedModel):
     area_search_text = models.TextField(
         blank=True, help_text="Matches the country in 'Paris, France'."
     )
-    cafe_count = models.PositiveIntegerField(default=0)
+    cafe_count = models.PositiveIntegerField(default=0, help_text="Its listed cafés.")
 
     objects = CityQuerySet.as_manager()
 
@@ -59,7 +56,7 @@ class City(PositionedModel):
         verbose_name_plural = "cities"
         indexes = (
             # A GiST index on every city's position would add a third to the time of load_dataset.
-            models.Index(name="city_lat", fields=["lat"]),
+            models.Index(CELL, name="city_cell"),
             GistIndex(
                 name="city_with_cafes_position", fields=["position"], condition=Q(cafe_count__gt=0)
             ),
@@ -100,13 +97,6 @@ class CafeQuerySet(PositionedQuerySet["Cafe"]):
         """Keep the cafés that every member finds in Explore."""
         return self.filter(private_to=None, is_closed=False)
 
-    def matching_name(self, query: str) -> Self:
-        """Keep the cafés whose names contain every word of query, without case or accents."""
-        words = fold_text(query).split()
-        if not words:
-            return self.none()
-        return self.filter(*(Q(search_text__contains=word) for word in words))
-
 
 class Cafe(PositionedModel):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
@@ -116,7 +106,7 @@ class Cafe(PositionedModel):
     address = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     hours_text = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     website = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
-    city = models.ForeignKey(City, models.PROTECT, related_name="cafes")
+    city = models.ForeignKey(City, models.PROTECT, related_name="cafes", db_index=False)
     # Copied from the city, so that no list of cafés or visits needs another join.
     city_name = models.TextField()
     country_code = models.CharField(max_length=2)
@@ -134,8 +124,8 @@ class Cafe(PositionedModel):
         help_text="The member who added the café, until they log a visit that others may see.",
     )
     is_closed = models.BooleanField(default=False)
-    corrected_fields = ArrayField(
-        models.TextField(),
+    # An ArrayField would turn off the fast path of bulk_create(), which imports depend on.
+    corrected_fields = models.JSONField(
         default=list,
         blank=True,
         help_text="Fields that a moderator set, which imports leave unchanged.",
@@ -151,6 +141,9 @@ class Cafe(PositionedModel):
     class Meta:
         indexes = (
             GistIndex(name="cafe_position", fields=["position"]),
+            models.Index(CELL, name="cafe_cell"),
+            # Covers the count of a city's listed cafés.
+            models.Index(name="cafe_city", fields=["city", "is_closed", "private_to"]),
             GinIndex(name="cafe_name_trigrams", fields=["search_text"], opclasses=["gin_trgm_ops"]),
             models.Index(
                 name="cafe_name_prefix", fields=["search_text"], opclasses=["text_pattern_ops"]

@@ -1,14 +1,12 @@
-from collections.abc import Iterable, Mapping
-from copy import copy
+from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
 from django.db import transaction
 from rest_framework.exceptions import NotFound
 
-from cupstamp.cafes.cafe_counts import refresh_cafe_counts_around
+from cupstamp.cafes.cafe_counts import refresh_cafe_counts
 from cupstamp.cafes.city_locator import CityLocator, Locality, find_locality
-from cupstamp.cafes.grid import CELL_RADIUS_METERS, group_by_cell
 from cupstamp.cafes.models import Cafe, build_cafe_search_text
 
 
@@ -20,33 +18,23 @@ class NewCafe(NamedTuple):
     address: str | None = None
 
 
-def add_cafe(
-    *,
-    profile_id: UUID,
-    cafe_id: UUID,
-    name: str,
-    lat: float,
-    lng: float,
-    address: str | None = None,
-) -> tuple[Cafe, bool]:
+def add_cafe(profile_id: UUID, new_cafe: NewCafe) -> tuple[Cafe, bool]:
     """Return the café and whether it was created. Only profile_id sees it until `publish_cafe`."""
-    new_cafe = NewCafe(cafe_id, name, lat, lng, address)
-    values = _build_field_values(profile_id, new_cafe, find_locality(lat, lng))
-    cafe, is_created = Cafe.objects.get_or_create(id=cafe_id, defaults=values)
+    values = _build_field_values(profile_id, new_cafe, find_locality(new_cafe.lat, new_cafe.lng))
+    cafe, is_created = Cafe.objects.get_or_create(id=new_cafe.cafe_id, defaults=values)
     if cafe.added_by_id != profile_id:
         raise NotFound
     return cafe, is_created
 
 
-def add_cafes_in_bulk(profile_id: UUID, new_cafes: Iterable[NewCafe]) -> None:
+def add_cafes_in_bulk(profile_id: UUID, new_cafes: Sequence[NewCafe]) -> None:
     """Add cafés as `add_cafe` does, ignoring the ids that are already stored."""
-    for center, rows in group_by_cell(new_cafes).items():
-        locator = CityLocator.load_area(*center, CELL_RADIUS_METERS)
-        cafes = [
-            Cafe(**_build_field_values(profile_id, row, locator.find_locality(row.lat, row.lng)))
-            for row in rows
-        ]
-        Cafe.objects.bulk_create(cafes, ignore_conflicts=True)
+    locator = CityLocator.load_around((row.lat, row.lng) for row in new_cafes)
+    cafes = [
+        Cafe(**_build_field_values(profile_id, row, locator.find_locality(row.lat, row.lng)))
+        for row in new_cafes
+    ]
+    Cafe.objects.bulk_create(cafes, ignore_conflicts=True)
 
 
 def publish_cafe(cafe: Cafe) -> None:
@@ -55,14 +43,14 @@ def publish_cafe(cafe: Cafe) -> None:
         return
     cafe.private_to = None
     cafe.save(update_fields=["private_to"])
-    _refresh_counts_on_commit(cafe)
+    _refresh_counts_on_commit([cafe.city_id])
 
 
 @transaction.atomic
 def correct_cafe(cafe_id: UUID, corrections: Mapping[str, object]) -> Cafe:
     """Apply data validated by `CafeCorrectionSerializer`, and protect what changed from imports."""
     cafe = Cafe.objects.select_for_update(no_key=True).get(id=cafe_id)
-    _refresh_counts_on_commit(copy(cafe))
+    previous_city_id = cafe.city_id
 
     changed_fields = cafe.assign_fields(
         {field: "" if value is None else value for field, value in corrections.items()}
@@ -77,7 +65,8 @@ def correct_cafe(cafe_id: UUID, corrections: Mapping[str, object]) -> Cafe:
     cafe.corrected_fields = sorted({*cafe.corrected_fields, *changed_fields})
     cafe.save()
 
-    _refresh_counts_on_commit(cafe)
+    if changed_fields & {"is_closed", "city_id"}:
+        _refresh_counts_on_commit([previous_city_id, cafe.city_id])
     return cafe
 
 
@@ -96,5 +85,5 @@ def _build_field_values(profile_id: UUID, cafe: NewCafe, locality: Locality) -> 
     }
 
 
-def _refresh_counts_on_commit(cafe: Cafe) -> None:
-    transaction.on_commit(lambda: refresh_cafe_counts_around(cafe), robust=True)
+def _refresh_counts_on_commit(city_ids: list[int]) -> None:
+    transaction.on_commit(lambda: refresh_cafe_counts(city_ids), robust=True)

@@ -4,6 +4,7 @@ import csv
 import json
 import lzma
 from collections.abc import Iterator
+from operator import attrgetter
 from pathlib import Path
 from typing import NamedTuple
 
@@ -11,7 +12,7 @@ from typing import NamedTuple
 from babel.core import Locale, get_global  # type: ignore[import-not-found]
 from tzfpy import get_tz
 
-from cupstamp.cafes.city_locator import CityLocator
+from cupstamp.cafes.city_locator import CityLocator, CityRow
 from cupstamp.cafes.dataset import CITIES_PATH
 from cupstamp.cafes.geocoding import build_search_key
 from cupstamp.cafes.models import City
@@ -54,7 +55,8 @@ def build_cities(source_directory: Path) -> int:
     with (source_directory / "cities500.txt").open(encoding="utf-8") as file:
         rows = csv.DictReader(file, GEONAMES_COLUMNS, delimiter="\t", quoting=csv.QUOTE_NONE)
         places = list(map(_parse_place, rows))
-    locator = CityLocator(place.city for place in places)
+    get_row_values = attrgetter(*CityRow._fields)
+    locator = CityLocator(CityRow(*get_row_values(place.city)) for place in places)
     places += list(_read_newer_districts(source_directory / "cities.json", places, locator))
 
     region_rows = json.loads((source_directory / "admin1.json").read_bytes())

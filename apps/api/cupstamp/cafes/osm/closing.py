@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import F, QuerySet
 
-from cupstamp.cafes.cafe_counts import refresh_cafe_counts_around
+from cupstamp.cafes.cafe_counts import refresh_cafe_counts
 from cupstamp.cafes.models import Cafe
 from cupstamp.cafes.osm.elements import Position, compute_bounds
 from cupstamp.cafes.osm.reader import CafeExtract
@@ -48,8 +48,7 @@ def close_missing_cafes(extract: CafeExtract) -> int:
     closed_count = cafes.update(
         is_closed=True, last_fetched_at=extract.metadata.snapshot_at or F("last_fetched_at")
     )
-    for cafe in cafes.iterator():
-        refresh_cafe_counts_around(cafe)
+    refresh_cafe_counts(cafes.values_list("city_id", flat=True))
     return closed_count
 
 

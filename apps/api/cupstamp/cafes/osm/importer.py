@@ -1,4 +1,4 @@
-"""Stores the cafés of an extract, one grid cell and one transaction at a time."""
+"""Stores the cafés of an extract, one batch and one transaction at a time."""
 
 from collections import Counter, defaultdict
 from collections.abc import Callable
@@ -9,10 +9,11 @@ from django.db import transaction
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts
 from cupstamp.cafes.city_locator import CityLocator, Locality
-from cupstamp.cafes.grid import CELL_RADIUS_METERS, CellCenter, group_by_cell
-from cupstamp.cafes.models import Cafe, City
+from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.grid import build_cell_filter, get_cell
+from cupstamp.cafes.models import Cafe
 from cupstamp.cafes.osm.addresses import format_address
-from cupstamp.cafes.osm.duplicates import build_name_key, is_same_site
+from cupstamp.cafes.osm.duplicates import DUPLICATE_RADIUS_METERS, build_name_key, is_same_site
 from cupstamp.cafes.osm.reader import CafeExtract
 from cupstamp.cafes.osm.tags import CafeRecord, SkipReason
 
@@ -37,19 +38,20 @@ class CafeImporter:
 
     def import_cafes(self, on_progress: Callable[[int], None] | None = None) -> ImportCounts:
         """`on_progress` receives the number of records processed so far."""
-        processed_count = 0
-        for center, records in sorted(group_by_cell(self._records).items()):
-            self._import_cell(center, records)
-            processed_count += len(records)
+        # Cafés that are near each other need the same cities, so they go into the same batch.
+        records = sorted(self._records, key=lambda record: get_cell(record.lat, record.lng))
+        for start in range(0, len(records), BATCH_SIZE):
+            batch = records[start : start + BATCH_SIZE]
+            self._import_batch(batch)
             if on_progress:
-                on_progress(processed_count)
+                on_progress(start + len(batch))
         return self._counts
 
     @transaction.atomic
-    def _import_cell(self, center: CellCenter, records: list[CafeRecord]) -> None:
-        locator = CityLocator.load_area(*center, CELL_RADIUS_METERS)
-        stored_cafes = self._lock_stored_cafes(center, records)
-        city_ids = {cafe.city_id for cafe in stored_cafes.values()}
+    def _import_batch(self, records: list[CafeRecord]) -> None:
+        locator = CityLocator.load_around((record.lat, record.lng) for record in records)
+        stored_cafes = self._lock_stored_cafes(records)
+        previous_city_ids = {cafe.city_id for cafe in stored_cafes.values()}
         created, updated, unchanged = [], [], []
         updated_fields: set[str] = set()
         for record in records:
@@ -65,38 +67,31 @@ class CafeImporter:
             else:
                 unchanged.append(cafe)
 
-        Cafe.objects.bulk_create(created, BATCH_SIZE)
+        Cafe.objects.bulk_create(created)
         _save_fields(updated, updated_fields)
         self._record_snapshot_time(updated + unchanged)
         if created or updated:
-            city_ids.update(cafe.city_id for cafe in created + updated)
-            city_ids.update(
-                City.objects.within(*center, CELL_RADIUS_METERS).values_list("id", flat=True)
-            )
-            refresh_cafe_counts(City.objects.filter(id__in=city_ids))
+            refresh_cafe_counts(previous_city_ids | {cafe.city_id for cafe in created + updated})
         self._counts.created += len(created)
         self._counts.updated += len(updated)
         self._counts.unchanged += len(unchanged)
 
-    def _lock_stored_cafes(self, center: CellCenter, records: list[CafeRecord]) -> dict[str, Cafe]:
+    def _lock_stored_cafes(self, records: list[CafeRecord]) -> dict[str, Cafe]:
         """Return the stored café of each record that has one, by the record's place id."""
         cafes = Cafe.objects.select_for_update(no_key=True).order_by("id")
         stored_cafes = cafes.in_bulk(
             [record.place_id for record in records], field_name="provider_place_id"
         )
         new_records = [record for record in records if record.place_id not in stored_cafes]
-        place_ids_by_cafe_id = self._match_remapped_cafes(center, new_records)
+        place_ids_by_cafe_id = self._match_remapped_cafes(new_records)
         for cafe in cafes.filter(id__in=place_ids_by_cafe_id):
             stored_cafes[place_ids_by_cafe_id[cafe.id]] = cafe
         return stored_cafes
 
-    def _match_remapped_cafes(
-        self, center: CellCenter, records: list[CafeRecord]
-    ) -> dict[UUID, str]:
+    def _match_remapped_cafes(self, records: list[CafeRecord]) -> dict[UUID, str]:
         """Find records stored under another id: redrawn by a mapper, or first added by a member."""
-        if not records:
-            return {}
-        cafes = Cafe.objects.filter(private_to=None).within(*center, CELL_RADIUS_METERS)
+        circles = (Circle(record.lat, record.lng, DUPLICATE_RADIUS_METERS) for record in records)
+        cafes = Cafe.objects.filter(build_cell_filter(circles), private_to=None)
         rows_by_name = defaultdict(list)
         for row in cafes.values_list("id", "provider_place_id", "name", "lat", "lng", named=True):
             if row.provider_place_id not in self._place_ids:
@@ -138,5 +133,5 @@ def _assign_uncorrected_fields(cafe: Cafe, values: dict[str, object]) -> set[str
 def _save_fields(cafes: list[Cafe], field_names: set[str]) -> None:
     # An upsert is many times faster than bulk_update(), which builds a CASE for each field.
     Cafe.objects.bulk_create(
-        cafes, BATCH_SIZE, update_conflicts=True, unique_fields=["id"], update_fields=field_names
+        cafes, update_conflicts=True, unique_fields=["id"], update_fields=field_names
     )

@@ -39,7 +39,7 @@ def import_elements(helsinki, tmp_path):
 
 @pytest.fixture(scope="session")
 def sample_cities_path(tmp_path_factory):
-    """A few rows of the bundled file, because loading all of it takes half a minute."""
+    """A few rows of the bundled file, because loading all of it is slow."""
     with lzma.open(CITIES_PATH, "rt", encoding="utf-8") as file:
         lines = [next(file), *(line for line in file if line.split(",")[1] in SAMPLE_CITY_NAMES)]
     path = tmp_path_factory.mktemp("dataset") / CITIES_PATH.name

@@ -40,6 +40,20 @@ def test_large_city_across_a_border_is_not_chosen():
     assert find_locality(48.573, 7.811)["country_code"] == "DE"
 
 
+def test_large_city_outranks_a_village_from_over_10_km(helsinki):
+    CityFactory(name="Village", population=500, lat=60.35)
+
+    assert find_locality(60.35, helsinki.lng)["city_name"] == "Helsinki"
+
+
+def test_city_across_the_antimeridian_is_a_candidate():
+    fiji = {"lat": -16.8, "time_zone": "Pacific/Fiji"}
+    CityFactory(name="Village", lng=179.98, population=500, **fiji)
+    CityFactory(name="Town", lng=-179.97, population=20_000, **fiji)
+
+    assert find_locality(-16.8, 179.99)["city_name"] == "Town"
+
+
 def test_remote_position_gets_the_nearest_city_in_its_time_zone():
     CityFactory(name="Oulu", lat=65.01, lng=25.47)
     CityFactory(name="Kiruna", lat=67.86, lng=20.23, time_zone="Europe/Stockholm")

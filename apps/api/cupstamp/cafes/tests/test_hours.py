@@ -79,6 +79,7 @@ def test_second_span_after_a_comma_and_space_applies_to_the_same_days():
         "Sa-Su off",
         "Mo-Su 10:00+",
         "sunrise-sunset",
+        "Mo-Fr 14:00-21:30; PH Mo-Fr 14:00-20:00",
     ],
 )
 def test_hours_without_definite_times_are_unknown(hours_text):

@@ -3,7 +3,7 @@ from django.core.management import CommandError, call_command
 
 from cupstamp.cafes.models import Cafe, City
 from cupstamp.cafes.services import correct_cafe
-from cupstamp.cafes.tests.factories import CafeFactory
+from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
 from cupstamp.cafes.tests.osm_files import build_node
 from cupstamp.visits.models import Visit
 from cupstamp.visits.tests.factories import VisitFactory
@@ -23,6 +23,16 @@ def test_import_updates_the_citys_cafe_count(import_elements):
     import_elements(build_node(1, lat=60.2), build_node(2, lat=60.3))
 
     assert City.objects.get().cafe_count == 2
+
+
+@pytest.mark.parametrize("city_count", [1, 8])
+def test_query_count_does_not_grow_with_the_cities(
+    import_elements, django_assert_num_queries, city_count
+):
+    cities = [CityFactory(name=f"City {index}", lat=61 + index) for index in range(city_count)]
+
+    with django_assert_num_queries(9):
+        import_elements(*(build_node(city.id, city.lat, city.lng) for city in cities))
 
 
 def test_summary_counts_every_outcome_and_skip_reason(import_elements):
@@ -115,8 +125,8 @@ def test_malformed_element_prevents_the_whole_import(import_elements):
     assert Cafe.objects.count() == 0
 
 
-def test_error_names_the_file_and_the_cause(helsinki):
-    with pytest.raises(CommandError, match=r"^absent\.osm\.pbf does not exist$"):
+def test_error_names_the_absolute_path_and_the_cause(helsinki):
+    with pytest.raises(CommandError, match=r"^/.*/absent\.osm\.pbf does not exist$"):
         call_command("import_cafes", "absent.osm.pbf")
 
 

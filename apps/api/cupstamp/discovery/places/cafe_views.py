@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
 from cupstamp.cafes.serializers import CafeWithHoursSerializer
-from cupstamp.cafes.services import add_cafe
+from cupstamp.cafes.services import NewCafe, add_cafe
 from cupstamp.core.pagination import Page, PageQuerySerializer
 from cupstamp.core.serializers import parse_body, parse_query
 from cupstamp.discovery.places.photos import list_cafe_photos
@@ -41,7 +41,7 @@ class CafesView(APIView):
         A repeated id returns the stored café.
         """
         body = parse_body(NewCafeSerializer, request)
-        cafe, is_created = add_cafe(profile_id=get_request_profile(request).id, **body)
+        cafe, is_created = add_cafe(get_request_profile(request).id, NewCafe(**body))
         status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
         return Response(CafeWithHoursSerializer(cafe).data, status_code)
 

@@ -5,9 +5,9 @@ from typing import NamedTuple
 
 from django.db.models import F, Q
 
+from cupstamp.cafes.geometry import Circle
 from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
-from cupstamp.discovery.places.area import SearchArea
 
 FILTERED_BATCH_SIZE = 100
 MAX_SCANNED_ROW_COUNT = 450
@@ -20,7 +20,7 @@ class SortKey(NamedTuple):
 
 def paginate_by_distance(
     cafes: CafeQuerySet,
-    area: SearchArea,
+    area: Circle,
     cursor: str | None,
     predicate: Callable[[Cafe], bool] | None = None,
 ) -> Page[Cafe]:
@@ -41,22 +41,22 @@ def paginate_by_distance(
     return Page(results, None)
 
 
-def narrow_area(area: SearchArea, cursor: str | None, margin_meters: float) -> SearchArea:
+def narrow_area(area: Circle, cursor: str | None, margin_meters: float) -> Circle:
     """Return the part of `area` that ends `margin_meters` beyond the café at `cursor`."""
     cursor_meters = _decode_sort_key(area, cursor).distance_meters if cursor else 0
     return area._replace(radius_meters=min(cursor_meters + margin_meters, area.radius_meters))
 
 
-def _get_scope(area: SearchArea) -> str:
+def _get_scope(area: Circle) -> str:
     return f"places:{area.lat},{area.lng}"
 
 
-def _decode_sort_key(area: SearchArea, cursor: str) -> SortKey:
+def _decode_sort_key(area: Circle, cursor: str) -> SortKey:
     return SortKey(*decode_cursor(_get_scope(area), cursor))
 
 
 def _iterate_cafes(
-    cafes: CafeQuerySet, area: SearchArea, last_key: SortKey | None, batch_size: int
+    cafes: CafeQuerySet, area: Circle, last_key: SortKey | None, batch_size: int
 ) -> Iterator[Cafe]:
     while True:
         batch = _fetch_batch(cafes, area, last_key, batch_size)
@@ -67,7 +67,7 @@ def _iterate_cafes(
 
 
 def _fetch_batch(
-    cafes: CafeQuerySet, area: SearchArea, last_key: SortKey | None, size: int
+    cafes: CafeQuerySet, area: Circle, last_key: SortKey | None, size: int
 ) -> list[Cafe]:
     is_unread = _build_keyset_condition(last_key)
     rows = list(cafes.nearest(*area).filter(is_unread)[: size + 1])

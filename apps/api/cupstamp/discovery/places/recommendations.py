@@ -8,7 +8,7 @@ from uuid import UUID
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import BooleanField, F, Func, Max, Q, QuerySet
 
-from cupstamp.discovery.places.area import SearchArea
+from cupstamp.cafes.geometry import Circle
 from cupstamp.social.selectors import get_followee_ids
 from cupstamp.visits.models import Visit
 
@@ -50,7 +50,7 @@ def get_recommendations(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Rec
     }
 
 
-def select_recommended_cafe_ids(viewer_id: UUID, area: SearchArea) -> QuerySet[Visit, UUID]:
+def select_recommended_cafe_ids(viewer_id: UUID, area: Circle) -> QuerySet[Visit, UUID]:
     """Return a subquery of the recommended cafés in the bounding box of `area`."""
     is_in_area = Q(cafe_lat__range=area.lat_range, cafe_lng__range=area.lng_range)
     return _select_recommendations(viewer_id, is_in_area).values_list("cafe_id", flat=True)

@@ -2,24 +2,21 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
-from django.db.models import Q, Value
-from django.db.models.functions import Length, StrIndex
-from django.db.models.lookups import GreaterThan
+from django.db.models import Q
+from django.db.models.functions import Length
 from django.utils import timezone
 
+from cupstamp.cafes.geometry import Circle
 from cupstamp.cafes.hours import is_open_at
-from cupstamp.cafes.models import Cafe, CafeQuerySet
+from cupstamp.cafes.models import Cafe
 from cupstamp.core.pagination import PAGE_SIZE, Page
 from cupstamp.core.text import fold_text
-from cupstamp.discovery.places.area import SearchArea
+from cupstamp.discovery.places.name_filters import filter_area_by_name, filter_world_by_name
 from cupstamp.discovery.places.pagination import narrow_area, paginate_by_distance
 from cupstamp.discovery.places.recommendations import select_recommended_cafe_ids
 from cupstamp.discovery.places.selectors import select_explorable_cafes
 
-TRIGRAM_LENGTH = 3
 MAX_CANDIDATE_COUNT = 300
-NAME_SAMPLE_SIZE = 200
-MIN_COMMON_NAME_MATCH_COUNT = 3
 RECOMMENDATION_MARGIN_METERS = 1000
 
 
@@ -31,7 +28,7 @@ class SearchFilters:
 
 
 def search_area(
-    viewer_id: UUID, area: SearchArea, filters: SearchFilters, cursor: str | None
+    viewer_id: UUID, area: Circle, filters: SearchFilters, cursor: str | None
 ) -> Page[Cafe]:
     """Return the cafés in `area`. A search by name alone fills its last page from elsewhere."""
     if filters.is_recommended:
@@ -46,16 +43,23 @@ def search_area(
 
 def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
     """Return one page of the cafés that match `name`, the closest matches first."""
-    matches = _select_worldwide_matches(viewer_id, name).order_by(Length("name"), "name", "id")
-    return Page(list(matches[:PAGE_SIZE]), None)
+    if not fold_text(name):
+        return Page([], None)
+    cafes = select_explorable_cafes(viewer_id)
+    # A word such as "cafe" matches too many rows to sort, so each index gives limited candidates.
+    matches = filter_world_by_name(cafes, name).values("id")
+    prefix_matches = cafes.filter(search_text__startswith=fold_text(name)).values("id")
+    candidate_ids = prefix_matches[:MAX_CANDIDATE_COUNT].union(matches[:MAX_CANDIDATE_COUNT])
+    candidates = Cafe.objects.filter(id__in=candidate_ids).select_related("stats")
+    return Page(list(candidates.order_by(Length("name"), "name", "id")[:PAGE_SIZE]), None)
 
 
 def _fetch_area_page(
-    viewer_id: UUID, area: SearchArea, filters: SearchFilters, cursor: str | None
+    viewer_id: UUID, area: Circle, filters: SearchFilters, cursor: str | None
 ) -> Page[Cafe]:
     cafes = select_explorable_cafes(viewer_id).select_related("stats")
     if filters.name:
-        cafes = _filter_area_by_name(cafes, area, filters.name)
+        cafes = filter_area_by_name(cafes, area, filters.name)
     if filters.is_recommended:
         cafes = cafes.filter(id__in=select_recommended_cafe_ids(viewer_id, area))
     if filters.is_open_now:
@@ -65,47 +69,16 @@ def _fetch_area_page(
     page = paginate_by_distance(cafes, area, cursor)
     if not filters.name or filters.is_recommended or page.next:
         return page
-    matches = _select_worldwide_matches(viewer_id, filters.name).nearest(area.lat, area.lng)
-    distant_matches = matches.filter(Q(distance_meters__gt=area.radius_meters))
-    return Page([*page.results, *distant_matches[: PAGE_SIZE - len(page.results)]], None)
+    distant_cafes = _list_distant_cafes(viewer_id, area, filters.name)
+    return Page([*page.results, *distant_cafes][:PAGE_SIZE], None)
 
 
-def _filter_area_by_name(cafes: CafeQuerySet, area: SearchArea, name: str) -> CafeQuerySet:
-    """Scanning outwards soon fills a page with a common name, but reads the city for a rare one."""
-    long_words = _drop_short_words(name)
-    if long_words and not _is_common_name(area, name):
-        cafes = cafes.matching_name(long_words)
-    return _scan_for_name(cafes, name)
-
-
-def _is_common_name(area: SearchArea, name: str) -> bool:
-    words = fold_text(name).split()
-    texts = Cafe.objects.nearest(area.lat, area.lng).values_list("search_text", flat=True)
-    match_count = sum(all(word in text for word in words) for text in texts[:NAME_SAMPLE_SIZE])
-    return match_count >= MIN_COMMON_NAME_MATCH_COUNT
-
-
-def _drop_short_words(name: str) -> str:
-    return " ".join(word for word in fold_text(name).split() if len(word) >= TRIGRAM_LENGTH)
-
-
-def _select_worldwide_matches(viewer_id: UUID, name: str) -> CafeQuerySet:
-    """Take limited candidates from each index, because a word such as "cafe" matches most rows.
-
-    The trigram index cannot find short words, and the prefix index only the start of a name.
-    """
-    long_words = _drop_short_words(name)
-    prefix_ids = Cafe.objects.filter(search_text__startswith=fold_text(name)).values("id")
-    # The repeated condition lowers PostgreSQL's estimate. It would otherwise expect two common
-    # words to fill the limit at once, and read the whole table when no name has both.
-    trigram_ids = _scan_for_name(Cafe.objects.matching_name(long_words), long_words).values("id")
-    candidate_ids = prefix_ids[:MAX_CANDIDATE_COUNT].union(trigram_ids[:MAX_CANDIDATE_COUNT])
-    cafes = select_explorable_cafes(viewer_id).select_related("stats")
-    return _scan_for_name(cafes.filter(id__in=candidate_ids), name)
-
-
-def _scan_for_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
-    """Match as `matching_name` does, in a form that the trigram index cannot answer."""
-    words = fold_text(name).split()
-    conditions = [GreaterThan(StrIndex("search_text", Value(word)), 0) for word in words]
-    return cafes.filter(*conditions) if words else cafes.none()
+def _list_distant_cafes(viewer_id: UUID, area: Circle, name: str) -> list[Cafe]:
+    """Return the nearest cafés outside `area` that match `name`."""
+    matches = filter_world_by_name(select_explorable_cafes(viewer_id), name)
+    # Scanning outwards finds a common name soon, but would read the whole table for a rare one.
+    match_ids = list(matches.values_list("id", flat=True)[:MAX_CANDIDATE_COUNT])
+    if len(match_ids) < MAX_CANDIDATE_COUNT:
+        matches = Cafe.objects.filter(id__in=match_ids)
+    cafes = matches.nearest(area.lat, area.lng).filter(Q(distance_meters__gt=area.radius_meters))
+    return list(cafes.select_related("stats")[:PAGE_SIZE])

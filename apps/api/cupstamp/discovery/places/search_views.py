@@ -4,9 +4,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
+from cupstamp.cafes.geometry import Circle
 from cupstamp.core.pagination import Page
 from cupstamp.core.serializers import parse_query
-from cupstamp.discovery.places.area import SearchArea
 from cupstamp.discovery.places.photos import get_cover_photos
 from cupstamp.discovery.places.recommendations import get_recommendations
 from cupstamp.discovery.places.request_serializers import (
@@ -15,7 +15,11 @@ from cupstamp.discovery.places.request_serializers import (
     SimilarCafesQuerySerializer,
 )
 from cupstamp.discovery.places.search import SearchFilters, search_area, search_worldwide
-from cupstamp.discovery.places.selectors import list_nearest_cities, list_similar_cafes
+from cupstamp.discovery.places.selectors import (
+    SEARCH_RADIUS_METERS,
+    list_nearest_cities,
+    list_similar_cafes,
+)
 from cupstamp.discovery.places.serializers import (
     CafePageSerializer,
     NearbyCityPageSerializer,
@@ -33,7 +37,7 @@ class PlaceSearchView(APIView):
         viewer_id = get_request_profile(request).id
         query = parse_query(PlaceSearchQuerySerializer, request)
         if "lat" in query:
-            area = SearchArea(query["lat"], query["lng"])
+            area = Circle(query["lat"], query["lng"], SEARCH_RADIUS_METERS)
             filters = SearchFilters(query["q"], query["open_now"], query["recommended"])
             page = search_area(viewer_id, area, filters, query["cursor"])
         else:

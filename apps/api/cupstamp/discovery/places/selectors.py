@@ -1,15 +1,19 @@
 from uuid import UUID
 
 from django.contrib.postgres.search import TrigramWordSimilarity
-from django.db.models import F, Q
+from django.db.models import F, OuterRef, Q, Subquery, Value
+from django.db.models.functions import Greatest
+from django.db.models.lookups import IsNull
 from django.shortcuts import get_object_or_404
 
+from cupstamp.cafes.geometry import build_radius_filter
 from cupstamp.cafes.models import Cafe, CafeQuerySet, City
 from cupstamp.core.pagination import Page, paginate_queryset
 from cupstamp.core.text import fold_text
 from cupstamp.visits.models import Visit
 from cupstamp.visits.selectors import select_visit_details
 
+SEARCH_RADIUS_METERS = 25_000
 SUGGESTION_COUNT = 3
 SIMILAR_NAME_RADIUS_METERS = 300
 SAME_BUILDING_RADIUS_METERS = 25
@@ -36,13 +40,18 @@ def list_cafe_visits(viewer_id: UUID, cafe_id: UUID, cursor: str | None) -> Page
 
 def list_similar_cafes(viewer_id: UUID, name: str, lat: float, lng: float) -> list[Cafe]:
     """Return the cafés that a new one with this name and position may duplicate, best first."""
+    # Either name can be the longer one: "Kaph" for "Kaph Coffee", or "Kaph Coffee" for "Kaph".
+    similarity = Greatest(
+        TrigramWordSimilarity(fold_text(name), "search_text"),
+        TrigramWordSimilarity(F("search_text"), Value(fold_text(name))),
+    )
     is_similar = Q(similarity__gte=MIN_NAME_SIMILARITY) | Q(
         distance_meters__lte=SAME_BUILDING_RADIUS_METERS
     )
     cafes = (
         select_explorable_cafes(viewer_id)
         .nearest(lat, lng, SIMILAR_NAME_RADIUS_METERS)
-        .annotate(similarity=TrigramWordSimilarity(fold_text(name), "search_text"))
+        .annotate(similarity=similarity)
         .filter(is_similar)
         .order_by(F("similarity").desc(), F("distance_meters"))
     )
@@ -50,4 +59,9 @@ def list_similar_cafes(viewer_id: UUID, name: str, lat: float, lng: float) -> li
 
 
 def list_nearest_cities(lat: float, lng: float) -> list[City]:
-    return list(City.objects.with_cafes().nearest(lat, lng)[:SUGGESTION_COUNT])
+    """Leave out a city whose cafés are all too remote for a search from its centre to find."""
+    is_in_range = build_radius_filter(OuterRef("position"), SEARCH_RADIUS_METERS)
+    # Unlike Exists(), a subquery with a limit is never planned as a join of all cities and cafés.
+    cafe_id = Subquery(Cafe.objects.listed().filter(is_in_range).values("id")[:1])
+    cities = City.objects.with_cafes().filter(IsNull(cafe_id, False))
+    return list(cities.nearest(lat, lng)[:SUGGESTION_COUNT])

@@ -5,11 +5,12 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
 from cupstamp.cafes.city_locator import CitiesNotLoadedError
-from cupstamp.cafes.models import City
+from cupstamp.cafes.models import Cafe, City
 from cupstamp.cafes.osm.closing import close_missing_cafes
 from cupstamp.cafes.osm.elements import OsmFileError
 from cupstamp.cafes.osm.importer import CafeImporter, ImportCounts
 from cupstamp.cafes.osm.reader import read_extract
+from cupstamp.cafes.planner_statistics import analyze_tables
 
 PROGRESS_INTERVAL_SECONDS = 2
 
@@ -40,7 +41,7 @@ class Command(BaseCommand):
             try:
                 self._import_file(path, close_missing=close_missing)
             except OsmFileError as error:
-                raise CommandError(f"{path} {error}") from error
+                raise CommandError(f"{path.absolute()} {error}") from error
 
     def _import_file(self, path: Path, *, close_missing: bool) -> None:
         self.stdout.write(f"Reading {path}")
@@ -56,6 +57,7 @@ class Command(BaseCommand):
         summary = _format_counts(counts)
         if close_missing:
             summary += f", {close_missing_cafes(extract)} closed"
+        analyze_tables(Cafe)
         self.stdout.write(self.style.SUCCESS(f"{path}: {summary}"))
 
     def _write_progress(self, processed_count: int, total_count: int) -> None:

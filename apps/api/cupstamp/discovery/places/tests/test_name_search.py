@@ -1,7 +1,9 @@
 import pytest
 
 from cupstamp.accounts.tests.factories import ProfileFactory
-from cupstamp.cafes.tests.factories import CafeFactory
+from cupstamp.cafes.models import Cafe
+from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
+from cupstamp.discovery.places.search import MAX_CANDIDATE_COUNT
 from cupstamp.discovery.places.tests.helpers import (
     create_cafe_north,
     fetch_all_pages,
@@ -16,6 +18,7 @@ from cupstamp.discovery.places.tests.helpers import (
         ("bewleys", "Bewley's"),
         ("CAFE REG", "Café Regatta"),
         ("regatta café", "Café Regatta"),
+        ("kofe", "Кофе Хауз"),
         ("珈琲", "猿田彦珈琲 本店"),
     ],
 )
@@ -61,10 +64,27 @@ def test_matches_in_other_cities_fill_the_last_page(api_client):
     assert get_names(last_page) == ["Kaph", "Kaph Tampere"]
 
 
-def test_two_characters_match_the_start_of_a_name_in_another_city(api_client):
-    create_cafe_north(900_000, name="珈琲館")
+@pytest.mark.parametrize(
+    ("query", "name"), [("珈琲", "宮越屋珈琲店"), ("커피", "이디야커피점"), ("ka", "The Kaph")]
+)
+def test_two_characters_match_a_name_in_another_city(api_client, query, name):
+    create_cafe_north(900_000, name=name)
 
-    assert get_names(search_places(api_client, q="珈琲")) == ["珈琲館"]
+    assert get_names(search_places(api_client, q=query)) == [name]
+
+
+def test_same_transliteration_is_not_a_match(api_client):
+    create_cafe_north(900_000, name="Jiabei")
+
+    assert get_names(search_places(api_client, q="珈琲")) == []
+
+
+def test_nearest_distant_branch_of_a_large_chain_comes_first(api_client):
+    branches = CafeFactory.build_batch(MAX_CANDIDATE_COUNT, name="Kaph", city=CityFactory(), lat=68)
+    Cafe.objects.bulk_create(branches)
+    create_cafe_north(160_000, name="Kaph Tampere")
+
+    assert get_names(search_places(api_client, q="kaph"))[0] == "Kaph Tampere"
 
 
 def test_private_and_closed_cafes_in_other_cities_do_not_match(api_client):
@@ -84,6 +104,14 @@ def test_search_without_a_position_lists_the_shortest_name_first(api_client):
         ("Kaph", None),
         ("A Kaph of Coffee", None),
     ]
+
+
+@pytest.mark.parametrize("query", ["kaph", "%"])
+def test_search_without_a_position_lists_only_visible_matches(api_client, query):
+    CafeFactory(name="Kaph", private_to=ProfileFactory())
+    CafeFactory(name="Other")
+
+    assert get_names(api_client.get("/places/search", {"q": query}).json()) == []
 
 
 def test_short_word_narrows_the_matches_in_another_city(api_client):

@@ -14,6 +14,7 @@ def get_similar_names(client, name):
     [
         ("regatta", 250, ["Café Regatta"]),
         ("Cafe Regata", 250, ["Café Regatta"]),
+        ("Cafe Regatta Bakery and Summer Terrace", 250, ["Café Regatta"]),
         ("Regatta", 350, []),
         ("Moomin Bar", 20, ["Café Regatta"]),
         ("Moomin Bar", 30, []),
@@ -46,3 +47,9 @@ def test_nearest_cities_are_the_three_nearest_that_have_cafes(api_client):
     response = api_client.get("/places/nearest-cities", ORIGIN)
 
     assert get_names(response.json()) == ["Lahti", "Kuopio", "Oulu"]
+
+
+def test_city_whose_cafes_are_outside_the_search_radius_is_not_offered(api_client):
+    create_cafe_north(40_000, city=CityFactory(cafe_count=1))
+
+    assert get_names(api_client.get("/places/nearest-cities", ORIGIN).json()) == []
