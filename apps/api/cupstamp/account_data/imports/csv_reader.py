@@ -14,12 +14,19 @@ from cupstamp.core.text import fold_text
 DELIMITERS = ",;\t|"
 HEADER_SEARCH_ROW_COUNT = 50
 HEADER_SEARCH_LENGTH = 20_000
+MAX_TAKEOUT_COLUMN_COUNT = 5
 
 TITLE_HEADINGS = ("title", "titel", "titre", "titulo", "titolo")
+# These may also head a column of cities, or be the name of a café.
+GENERIC_HEADINGS = ("cafe", "coffee shop", "place")
+NOTE_WORDS = frozenset(
+    {"note", "notes", "nota", "notas", "notiz", "notizen", "memo", "remarks", "bemerkung"}
+    | {"comment", "comments", "comentario", "commentaire", "kommentar", "description"}
+)
 HEADINGS_BY_FIELD = {
-    "name": (*TITLE_HEADINGS, "name", "cafe", "cafe name", "coffee shop", "place", "place name"),
-    "note": ("note", "notes", "notiz", "nota", "comment", "comments", "kommentar", "description"),
-    "address": ("address", "adresse"),
+    "name": (*TITLE_HEADINGS, "name", "cafe name", "place name", "navn", "nom", "nombre", "nome"),
+    "address": ("address", "adresse", "street"),
+    "city": ("city", "town", "stadt", "ville", "ciudad"),
     "state": ("state", "status"),
     "lat": ("lat", "latitude", "latitud", "breitengrad"),
     "lng": ("lng", "lon", "long", "longitude", "longitud", "langengrad"),
@@ -71,10 +78,15 @@ def _find_header(text: str) -> Header:
             "This file has no “Name” column. Add a first row with headings such as "
             "Name, Latitude, Longitude and Note."
         )
-    header = max(headers, key=lambda header: len(set(header.fields) - {None}))
+    header = max(headers, key=_count_columns)
     if ("lat" in header.fields) != ("lng" in header.fields):
         raise InvalidFileError("This file needs both a “Latitude” and a “Longitude” column.")
     return header
+
+
+def _count_columns(header: Header) -> tuple[int, int]:
+    """Return the number of known fields and, to break a tie, the number of headings."""
+    return len(set(header.fields) - {None}), len(list(filter(None, header.cells)))
 
 
 def _list_possible_headers(text: str) -> list[Header]:
@@ -84,7 +96,8 @@ def _list_possible_headers(text: str) -> list[Header]:
         with suppress(InvalidFileError):
             for number, cells in islice(_read_records(text, delimiter), HEADER_SEARCH_ROW_COUNT):
                 fields = _get_fields(cells)
-                if "name" in fields:
+                may_be_cafe = number > 1 and fold_text("".join(cells)) in GENERIC_HEADINGS
+                if "name" in fields and not may_be_cafe:
                     headers.append(Header(delimiter, number, cells, fields))
     return headers
 
@@ -92,11 +105,20 @@ def _list_possible_headers(text: str) -> list[Header]:
 def _get_fields(cells: list[str]) -> list[str | None]:
     # A heading may end in a unit, as in "Latitude (deg)".
     headings = [fold_text(cell.partition("(")[0]) for cell in cells]
-    fields = [FIELDS_BY_HEADING.get(heading) for heading in headings]
-    # In every language, a Takeout list starts with the title, the note and "URL".
+    fields = [_get_field(heading) for heading in headings]
+    for heading in GENERIC_HEADINGS:
+        if heading in headings and "name" not in fields:
+            fields[headings.index(heading)] = "name"
+    # In every language, Takeout writes title, note and "URL", then optionally tags and comment.
     if headings[2:3] == ["url"] and (headings[0] in TITLE_HEADINGS or "name" not in fields):
         fields[:2] = [fields[0] or "name", fields[1] or "note"]
+        if len(fields) <= MAX_TAKEOUT_COLUMN_COUNT and headings[-1] != "tags":
+            fields[-1] = fields[-1] or "note"
     return fields
+
+
+def _get_field(heading: str) -> str | None:
+    return "note" if NOTE_WORDS.intersection(heading.split()) else FIELDS_BY_HEADING.get(heading)
 
 
 def _build_row(number: int, cells: list[str], header: Header) -> RawRow:

@@ -23,9 +23,12 @@ from cupstamp.cafes.geometry import (
     to_vector,
 )
 from cupstamp.cafes.models import Cafe, CafeQuerySet, City
+from cupstamp.core.text import fold_text
 
 # A list for a city includes its suburbs, which GeoNames counts as cities of their own.
 SUBURB_RADIUS_METERS = 20_000
+# Addresses often abbreviate these.
+STREET_TYPES = frozenset({"avenue", "lane", "place", "road", "square", "street"})
 
 
 @dataclass(eq=False)
@@ -35,6 +38,9 @@ class Candidate:
     search_text: str
     lat: float
     lng: float
+    address: str
+    city_name: str
+    is_closed: bool
 
     @cached_property
     def name(self) -> Name:
@@ -48,6 +54,25 @@ class Candidate:
     @cached_property
     def vector(self) -> Vector:
         return to_vector(self.lat, self.lng)
+
+    @cached_property
+    def street_words(self) -> frozenset[str]:
+        return frozenset(filter(str.isalpha, fold_text(self.address).split())) - STREET_TYPES
+
+    @cached_property
+    def folded_city_name(self) -> str:
+        return fold_text(self.city_name)
+
+    def contains_name(self, name: Name) -> bool:
+        return self.search_words.issuperset(name.distinctive_words)
+
+    def has_similar_name(self, name: Name) -> bool:
+        """Whether either name contains the other's distinctive words, or `name` is a variant."""
+        return (
+            self.contains_name(name)
+            or name.words.issuperset(self.name.distinctive_words)
+            or name.is_variant_of(self.name)
+        )
 
 
 class PositionIndex:
@@ -83,10 +108,10 @@ class NameIndex:
     """The open cafés in and around `cities`."""
 
     def __init__(self, profile_id: UUID, cities: Iterable[City]) -> None:
+        self._centers = {city.id: to_vector(city.lat, city.lng) for city in cities}
         areas = [
-            Q(city=city)
-            | build_radius_filter(Cube(*to_vector(city.lat, city.lng)), SUBURB_RADIUS_METERS)
-            for city in cities
+            Q(city_id=city_id) | build_radius_filter(Cube(*center), SUBURB_RADIUS_METERS)
+            for city_id, center in self._centers.items()
         ]
         open_cafes = Cafe.objects.visible_to(profile_id).filter(is_closed=False)
         self._candidates_by_key: dict[str, set[Candidate]] = defaultdict(set)
@@ -104,10 +129,16 @@ class NameIndex:
     def has_name(self, words: Sequence[str]) -> bool:
         return bool(self._candidates_by_key.get("".join(words)))
 
+    def measure_to_center(self, cafe: Candidate) -> float:
+        """Return the distance in metres from `cafe` to the centre of the nearest of the cities."""
+        return min(measure_meters(center, cafe.vector) for center in self._centers.values())
+
 
 def _load_candidates(cafes: CafeQuerySet, areas: list[Q]) -> list[Candidate]:
     if not areas:
         return []
     cafes_in_areas = cafes.filter(Q(*areas, _connector=Q.OR))
-    rows = cafes_in_areas.values_list("id", "name", "search_text", "lat", "lng")
+    rows = cafes_in_areas.values_list(
+        "id", "name", "search_text", "lat", "lng", "address", "city_name", "is_closed"
+    )
     return [Candidate(*row) for row in rows]

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator, Sequence
 from uuid import UUID
 
+from cupstamp.account_data.imports.duplicates import skip_duplicates
 from cupstamp.account_data.imports.indexes import NameIndex, PositionIndex
 from cupstamp.account_data.imports.match_rules import (
     SEARCH_RADIUS_METERS,
@@ -14,7 +15,6 @@ from cupstamp.account_data.imports.match_rules import (
 )
 from cupstamp.account_data.imports.rows import SkipReason, SourceRow
 from cupstamp.cafes.models import Cafe, City
-from cupstamp.visits.models import SavedCafe
 
 BATCH_SIZE = 100
 
@@ -30,7 +30,7 @@ def match_rows(
     for start in range(0, len(rows), BATCH_SIZE):
         matches += _match_batch(profile_id, rows[start : start + BATCH_SIZE], name_index)
         report_progress(len(matches), len(rows))
-    return list(_skip_redundant_matches(profile_id, rows, matches))
+    return list(skip_duplicates(profile_id, list(zip(rows, matches, strict=True))))
 
 
 def _match_batch(
@@ -50,27 +50,6 @@ def _match_batch(
         elif row.position:
             yield match_by_position(row, position_index.measure_nearby(*row.position))
         elif row.name and name_index:
-            yield match_by_name(row.name, name_index)
+            yield match_by_name(row.name, row, name_index)
         else:
             yield build_skip(SkipReason.NEEDS_CITY)
-
-
-def _skip_redundant_matches(
-    profile_id: UUID, rows: Sequence[SourceRow], matches: Sequence[Match]
-) -> Iterator[Match]:
-    """Skip a row whose café is saved or matched earlier, unless it gives the café a first note."""
-    saved_notes = SavedCafe.objects.filter(profile_id=profile_id).values_list("cafe_id", "note")
-    notes_by_cafe_id = {str(cafe_id): note for cafe_id, note in saved_notes}
-    saved_cafe_ids = set(notes_by_cafe_id)
-
-    for row, match in zip(rows, matches, strict=True):
-        cafe_id = match.cafe_id
-        if cafe_id is None:
-            yield match
-        elif cafe_id not in notes_by_cafe_id or (row.note and not notes_by_cafe_id[cafe_id]):
-            notes_by_cafe_id[cafe_id] = row.note
-            yield match
-        elif cafe_id in saved_cafe_ids:
-            yield build_skip(SkipReason.ALREADY_SAVED, cafe_id)
-        else:
-            yield build_skip(SkipReason.DUPLICATE, cafe_id)

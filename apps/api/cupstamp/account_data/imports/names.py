@@ -24,22 +24,19 @@ class Name:
         """Whether the names differ only in case, accents, spacing or generic words."""
         return self.key == other.key
 
-    def has_conflicting_generic_words(self, other: "Name") -> bool:
-        """Whether each has a generic word that the other lacks: "Central Bar", "Café Central"."""
+    def is_interchangeable(self, other: "Name") -> bool:
+        """Whether they are the same with no conflict such as "Central Bar" and "Café Central"."""
         own_words, other_words = self.words & GENERIC_WORDS, other.words & GENERIC_WORDS
-        return not (own_words <= other_words or other_words <= own_words)
+        return self.is_same(other) and (own_words <= other_words or other_words <= own_words)
 
-    def is_similar(self, other: "Name") -> bool:
-        """Whether one name contains the other's distinctive words, or is spelled almost alike."""
-        if other.words.issuperset(self.distinctive_words):
-            return True
-        if self.words.issuperset(other.distinctive_words):
-            return True
+    def is_variant_of(self, other: "Name") -> bool:
+        """Whether this is `other` followed by more words, or is spelled almost like it."""
         # The first letter rules out most pairs before the slow comparison.
-        return (
-            self.key[0] == other.key[0]
-            and SequenceMatcher(None, self.key, other.key).ratio() >= MIN_SPELLING_SIMILARITY
-        )
+        if self.key[0] != other.key[0]:
+            return False
+        if self.key.startswith(other.key) and self.words >= other.words:
+            return True
+        return SequenceMatcher(None, self.key, other.key).ratio() >= MIN_SPELLING_SIMILARITY
 
 
 def parse_name(text: str) -> Name:

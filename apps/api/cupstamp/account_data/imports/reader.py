@@ -1,3 +1,4 @@
+import re
 from itertools import islice
 
 from cupstamp.account_data.imports.csv_reader import read_csv_rows
@@ -8,6 +9,7 @@ from cupstamp.core.errors import PayloadTooLargeError
 MAX_FILE_BYTES = 10_000_000
 MAX_ROW_COUNT = 5000
 ZIP_SIGNATURE = b"PK\x03\x04"
+JSON_START = re.compile(r"[\s\[]*\{")
 
 
 def validate_file_size(byte_count: int) -> None:
@@ -20,7 +22,7 @@ def validate_file_size(byte_count: int) -> None:
 def read_rows(content: bytes) -> list[SourceRow]:
     """Read CSV or GeoJSON, whatever the file's name, or raise an error that names the cause."""
     text = _decode_text(content)
-    read_raw_rows = read_geojson_rows if text.lstrip().startswith(("{", "[")) else read_csv_rows
+    read_raw_rows = read_geojson_rows if JSON_START.match(text) else read_csv_rows
     raw_rows = list(islice(read_raw_rows(text), MAX_ROW_COUNT + 1))
     if not raw_rows:
         raise InvalidFileError("There are no places in this file.")

@@ -48,6 +48,7 @@ class RawRow:
     name: str = ""
     note: str = ""
     address: str = ""
+    city: str = ""
     state: str = ""
     lat: str = ""
     lng: str = ""
@@ -63,6 +64,7 @@ class SourceRow:
     note: str | None
     is_note_truncated: bool
     address: str | None
+    city: str | None
     state: SaveState
     lat: float | None
     lng: float | None
@@ -72,6 +74,10 @@ class SourceRow:
     @property
     def position(self) -> tuple[float, float] | None:
         return None if self.lat is None or self.lng is None else (self.lat, self.lng)
+
+    @property
+    def full_address(self) -> str | None:
+        return ", ".join(filter(None, (self.address, self.city))) or None
 
     @property
     def is_from_export(self) -> bool:
@@ -100,6 +106,7 @@ def parse_row(raw_row: RawRow) -> SourceRow:
         note=note[:MAX_CAFE_NOTE_LENGTH] or None,
         is_note_truncated=len(note) > MAX_CAFE_NOTE_LENGTH,
         address=_clean_line(raw_row.address),
+        city=_clean_line(raw_row.city),
         state=_parse_state(raw_row.state),
         lat=lat,
         lng=lng,
@@ -110,8 +117,7 @@ def parse_row(raw_row: RawRow) -> SourceRow:
 
 def _clean_text(text: str) -> str:
     # PostgreSQL stores neither NUL nor the lone surrogates that JSON escapes can hold.
-    storable_text = text.replace("\0", "").encode(errors="replace").decode()
-    return "\n".join(storable_text.splitlines()).strip()
+    return text.replace("\0", "").encode(errors="replace").decode().strip()
 
 
 def _clean_line(text: str) -> str | None:

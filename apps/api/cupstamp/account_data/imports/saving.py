@@ -7,6 +7,7 @@ from uuid import UUID, uuid5
 from django.db import transaction
 from django.utils import timezone
 
+from cupstamp.account_data.imports.duplicates import find_first_row_numbers
 from cupstamp.account_data.imports.rows import SourceRow
 from cupstamp.account_data.imports.selectors import list_source_rows
 from cupstamp.account_data.models import ImportJob
@@ -33,6 +34,9 @@ def resolve_choices(
     """Return what to save for each choice, after adding the new cafés. Safe to repeat."""
     rows_by_number = {row.number: row for row in list_source_rows(job)}
     choices: list[Choice] = job.choices
+    first_numbers = find_first_row_numbers(
+        rows_by_number[choice["row_number"]] for choice in choices if choice["cafe_id"] is None
+    )
     entries, new_cafes = [], []
     for choice in choices:
         row = rows_by_number[choice["row_number"]]
@@ -40,7 +44,7 @@ def resolve_choices(
             cafe_id = UUID(choice["cafe_id"])
         else:
             # A repeated row or a repeated task derives the same id, and so adds the café once.
-            cafe_id = uuid5(job.id, f"{row.name} {row.position}")
+            cafe_id = uuid5(job.id, str(first_numbers[row.number]))
             new_cafes.append(_build_new_cafe(cafe_id, row))
         entries.append(CafeToSave(cafe_id, row.state, row.note))
 

@@ -67,7 +67,7 @@ class ImportRowSerializer(CamelCaseSerializer):
         source="source.number", help_text="The spreadsheet row or GeoJSON feature, from 1."
     )
     name = OptionalTextField(source="source.name")
-    address = OptionalTextField(source="source.address")
+    address = OptionalTextField(source="source.full_address")
     note = OptionalTextField(source="source.note")
     is_note_truncated = serializers.BooleanField(source="source.is_note_truncated")
     state = serializers.ChoiceField(SaveState.choices, source="source.state")

@@ -5,6 +5,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import ValidationError
 
+from cupstamp.account_data.imports.coordinate_order import validate_coordinate_order
 from cupstamp.account_data.imports.reader import read_rows
 from cupstamp.account_data.imports.saving import Choice
 from cupstamp.account_data.imports.selectors import list_matched_rows
@@ -20,13 +21,15 @@ MATCH_LIMIT = RateLimit("import_match", max_count=120, window=timedelta(hours=1)
 
 def create_import(profile_id: UUID, file_name: str, content: bytes) -> ImportJob:
     """Read the file and start matching it. This replaces the member's previous import."""
-    rows = [vars(row) for row in read_rows(content)]
     enforce_rate_limit(MATCH_LIMIT, profile_id)
+    rows = read_rows(content)
+    validate_coordinate_order(profile_id, rows)
     with transaction.atomic():
         profile = lock_profile(profile_id)
         ImportJob.objects.filter(profile=profile).delete()
-        job = ImportJob(profile=profile, file_name=file_name, rows=rows)
-        job.save()
+        job = ImportJob.objects.create(
+            profile=profile, file_name=file_name, rows=[vars(row) for row in rows]
+        )
         enqueue_task(match_import, job.id)
     return job
 

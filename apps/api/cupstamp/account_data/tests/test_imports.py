@@ -35,10 +35,23 @@ def test_confirmation_saves_cafes_with_their_notes(api_client, profile):
     ]
 
 
-def test_repeated_new_row_adds_one_private_cafe(api_client, profile):
-    import_file(api_client, build_csv("Bica", "Bica"))
+def test_added_cafe_is_private(api_client, profile):
+    import_file(api_client, build_csv("Bica"))
 
     assert [cafe.name for cafe in profile.private_cafes.all()] == ["Bica"]
+
+
+def test_repeated_new_row_gives_the_added_cafe_its_note(api_client, profile):
+    import_file(api_client, "name,lat,lng,note\nBica,60.17,24.94,\nBica Café,60.1701,24.94,Oat")
+
+    assert list_saved_cafes(profile) == [("Bica", "want_to_try", "Oat")]
+
+
+def test_swapped_coordinates_are_a_400(api_client):
+    response = upload_file(api_client, "name,lat,lng\nBica,24.95,60.18\nNorr,24.94,60.17")
+
+    assert response.status_code == 400
+    assert "swapped in row 3 (“Norr”)" in response.json()["message"]
 
 
 def test_only_the_chosen_branch_is_saved(api_client, profile):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from cupstamp.account_data.tests.helpers import build_csv, build_geojson, create_cafe, start_import
@@ -23,6 +25,12 @@ def describe_first_row(review, cafes):
         ("Kaffa Rostery", [("Kaffa Roostery", 20)], ("matched", [0])),
         ("Norr", [("Norr", 3), ("Norr", 70)], ("matched", [0])),
         ("Norr", [("Norr", 30), ("Norr", 70)], ("ambiguous", [0, 1])),
+        ("Norr Esplanadi", [("Norr", 35), ("Norr", 45)], ("ambiguous", [0, 1])),
+        ("Norr Mill Street", [("Mill Café", 30), ("Norr", 60)], ("ambiguous", [0, 1])),
+        ("Norr Mill Street", [("Mill", 30)], ("ambiguous", [0])),
+        ("Mill Hotel", [("Mill Café", 30)], ("ambiguous", [0])),
+        ("Café Norr", [("Café", 30)], ("ambiguous", [0])),
+        ("Central Bar", [("Café Central", 90)], ("ambiguous", [0])),
         ("Norr", [("Norr", 200)], ("ambiguous", [0])),
         ("Norr", [("Bica", 20)], ("ambiguous", [0])),
         ("", [("Bica", 20)], ("ambiguous", [0])),
@@ -61,6 +69,55 @@ def test_row_without_a_position(api_client, name, cafe_names, expected):
     assert describe_first_row(review, cafes) == expected
 
 
+def test_closed_cafe_is_offered_instead_of_matched(api_client):
+    cafes = [create_cafe("Norr", is_closed=True), create_cafe("Norr", 30)]
+
+    review = start_import(api_client, build_csv("Norr"))
+
+    assert describe_first_row(review, cafes) == ("ambiguous", [0, 1])
+
+
+def test_exported_cafe_is_not_merged_into_a_neighbour(api_client):
+    cafe = create_cafe("Norr Coffee", 5)
+
+    review = start_import(api_client, build_geojson({"name": "Norr", "cafeId": str(uuid4())}))
+
+    assert describe_first_row(review, [cafe]) == ("ambiguous", [0])
+
+
+@pytest.mark.parametrize(
+    ("address", "city", "expected_outcome"),
+    [
+        ("3 Mill St", "helsinki", "matched"),
+        ("", "Turku", "ambiguous"),
+        ("3 Harbour Street", "", "ambiguous"),
+    ],
+)
+def test_only_branch_must_fit_the_rows_address(api_client, address, city, expected_outcome):
+    cafe = create_cafe("Norr", address="3 Mill Street")
+    content = f"name,address,city\nNorr,{address},{city}"
+
+    review = start_import(api_client, content, cities=[CityFactory()])
+
+    assert describe_first_row(review, [cafe]) == (expected_outcome, [0])
+
+
+def test_central_branch_is_offered_first(api_client):
+    cafes = [create_cafe("Norr", -9000), create_cafe("Norr")]
+
+    review = start_import(api_client, "name\nNorr", cities=[CityFactory()])
+
+    assert describe_first_row(review, cafes) == ("ambiguous", [1, 0])
+
+
+def test_branch_in_the_rows_street_is_offered_first(api_client):
+    cafes = [create_cafe("Norr", address=""), create_cafe("Norr", 900, address="Mill Street")]
+
+    review = start_import(api_client, "name,address\nNorr,3 Mill St", cities=[CityFactory()])
+
+    assert describe_first_row(review, cafes) == ("ambiguous", [1, 0])
+
+
 def test_row_without_a_position_needs_a_city(api_client):
     cafe = create_cafe("Norr")
 
@@ -75,7 +132,7 @@ def test_names_are_matched_only_in_the_chosen_cities(api_client):
 
     review = start_import(api_client, "name\nNorr", cities=cities[:2])
 
-    assert describe_first_row(review, cafes) == ("ambiguous", [0, 1])
+    assert set(review["rows"][0]["candidateIds"]) == {str(cafe.id) for cafe in cafes[:2]}
 
 
 def test_branch_in_a_suburb_is_offered_too(api_client):
@@ -108,6 +165,13 @@ def test_repeated_row_is_skipped(api_client):
     review = start_import(api_client, build_csv("Norr", "Norr Coffee"))
 
     assert [row["skipReason"] for row in review["rows"]] == [None, "duplicate"]
+
+
+@pytest.mark.parametrize(("lat", "expected_reason"), [(60.17011, "duplicate"), (60.171, None)])
+def test_new_row_is_skipped_next_to_an_earlier_one(api_client, lat, expected_reason):
+    review = start_import(api_client, f"name,lat,lng\nBica,60.17,24.94\nBICA Café,{lat},24.94")
+
+    assert [row["skipReason"] for row in review["rows"]] == [None, expected_reason]
 
 
 def test_progress_counts_every_row(api_client):

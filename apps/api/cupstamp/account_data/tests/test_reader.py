@@ -27,6 +27,10 @@ def read_row(text):
         'Titel,Notitie,URL\nÅ Bar,Oat,"https://maps.example/place/53.5,+-6.25"',
         '週末\n\nタイトル,メモ,URL\nÅ Bar,Oat,"https://maps.example/search/53.5,-6.25"',
         'Title,Note,URL\nÅ Bar,Oat,"https://maps.example/@1.5,2.5,17z/data=!3d53.5!4d-6.25"',
+        'Название,Заметка,URL,Теги,Комментарий\nÅ Bar,,"?q=53.5,-6.25",Кофе,Oat',
+        'Titolo,Nota,URL,Commento\nÅ Bar,,"?q=53.5,-6.25",Oat',
+        "[2026] cafés\nPlace,Name,Lat,Lng,Note\nDublin,Å Bar,53.5,-6.25,Oat",
+        "Nom;Latitude;Longitude;Mes notes\nÅ Bar;53,5;-6,25;Oat",
         build_geojson({"location": {"name": "Å Bar"}, "Comment": "Oat"}, [-6.25, 53.5]),
         build_geojson({"Location": {"Business Name": "Å Bar"}, "note": "Oat"}, [-6.25, 53.5, 9]),
         build_geojson({"name": "Å Bar", "note": "Oat", "google_maps_url": "?q=53.5,-6.25"}, [0, 0]),
@@ -62,6 +66,7 @@ def test_unusable_row_is_kept_with_its_reason(text, expected_reason):
     [
         (b"name,note\n", "no places"),
         (b"Alba,53.5,-6.25", "no “Name” column"),
+        (b"Alba\nCoffee Shop\nBica", "no “Name” column"),
         (b"name,latitude\nAlba,53.5", "both a “Latitude” and a “Longitude”"),
         (b'name,note\nAlba,"Open\nBica,', "Row 2 has a stray quotation mark"),
         ("name\nCafé".encode("cp1252"), "isn’t UTF-8"),
@@ -69,7 +74,7 @@ def test_unusable_row_is_kept_with_its_reason(text, expected_reason):
         (b'{\n"features": [', "cut short at line 2"),
         (b'{"visits": []}', "isn’t a list of places"),
         (b'{"formatVersion": 2, "features": []}', "newer version"),
-        pytest.param(b"[" * 100_000, "too large", id="deep nesting"),
+        pytest.param(b'{"a": ' * 100_000, "too large", id="deep nesting"),
         pytest.param(b"name" + b"\nAlba" * 5001, "more than 5,000 rows", id="5,001 rows"),
     ],
 )
@@ -82,6 +87,10 @@ def test_rows_are_numbered_as_in_a_spreadsheet():
     rows = read_rows(b'name,note\nAlba,"Two\nlines"\n\nBica,')
 
     assert [row.number for row in rows] == [2, 4]
+
+
+def test_delimiter_is_found_when_only_the_name_column_is_known():
+    assert read_row("Name (English);Rating\nAlba;5").name == "Alba"
 
 
 def test_note_and_comment_are_both_kept():
