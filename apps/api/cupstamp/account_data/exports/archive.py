@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Callable
 from typing import IO
 from uuid import UUID
@@ -11,10 +12,11 @@ from cupstamp.account_data.exports.formats import (
 )
 from cupstamp.account_data.exports.records import collect_records
 from cupstamp.accounts.models import Profile
-from cupstamp.visits.models import Photo
 from cupstamp.visits.photos.storage import read_photo_file
 
 PROGRESS_INTERVAL = 20
+
+logger = logging.getLogger(__name__)
 
 
 def write_archive(
@@ -31,16 +33,21 @@ def write_archive(
         archive.writestr("account.json", build_account_json(records))
         archive.writestr("saved-cafes.geojson", build_saved_cafes_geojson(records))
         archive.writestr("visits.csv", build_visits_csv(records))
-        for index, (entry_name, storage_key) in enumerate(photos):
-            if index % PROGRESS_INTERVAL == 0:
-                report_progress(index, len(photos))
-            _write_photo(archive, entry_name, storage_key)
+        if missing_names := _write_photos(archive, photos, report_progress):
+            archive.writestr("missing-photos.txt", "\n".join(missing_names))
 
 
-def _write_photo(archive: ZipFile, entry_name: str, storage_key: UUID) -> None:
-    try:
-        archive.writestr(entry_name, read_photo_file(storage_key, "full"), ZIP_STORED)
-    except FileNotFoundError:
-        # Only a photo that was deleted during the export may be missing from it.
-        if Photo.objects.filter(storage_key=storage_key).exists():
-            raise
+def _write_photos(
+    archive: ZipFile, photos: list[tuple[str, UUID]], report_progress: Callable[[int, int], None]
+) -> list[str]:
+    """Return the entry names whose file is missing. One lost file must not block every export."""
+    missing_names = []
+    for index, (entry_name, storage_key) in enumerate(photos):
+        if index % PROGRESS_INTERVAL == 0:
+            report_progress(index, len(photos))
+        try:
+            archive.writestr(entry_name, read_photo_file(storage_key, "full"), ZIP_STORED)
+        except FileNotFoundError:
+            logger.exception("The photo file with storage_key %s is missing.", storage_key)
+            missing_names.append(entry_name)
+    return missing_names

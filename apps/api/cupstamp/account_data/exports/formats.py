@@ -3,6 +3,7 @@
 import csv
 import io
 import json
+import re
 from typing import Any
 
 FORMAT_VERSION = 1
@@ -11,7 +12,8 @@ CSV_HEADINGS = (
     *("Date", "Café", "Address", "City", "Country", "Latitude", "Longitude"),
     *("Drink", "Cup", "Room", "Would go back", "Note", "Visibility", "Photos"),
 )
-FORMULA_PREFIXES = tuple("=+-@＝＋－＠")
+# Where Excel's list separator is the semicolon, a cell also starts after each semicolon.
+FORMULA_START = re.compile(r'(^|;)(?=[\s"]*[-=+@－＝＋＠])')
 
 
 def get_photo_entry_name(visit: dict[str, Any], photo: dict[str, Any]) -> str:
@@ -70,5 +72,4 @@ def _list_cells(visit: dict[str, Any], cafe: dict[str, Any]) -> list[object]:
 
 
 def _escape_formula(cell: object) -> object:
-    is_formula = isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES)
-    return f"'{cell}" if is_formula else cell
+    return FORMULA_START.sub(r"\1'", cell) if isinstance(cell, str) else cell

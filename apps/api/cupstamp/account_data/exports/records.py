@@ -10,6 +10,7 @@ from cupstamp.accounts.serializers import MeSerializer, ProfileSummarySerializer
 from cupstamp.cafes.models import Cafe
 from cupstamp.cafes.serializers import CafeSerializer
 from cupstamp.core.serializers import CamelCaseSerializer
+from cupstamp.social.selectors import build_visible_profile_condition
 from cupstamp.visits.saved_cafes.serializers import SavedCafeSerializer
 from cupstamp.visits.selectors import select_own_visits
 from cupstamp.visits.serializers import OwnVisitSerializer
@@ -69,15 +70,22 @@ def collect_records(profile: Profile) -> dict[str, Any]:
     visits = list(select_own_visits(profile.id).order_by("visited_on", "sequence"))
     cafe_ids = {saved.cafe_id for saved in saved_cafes} | {visit.cafe_id for visit in visits}
     cafes = list(Cafe.objects.filter(Q(id__in=cafe_ids) | Q(added_by=profile)).order_by("name"))
+    following = profile.outgoing_follows.filter(
+        build_visible_profile_condition(profile.id, "followee")
+    )
+    followers = profile.incoming_follows.filter(
+        build_visible_profile_condition(profile.id, "follower")
+    )
+    blocks = profile.outgoing_blocks.filter(blocked__suspended_at=None)
     records = {
         "profile": profile,
         "saved_cafes": saved_cafes,
         "visits": visits,
         "cafes": cafes,
         "added_cafe_ids": [cafe.id for cafe in cafes if cafe.added_by_id == profile.id],
-        "following": profile.outgoing_follows.select_related("followee").order_by("created_at"),
-        "followers": profile.incoming_follows.select_related("follower").order_by("created_at"),
-        "blocks": profile.outgoing_blocks.select_related("blocked").order_by("created_at"),
+        "following": following.select_related("followee").order_by("created_at"),
+        "followers": followers.select_related("follower").order_by("created_at"),
+        "blocks": blocks.select_related("blocked").order_by("created_at"),
         "likes": profile.likes.order_by("created_at"),
         "comments": profile.comments.order_by("created_at"),
         "reports": profile.filed_reports.order_by("created_at"),

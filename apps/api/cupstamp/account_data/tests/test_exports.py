@@ -2,8 +2,10 @@ import csv
 import io
 import json
 from pathlib import Path
+from unittest.mock import patch
 
 import pytest
+from django.core.files.storage import default_storage
 
 from cupstamp.account_data.tests.helpers import (
     create_cafe,
@@ -14,6 +16,7 @@ from cupstamp.account_data.tests.helpers import (
 )
 from cupstamp.accounts.tests.factories import ProfileFactory
 from cupstamp.cafes.tests.factories import CityFactory
+from cupstamp.social.tests.factories import BlockFactory, FollowFactory
 from cupstamp.visits.tests.factories import PhotoFactory, SavedCafeFactory, VisitFactory
 
 VERSION_1_PATH = Path(__file__).parent / "fixtures" / "saved-cafes-v1.geojson"
@@ -46,6 +49,15 @@ def test_account_json_holds_no_other_email_address(api_client, full_profile):
     assert download_export(api_client).read("account.json").count(b"@") == 1
 
 
+def test_account_json_names_no_suspended_member(api_client, profile):
+    suspended_profile = ProfileFactory(handle="spammer", is_suspended=True)
+    FollowFactory(follower=profile, followee=suspended_profile)
+    FollowFactory(follower=suspended_profile, followee=profile)
+    BlockFactory(blocker=profile, blocked=ProfileFactory(handle="spammer_2", is_suspended=True))
+
+    assert b"spammer" not in download_export(api_client).read("account.json")
+
+
 def test_visit_row_names_its_photo_in_the_archive(api_client, profile):
     PhotoFactory(visit__profile=profile, hidden=True)
 
@@ -62,6 +74,7 @@ def test_visit_row_names_its_photo_in_the_archive(api_client, profile):
         ("-1", "'-1"),
         ("@mara", "'@mara"),
         ("\t=1", "'\t=1"),
+        ("Oat;=1+1;milk", "Oat;'=1+1;milk"),
         ('Two, "quoted"\nlines 珈琲', 'Two, "quoted"\nlines 珈琲'),
     ],
 )
@@ -93,6 +106,17 @@ def test_geojson_gives_a_new_account_the_same_map(api_client, profile, create_cl
     ]
 
 
+def test_added_cafes_with_one_name_and_position_stay_apart(api_client, profile, create_client):
+    for note in ("Downstairs", "Upstairs"):
+        SavedCafeFactory(profile=profile, cafe=create_cafe("Norr", private_to=profile), note=note)
+    geojson = download_export(api_client).read("saved-cafes.geojson")
+    new_profile = ProfileFactory()
+
+    import_file(create_client(new_profile), geojson)
+
+    assert [note for *_, note in list_saved_cafes(new_profile)] == ["Downstairs", "Upstairs"]
+
+
 def test_format_version_1_still_imports(api_client, profile):
     CityFactory()
 
@@ -109,11 +133,20 @@ def test_new_export_replaces_the_previous_archive(api_client, media_root):
     assert [path.name for path in list_stored_files(media_root)] == [f"{export_id}.zip"]
 
 
-def test_lost_photo_file_fails_the_export(api_client, profile, media_root):
+def test_lost_photo_file_is_listed_in_the_archive(api_client, profile, media_root):
     PhotoFactory(visit__profile=profile)
     next(media_root.rglob("*.full.jpg")).unlink()
 
-    with pytest.raises(FileNotFoundError):
+    archive = download_export(api_client)
+
+    assert archive.read("missing-photos.txt").decode() == read_visit_row(archive)["Photos"]
+
+
+def test_storage_error_fails_the_export(api_client):
+    with (
+        patch.object(default_storage, "save", side_effect=PermissionError),
+        pytest.raises(PermissionError),
+    ):
         api_client.post("/exports")
 
     assert api_client.get("/exports").json()["results"][0]["status"] == "failed"
