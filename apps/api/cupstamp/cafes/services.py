@@ -8,6 +8,7 @@ from rest_framework.exceptions import NotFound
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts
 from cupstamp.cafes.city_locator import CityLocator, Locality, find_locality
 from cupstamp.cafes.models import Cafe, build_cafe_search_text
+from cupstamp.core.fields import round_coordinate
 
 
 class NewCafe(NamedTuple):
@@ -77,8 +78,8 @@ def _build_field_values(profile_id: UUID, cafe: NewCafe, locality: Locality) -> 
         "name": cafe.name,
         "search_text": build_cafe_search_text(cafe.name),
         "address": cafe.address or "",
-        "lat": cafe.lat,
-        "lng": cafe.lng,
+        "lat": round_coordinate(cafe.lat),
+        "lng": round_coordinate(cafe.lng),
         "added_by_id": profile_id,
         "private_to_id": profile_id,
         **locality,

@@ -17,11 +17,21 @@ class OptionalTextField(serializers.CharField):
         return super().get_attribute(instance) or None
 
 
-class LatitudeField(serializers.FloatField):
+def round_coordinate(degrees: float) -> float:
+    """Turn a value such as 5e-324 into 0: PostgreSQL's radians() underflows on it."""
+    return round(degrees, 15)
+
+
+class CoordinateField(serializers.FloatField):
+    def to_internal_value(self, data: Any) -> float:
+        return round_coordinate(super().to_internal_value(data))
+
+
+class LatitudeField(CoordinateField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-90, max_value=90, **kwargs)
 
 
-class LongitudeField(serializers.FloatField):
+class LongitudeField(CoordinateField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-180, max_value=180, **kwargs)
