@@ -15,7 +15,7 @@ export const OUTCOME_LABELS: Record<Outcome, { short: string; heading: string; h
 
 export const SKIP_REASON_LABELS: Record<NonNullable<ImportRow['skipReason']>, string> = {
   no_name_or_position: 'It has no name or position',
-  invalid_position: 'Its position isn’t a latitude and longitude in decimal degrees',
+  invalid_position: 'Its position isn’t a latitude, then a longitude, in decimal degrees',
   extra_cells: 'It has more cells than there are headings',
   needs_city: 'It has no position, so it needs a city',
   not_in_city: 'Not found in the chosen cities',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useCreateExport } from '@/api/exports';
+import { useCreateExport, useExports } from '@/api/exports';
 import { ConnectionNotice } from '@/components/offline/ConnectionNotice';
 import {
   BackHeader,
@@ -33,6 +33,7 @@ const CONTENTS: { icon: IconName; label: string; description: string }[] = [
 
 export function ExportIntro({ hasFailed }: { hasFailed: boolean }) {
   const styles = useStyles();
+  const { error: loadError } = useExports();
   const createExport = useCreateExport();
   const { unsyncedCount } = useSyncStatus();
   return (
@@ -40,7 +41,7 @@ export function ExportIntro({ hasFailed }: { hasFailed: boolean }) {
       header={<BackHeader title="Export my data" />}
       footer={
         <>
-          <ConnectionNotice activity="Exporting" error={createExport.error} />
+          <ConnectionNotice activity="Exporting" error={createExport.error ?? loadError} />
           <Button
             label="Create my export"
             icon="tray-arrow-up"

@@ -1,23 +1,20 @@
-import { View } from 'react-native';
-
 import type { ImportRow } from '@/api/imports';
 import type { Cafe } from '@/api/types';
 import { formatAddress } from '@/cafes/cafeText';
-import { CafeMap } from '@/components/map/CafeMap';
 import { Button, CloseHeader, MenuGroup, RadioRow, ScrollScreen, Text } from '@/components/ui';
 import { useDevice } from '@/device';
 import { formatDistance } from '@/explore/distance';
 import { getRowName } from '@/imports/labels';
 import { getSelection, type Selection } from '@/imports/selections';
 import { navigateBack } from '@/lib/navigation';
-import { getDistanceMeters, getRegionContaining } from '@/map/regions';
+import { getDistanceMeters } from '@/map/regions';
 import { useOwnData } from '@/offline/hooks';
 import { useImportStore } from '@/stores/importStore';
-import { createStyles } from '@/theme';
+
+import { CandidateMap } from './CandidateMap';
 
 export function CandidateForm({ row, candidates }: { row: ImportRow; candidates: Cafe[] }) {
-  const styles = useStyles();
-  const { MapView, measurementSystem } = useDevice();
+  const { measurementSystem } = useDevice();
   const { savedCafes } = useOwnData();
   const selections = useImportStore((state) => state.selections);
   const updateSelections = useImportStore((state) => state.updateSelections);
@@ -35,29 +32,16 @@ export function CandidateForm({ row, candidates }: { row: ImportRow; candidates:
     return parts.join(' · ');
   }
 
-  // Most cafés have no street address, so the map is what tells two branches apart.
-  const map = MapView && (
-    <View style={styles.map}>
-      <CafeMap
-        cafes={candidates.map((cafe) => ({
-          ...cafe,
-          state: savedCafes.get(cafe.id)?.state ?? null,
-        }))}
-        initialRegion={getRegionContaining(candidates)}
-        selectedCafeId={selection?.cafeId}
-        onSelectCafe={(cafeId) => {
-          if (cafeId !== null) setSelection({ cafeId });
-        }}
-      />
-    </View>
-  );
-
   return (
     <ScrollScreen
       header={
         <>
           <CloseHeader overline="Which café is it?" title={getRowName(row)} />
-          {map}
+          <CandidateMap
+            candidates={candidates}
+            selectedCafeId={selection?.cafeId}
+            onSelectCafe={(cafeId) => setSelection({ cafeId })}
+          />
         </>
       }
       footer={<Button label="Done" disabled={selection === undefined} onPress={navigateBack} />}
@@ -90,6 +74,7 @@ export function CandidateForm({ row, candidates }: { row: ImportRow; candidates:
         <RadioRow
           icon="map-marker-off-outline"
           label="Leave it out"
+          description="Find it in Explore later"
           isSelected={selection === null}
           onPress={() => setSelection(null)}
         />
@@ -97,15 +82,3 @@ export function CandidateForm({ row, candidates }: { row: ImportRow; candidates:
     </ScrollScreen>
   );
 }
-
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  map: {
-    height: '30%',
-    overflow: 'hidden',
-    marginHorizontal: spacing.screen,
-    marginBottom: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));

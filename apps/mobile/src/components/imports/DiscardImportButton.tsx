@@ -2,14 +2,14 @@ import { IconButton } from '@/components/ui';
 import { useDevice } from '@/device';
 import { useImportStore } from '@/stores/importStore';
 
-export function DiscardImportButton({ fileName }: { fileName: string }) {
+export function DiscardImportButton() {
   const { confirm } = useDevice();
   const closeImport = useImportStore((state) => state.closeImport);
 
   async function discardImport() {
     const isConfirmed = await confirm({
       title: 'Discard this import?',
-      message: `Nothing from “${fileName}” is saved, and your choices are lost.`,
+      message: 'Nothing from your file is saved, and your choices are lost.',
       confirmLabel: 'Discard',
       isDestructive: true,
     });

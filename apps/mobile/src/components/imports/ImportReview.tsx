@@ -22,7 +22,6 @@ export function ImportReview({ cafeImport }: { cafeImport: CafeImport }) {
     ({ outcome, rows }) => outcome === shownOutcome && rows.length > 0,
   );
   const items = flattenSections(shownSection ? [shownSection] : sections);
-  const candidatesById = new Map(cafeImport.candidates.map((cafe) => [cafe.id, cafe]));
 
   return (
     <>
@@ -44,7 +43,7 @@ export function ImportReview({ cafeImport }: { cafeImport: CafeImport }) {
           isSection(item) ? (
             <ReviewSectionHeader section={item} />
           ) : (
-            <ReviewRow row={item} candidatesById={candidatesById} />
+            <ReviewRow row={item} cafeImport={cafeImport} />
           )
         }
       />

@@ -11,14 +11,16 @@ import { ImportReview } from './ImportReview';
 
 export function ImportStep({ cafeImport }: { cafeImport: CafeImport }) {
   const closeImport = useImportStore((state) => state.closeImport);
-  const { status, rows, fileName, savedCount } = cafeImport;
-  const discardButton = <DiscardImportButton fileName={fileName} />;
+  const { status, rows, savedCount } = cafeImport;
 
   if (status === 'ready') {
     const needsCity = isCityRequired(rows);
     return (
       <Screen>
-        <BackHeader title={needsCity ? 'Which city?' : 'Check the list'} actions={discardButton} />
+        <BackHeader
+          title={needsCity ? 'Which city?' : 'Check the list'}
+          actions={<DiscardImportButton />}
+        />
         {needsCity ? (
           <CityPicker cafeImport={cafeImport} />
         ) : (
@@ -30,7 +32,12 @@ export function ImportStep({ cafeImport }: { cafeImport: CafeImport }) {
 
   return (
     <ScrollScreen
-      header={<BackHeader title="Import cafés" actions={status === 'matching' && discardButton} />}
+      header={
+        <BackHeader
+          title="Import cafés"
+          actions={status === 'matching' && <DiscardImportButton />}
+        />
+      }
     >
       {(status === 'matching' || status === 'saving') && <ImportProgress cafeImport={cafeImport} />}
       {status === 'saved' && <ImportResult savedCount={savedCount} />}

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { ImportRow } from '@/api/imports';
+import type { CafeImport, ImportRow } from '@/api/imports';
 import type { Cafe } from '@/api/types';
 import { formatAddress } from '@/cafes/cafeText';
-import { Icon, Touchable } from '@/components/ui';
-import { SKIP_REASON_LABELS } from '@/imports/labels';
+import { formatCoordinates } from '@/cafes/newCafe';
+import { Icon, IconButton, Touchable } from '@/components/ui';
+import { listCandidates } from '@/imports/candidates';
+import { getRowName, SKIP_REASON_LABELS } from '@/imports/labels';
 import { buildSelections, getSelection, type Selection } from '@/imports/selections';
 import { formatCount } from '@/lib/plural';
+import { useOwnData } from '@/offline/hooks';
 import { useImportStore } from '@/stores/importStore';
 import { createStyles } from '@/theme';
 
@@ -15,32 +18,49 @@ import { RowSummary } from './RowSummary';
 
 interface ReviewRowProps {
   row: ImportRow;
-  candidatesById: ReadonlyMap<string, Cafe>;
+  cafeImport: CafeImport;
 }
 
-export function ReviewRow({ row, candidatesById }: ReviewRowProps) {
-  const styles = useStyles();
+export function ReviewRow({ row, cafeImport }: ReviewRowProps) {
   const storedSelection = useImportStore(({ selections }) => selections[row.number]);
   const selection = getSelection(row, { [row.number]: storedSelection });
 
   if (row.skipReason) {
     const detail = `Row ${row.number} · ${SKIP_REASON_LABELS[row.skipReason]}`;
-    return (
-      <View accessible style={styles.row}>
-        <RowSummary row={row} cafe={row.cafe} icon="map-marker-off-outline" detail={detail} />
-      </View>
-    );
+    return <SkippedRow row={row} cafeImport={cafeImport} detail={detail} />;
   }
   if (row.outcome === 'ambiguous') {
-    return <AmbiguousRow row={row} candidatesById={candidatesById} selection={selection} />;
+    return <AmbiguousRow row={row} cafeImport={cafeImport} selection={selection} />;
   }
   return <CheckboxRow row={row} isChecked={Boolean(selection)} />;
+}
+
+function SkippedRow({ row, cafeImport, detail }: ReviewRowProps & { detail: string }) {
+  const styles = useStyles();
+  const [city] = cafeImport.cities;
+  const params = { name: row.name, near: city && formatCoordinates(city) };
+  return (
+    <View style={styles.skippedRow}>
+      <View accessible style={[styles.row, styles.skippedSummary]}>
+        <RowSummary row={row} cafe={row.cafe} icon="map-marker-off-outline" detail={detail} />
+      </View>
+      {row.skipReason === 'not_in_city' && (
+        <IconButton
+          icon="plus"
+          label={`Add ${getRowName(row)} by hand`}
+          onPress={() => router.push({ pathname: '/cafes/new', params })}
+        />
+      )}
+    </View>
+  );
 }
 
 function CheckboxRow({ row, isChecked }: { row: ImportRow; isChecked: boolean }) {
   const styles = useStyles();
   const updateSelections = useImportStore((state) => state.updateSelections);
-  const detail = row.cafe ? formatAddress(row.cafe) : (row.address ?? 'Add as a new café');
+  const { savedCafes } = useOwnData();
+  const isSaved = row.cafe !== null && savedCafes.has(row.cafe.id);
+  const detail = isSaved ? 'Already on your map. Only the note is added.' : describeLocation(row);
   return (
     <Touchable
       role="checkbox"
@@ -57,13 +77,9 @@ function CheckboxRow({ row, isChecked }: { row: ImportRow; isChecked: boolean })
   );
 }
 
-function AmbiguousRow({
-  row,
-  candidatesById,
-  selection,
-}: ReviewRowProps & { selection?: Selection }) {
+function AmbiguousRow({ row, cafeImport, selection }: ReviewRowProps & { selection?: Selection }) {
   const styles = useStyles();
-  const candidates = row.candidateIds.flatMap((id) => candidatesById.get(id) ?? []);
+  const candidates = listCandidates(cafeImport, row);
   const cafe = candidates.find(({ id }) => id === selection?.cafeId);
   return (
     <Touchable onPress={() => router.push(`/import/rows/${row.number}`)} style={styles.row}>
@@ -79,6 +95,11 @@ function AmbiguousRow({
   );
 }
 
+function describeLocation({ cafe, address, lat, lng }: ImportRow): string {
+  if (cafe) return formatAddress(cafe);
+  return address ?? (lat === null || lng === null ? '' : `At ${formatCoordinates({ lat, lng })}`);
+}
+
 function describeSelection(selection: Selection | undefined, candidates: readonly Cafe[]): string {
   if (selection !== undefined) return selection ? 'Add as a new café' : 'Left out';
   const [first, second] = candidates;
@@ -89,4 +110,6 @@ function describeSelection(selection: Selection | undefined, candidates: readonl
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  skippedRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  skippedSummary: { flex: 1 },
 }));

@@ -1,4 +1,5 @@
 import { useImport } from '@/api/imports';
+import { DiscardImportButton } from '@/components/imports/DiscardImportButton';
 import { ImportIntro } from '@/components/imports/ImportIntro';
 import { ImportStep } from '@/components/imports/ImportStep';
 import { BackHeader, ErrorState, RowsSkeleton, ScrollScreen } from '@/components/ui';
@@ -12,7 +13,9 @@ export default function ImportScreen() {
   if (importId === null || hasExpired) return <ImportIntro hasExpired={hasExpired} />;
   if (cafeImport) return <ImportStep cafeImport={cafeImport} />;
   return (
-    <ScrollScreen header={<BackHeader title="Import cafés" />}>
+    <ScrollScreen
+      header={<BackHeader title="Import cafés" actions={error && <DiscardImportButton />} />}
+    >
       {error ? (
         <ErrorState title="Your import didn’t load" error={error} onRetry={refetch} />
       ) : (

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { useImport } from '@/api/imports';
 import { CandidateForm } from '@/components/imports/CandidateForm';
+import { listCandidates } from '@/imports/candidates';
 import { useImportStore } from '@/stores/importStore';
 
 export default function ImportRowScreen() {
@@ -10,8 +11,5 @@ export default function ImportRowScreen() {
   const row = cafeImport?.rows.find(({ number }) => number === Number(rowNumber));
   if (!cafeImport || row?.outcome !== 'ambiguous') return <Redirect href="/import" />;
 
-  const candidates = row.candidateIds.flatMap(
-    (cafeId) => cafeImport.candidates.find(({ id }) => id === cafeId) ?? [],
-  );
-  return <CandidateForm row={row} candidates={candidates} />;
+  return <CandidateForm row={row} candidates={listCandidates(cafeImport, row)} />;
 }

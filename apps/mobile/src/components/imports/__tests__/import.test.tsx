@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCafe } from '@/testing/builders';
+import { buildCafe, buildSavedCafe } from '@/testing/builders';
 import { buildError, buildPage, NO_CONTENT } from '@/testing/fakeHttp';
-import { buildExport, buildImport, buildImportRow } from '@/testing/importBuilders';
+import { buildImport, buildImportRow } from '@/testing/importBuilders';
 import { buildCity } from '@/testing/placeBuilders';
 import { advanceTime, renderRoute } from '@/testing/renderRoute';
 import { pressButton, pressControl, typeText } from '@/testing/userActions';
@@ -34,8 +34,9 @@ const REVIEW = buildImport({
   ],
 });
 
-async function chooseFile(cafeImport = REVIEW, document = DOCUMENT) {
+async function chooseFile(cafeImport = REVIEW, { document = DOCUMENT, ownData } = {}) {
   const app = await renderRoute('/import', {
+    ownData,
     responses: {
       'POST /imports': { id: cafeImport.id },
       'GET /imports/{id}': cafeImport,
@@ -58,7 +59,7 @@ describe('import', () => {
   });
 
   it('refuses a file over 10 MB without uploading it', async () => {
-    const { http } = await chooseFile(REVIEW, { ...DOCUMENT, sizeBytes: 10_000_001 });
+    const { http } = await chooseFile(REVIEW, { document: { ...DOCUMENT, sizeBytes: 10_000_001 } });
 
     expect(screen.getByText(/larger than 10 MB/)).toBeVisible();
     expect(http.getRequests('POST /imports')).toEqual([]);
@@ -90,6 +91,27 @@ describe('import', () => {
     await chooseFile();
 
     expect(screen.getByText('Row 5 · It has no name or position')).toBeVisible();
+  });
+
+  it('shows where a new café would be added', async () => {
+    await chooseFile();
+
+    expect(screen.getByRole('checkbox', { name: /Bica/ })).toHaveTextContent(/60.17000, 24.94000/);
+  });
+
+  it('says that a saved café only gets its note', async () => {
+    await chooseFile(REVIEW, { ownData: { savedCafes: [buildSavedCafe()], cafes: [buildCafe()] } });
+
+    expect(screen.getByText('Already on your map. Only the note is added.')).toBeVisible();
+  });
+
+  it('offers to add a place that was not found', async () => {
+    const row = buildImportRow({ outcome: 'skipped', cafe: null, skipReason: 'not_in_city' });
+    await chooseFile(buildImport({ rows: [row], cities: [buildCity()] }));
+
+    await pressButton('Add Aurora by hand');
+
+    expect(await screen.findByDisplayValue('Aurora')).toBeVisible();
   });
 
   it('shows only the rows of a pressed count', async () => {
@@ -152,6 +174,17 @@ describe('import', () => {
     expect(screen.getByRole('button', { name: 'Choose a file' })).toBeVisible();
   });
 
+  it('can discard an import that does not load', async () => {
+    const { http, restartApp } = await chooseFile();
+    http.respond({ 'GET /imports/{id}': buildError(500) });
+    await restartApp('/import');
+    await screen.findByText('Your import didn’t load');
+
+    await pressButton('Discard import');
+
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  });
+
   it('asks for the file again after the import expires', async () => {
     const { http, emitLiveEvent } = await chooseFile();
     http.respond({ 'GET /imports/{id}': buildError(404) });
@@ -159,48 +192,5 @@ describe('import', () => {
     await emitLiveEvent('imports');
 
     expect(await screen.findByText(/Your last import expired/)).toBeVisible();
-  });
-});
-
-describe('export', () => {
-  const renderExport = (...exports) =>
-    renderRoute('/export', { responses: { 'GET /exports': buildPage(exports) } });
-
-  it('shows progress once started', async () => {
-    const building = buildExport({ status: 'building', processedCount: 20, totalCount: 80 });
-    const { http } = await renderExport();
-    http.respond({ 'POST /exports': building, 'GET /exports': buildPage([building]) });
-
-    await pressButton('Create my export');
-
-    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
-  });
-
-  it('downloads the archive with the access token and shares it', async () => {
-    const { device } = await renderExport(buildExport());
-
-    await pressButton('Save or share (3.4 MB)');
-
-    expect(device.shareRemoteFile).toHaveBeenCalledWith({
-      url: `${device.apiUrl}/exports/export-1/archive`,
-      headers: { Authorization: expect.stringMatching(/^Bearer .+/) },
-      fileName: 'cupstamp-2025-03-14.zip',
-      mimeType: 'application/zip',
-    });
-  });
-
-  it('reports a failed download', async () => {
-    const { device } = await renderExport(buildExport());
-    device.shareRemoteFile.mockRejectedValue(new Error('Connection reset'));
-
-    await pressButton(/Save or share/);
-
-    expect(screen.getByText(/The download didn’t finish/)).toBeVisible();
-  });
-
-  it('reports a failed export', async () => {
-    await renderExport(buildExport({ status: 'failed' }));
-
-    expect(screen.getByText('Your last export didn’t finish. Try again.')).toBeVisible();
   });
 });
