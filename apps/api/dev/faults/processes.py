@@ -7,8 +7,6 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 from pathlib import Path
 
-POLL_INTERVAL_SECONDS = 0.25
-
 
 @dataclass
 class Process:
@@ -40,11 +38,16 @@ class Process:
             self._popen = None
 
 
-def wait_until(condition: Callable[[], bool], description: str, timeout: float = 120) -> float:
+def wait_until(
+    condition: Callable[[], bool],
+    description: str,
+    timeout: float = 120,
+    poll_interval: float = 0.25,
+) -> float:
     """Poll `condition` and return the seconds that passed until it held."""
     start_time = time.monotonic()
     while not condition():
         if time.monotonic() - start_time > timeout:
             raise TimeoutError(f"Timed out after {timeout} s waiting for {description}.")
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(poll_interval)
     return time.monotonic() - start_time
