@@ -3,11 +3,14 @@
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
+from math import ceil
 from typing import IO
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 
 MAX_PIXEL_COUNT = 50_000_000
+# The decoder buffers a whole progressive JPEG, at up to 8 bytes a pixel, even to scale it down.
+MAX_PROGRESSIVE_PIXEL_COUNT = 16_000_000
 FULL_EDGE = 1600
 FULL_QUALITY = 80
 MAX_THUMBNAIL_BYTES = 60_000
@@ -49,15 +52,24 @@ def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
 
 
 def _decode_jpeg(upload: IO[bytes]) -> Image.Image:
-    # open() reads the header only, and thumbnail() lets the decoder skip detail that it would drop.
+    # open() reads the header only, and draft() makes the decoder scale down by up to 8.
     with Image.open(upload, formats=["JPEG"]) as source:
-        if source.width * source.height > MAX_PIXEL_COUNT:
-            raise InvalidPhotoError(TOO_MANY_PIXELS_MESSAGE)
+        _validate_pixel_count(source)
+        scale = FULL_EDGE / max(source.size)
+        source.draft(None, (ceil(source.width * scale), ceil(source.height * scale)))
         source.thumbnail((FULL_EDGE, FULL_EDGE))
         image = _convert_to_srgb(ImageOps.exif_transpose(source))
     # Pillow would write the comment in `info` to the new file.
     image.info.clear()
     return image
+
+
+def _validate_pixel_count(source: Image.Image) -> None:
+    pixel_count = source.width * source.height
+    if pixel_count > MAX_PIXEL_COUNT:
+        raise InvalidPhotoError(TOO_MANY_PIXELS_MESSAGE)
+    if pixel_count > MAX_PROGRESSIVE_PIXEL_COUNT and "progressive" in source.info:
+        raise InvalidPhotoError("This photo is a progressive JPEG larger than 16 megapixels.")
 
 
 def _convert_to_srgb(source: Image.Image) -> Image.Image:

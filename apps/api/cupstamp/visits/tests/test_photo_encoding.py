@@ -1,6 +1,7 @@
 import random
 import re
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from PIL import ExifTags, Image, ImageCms
@@ -21,6 +22,15 @@ def test_long_edge_is_at_most_1600_pixels(size, expected_size):
     encoded = encode_upload(Image.new("RGB", size))
 
     assert Image.open(BytesIO(encoded.full)).size == expected_size
+
+
+def test_large_photo_is_not_decoded_at_full_size():
+    content = encode_image(Image.new("L", (6400, 1600)))
+
+    with patch.object(Image.core, "new", wraps=Image.core.new) as allocate_bitmap:
+        encode_photo(BytesIO(content))
+
+    assert max(call.args[1] for call in allocate_bitmap.mock_calls) == (1600, 400)
 
 
 def test_photo_is_turned_upright():

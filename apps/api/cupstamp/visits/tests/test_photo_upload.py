@@ -10,9 +10,9 @@ from cupstamp.visits.tests.api_requests import encode_image, post_photo
 from cupstamp.visits.tests.factories import PhotoFactory, VisitFactory
 
 
-def build_jpeg_declaring_size(width, height):
+def build_jpeg_declaring_size(width, height, **options):
     """Change the size in the header only, which saves encoding so many pixels."""
-    content = encode_image(Image.new("RGB", (80, 60)))
+    content = encode_image(Image.new("RGB", (80, 60)), **options)
     return content.replace(struct.pack(">HH", 60, 80), struct.pack(">HH", height, width), 1)
 
 
@@ -85,6 +85,20 @@ def test_invalid_file_is_rejected_with_its_cause(api_client, visit, content, exp
     response = post_photo(api_client, visit, content)
 
     assert (response.status_code, response.json()["fields"]) == (400, {"file": [expected_message]})
+
+
+def test_progressive_jpeg_is_accepted(api_client, visit):
+    assert post_photo(api_client, visit, encode_image(progressive=True)).status_code == 201
+
+
+def test_progressive_jpeg_over_16_megapixels_is_rejected(api_client, visit):
+    content = build_jpeg_declaring_size(4_000, 4_001, progressive=True)
+
+    response = post_photo(api_client, visit, content)
+
+    assert response.json()["fields"] == {
+        "file": ["This photo is a progressive JPEG larger than 16 megapixels."]
+    }
 
 
 @pytest.mark.parametrize(
