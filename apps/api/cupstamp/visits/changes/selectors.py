@@ -31,24 +31,25 @@ class Changes:
 
 
 def get_changes(profile: Profile, since_revision: int) -> Changes:
-    """Return one page of the rows whose last change came after `since_revision`.
-
-    No snapshot is needed: a row that changes meanwhile moves to a revision of a later page.
-    """
+    """Return one page of the rows whose last change came after `since_revision`."""
     if since_revision > profile.revision:
         raise RevisionAheadError
     if since_revision == profile.revision:
         return Changes(revision=since_revision)
 
     last_revision = min(profile.revision, since_revision + REVISIONS_PER_PAGE)
-    is_in_page = Q(revision__gt=since_revision, revision__lte=last_revision)
+    has_more = last_revision < profile.revision
+    is_in_page = Q(revision__gt=since_revision)
+    # The last page has no upper bound: a concurrent write can move a row past `profile.revision`.
+    if has_more:
+        is_in_page &= Q(revision__lte=last_revision)
     visits = list(select_own_visits(profile.id).filter(is_in_page))
     saved_cafes = list(profile.saved_cafes.filter(is_in_page))
     tombstones = list(profile.tombstones.filter(is_in_page))
     cafe_ids = {visit.cafe_id for visit in visits} | {saved.cafe_id for saved in saved_cafes}
     return Changes(
         revision=last_revision,
-        has_more=last_revision < profile.revision,
+        has_more=has_more,
         visits=visits,
         saved_cafes=saved_cafes,
         cafes=list(Cafe.objects.filter(id__in=cafe_ids)),
