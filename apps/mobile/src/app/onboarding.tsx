@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useSignOut } from '@/auth/hooks';
 import { LocationOptIn } from '@/components/auth/LocationOptIn';
+import { PassportCover } from '@/components/passport/PassportCover';
 import { ProfileFormFields } from '@/components/profiles/ProfileFormFields';
 import { useProfileForm } from '@/components/profiles/useProfileForm';
 import { Button, ScrollScreen, Text } from '@/components/ui';
@@ -26,10 +27,11 @@ export default function OnboardingScreen() {
         <Text variant="label" color="textTertiary">
           Welcome to Cupstamp
         </Text>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="headline">
           Whose passport is this?
         </Text>
       </View>
+      <PassportCover holderName={form.values.displayName.trim() || 'Your name'} />
       <ProfileFormFields form={form} onSubmit={() => form.submitForm()} />
       <LocationOptIn />
       <Button label="Use another e-mail address" variant="text" size="small" onPress={signOut} />
@@ -38,6 +40,6 @@ export default function OnboardingScreen() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: spacing.screen, paddingTop: spacing.xl },
+  content: { gap: spacing.lg, paddingTop: spacing.lg },
   titles: { gap: spacing.xs },
 }));

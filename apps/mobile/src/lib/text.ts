@@ -2,6 +2,9 @@ const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const EXTENDED_LATIN_LETTERS = /[\u00df-\u017f]/g;
 const APOSTROPHES = /['’‘ʼ`]/g;
 
+/** Without it, a right-to-left name at the start reverses the order of the sentence. */
+export const LEFT_TO_RIGHT_MARK = '\u200E';
+
 /** Latin letters that Unicode normalisation does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import type { ActivityNotification } from '@/api/activity';
 import { Avatar, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { formatElapsedTime } from '@/lib/elapsedTime';
+import { LEFT_TO_RIGHT_MARK } from '@/lib/text';
 import { createStyles } from '@/theme';
 
 import { FollowRequestActions } from './FollowRequestActions';
 
 const AVATAR_SIZE = 44;
-/** Without it, a right-to-left name at the start reverses the order of the sentence. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
 
 const KINDS: Record<ActivityNotification['kind'], { icon: IconName; text: string }> = {
   follow: { icon: 'account-plus', text: 'started following you' },

@@ -45,7 +45,7 @@ export function CafeCover({ cafe, lastVisit, photos, photosQuery }: CafeCoverPro
     return <PhotoStrip photos={photos} height={height} onEndReached={loadMorePhotos} />;
   }
   return (
-    <LinearGradient colors={[`${color}33`, `${color}0D`]} style={[styles.stampCover, { height }]}>
+    <LinearGradient colors={[`${color}00`, `${color}2E`]} style={[styles.stampCover, { height }]}>
       <PassportStamp cafe={cafe} visit={lastVisit} size={STAMP_SIZE} />
     </LinearGradient>
   );

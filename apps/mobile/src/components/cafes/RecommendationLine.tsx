@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Recommendation } from '@/api/cafes';
 import { describeRecommendation } from '@/cafes/cafeText';
 import { Avatar, Text } from '@/components/ui';
+import { LEFT_TO_RIGHT_MARK } from '@/lib/text';
 import { createStyles } from '@/theme';
 
 export function RecommendationLine({ recommendation }: { recommendation: Recommendation }) {
@@ -13,6 +14,7 @@ export function RecommendationLine({ recommendation }: { recommendation: Recomme
         <Avatar key={followee.id} profile={followee} size={22} style={styles.avatar} />
       ))}
       <Text variant="caption" color="textSecondary" style={styles.text}>
+        {LEFT_TO_RIGHT_MARK}
         {describeRecommendation(recommendation)}
       </Text>
     </View>

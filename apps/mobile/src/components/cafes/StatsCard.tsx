@@ -62,8 +62,10 @@ function CommunityScores({ scores: { goBackPct, avgCup, avgRoom } }: { scores: C
             Would go back
           </Text>
         </View>
-        <Average name="Cup" score={avgCup} />
-        <Average name="Room" score={avgRoom} />
+        <View style={styles.averages}>
+          <Average name="Cup" score={avgCup} />
+          <Average name="Room" score={avgRoom} />
+        </View>
       </View>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${goBackPct}%` }]} />
@@ -93,6 +95,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     columnGap: spacing.xl,
   },
   goBack: { flexGrow: 1, marginRight: -spacing.md },
+  averages: { flexDirection: 'row', gap: spacing.xl },
   percentage: { fontSize: 40, lineHeight: 44, letterSpacing: 0 },
   track: {
     marginVertical: spacing.xxs,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import type { CafeStats } from '@/api/cafes';
 import type { KnownCafe } from '@/cafes/knownCafes';
@@ -7,6 +7,7 @@ import { hasScores } from '@/cafes/stats';
 import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
 import { OpenStatusText } from '@/components/cafes/OpenStatusText';
 import { RecommendationLine } from '@/components/cafes/RecommendationLine';
+import { SaveCafeButton } from '@/components/cafes/SaveCafeButton';
 import { PinGlyph } from '@/components/map/PinGlyph';
 import { Scores, Tag, Text, Touchable } from '@/components/ui';
 import { useDevice, type Coordinates } from '@/device';
@@ -16,6 +17,9 @@ import { getDistanceMeters } from '@/map/regions';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 import { useOwnData } from '@/offline/hooks';
 import { createStyles } from '@/theme';
+
+/** With less width than this, multiplied by the text scale, the distance wraps under the name. */
+const MIN_NAME_WIDTH = 110;
 
 interface CafeRowProps {
   cafe: KnownCafe;
@@ -29,6 +33,7 @@ interface CafeRowProps {
 
 export function CafeRow({ cafe, origin, now, locationText, onOpen }: CafeRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { measurementSystem } = useDevice();
   const saveState = useOwnData().savedCafes.get(cafe.id)?.state;
   const status = getOpenStatus(cafe, now);
@@ -42,32 +47,46 @@ export function CafeRow({ cafe, origin, now, locationText, onOpen }: CafeRowProp
   }
 
   return (
-    <Touchable onPress={openCafe} style={styles.row}>
-      <CafeThumbnail cafe={cafe} photo={cafe.coverPhoto} />
-      <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-            {cafe.name}
-          </Text>
-          {origin && (
-            <Text variant="number" color="textTertiary">
-              {formatDistance(getDistanceMeters(origin, cafe), measurementSystem)}
+    <View>
+      <Touchable onPress={openCafe} style={styles.row}>
+        <CafeThumbnail cafe={cafe} photo={cafe.coverPhoto} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <Text
+              variant="bodyStrong"
+              numberOfLines={2}
+              style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+            >
+              {cafe.name}
             </Text>
-          )}
+            {origin && (
+              <Text variant="number" color="textTertiary">
+                {formatDistance(getDistanceMeters(origin, cafe), measurementSystem)}
+              </Text>
+            )}
+          </View>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {isStatusShown && <OpenStatusText status={status} variant="caption" />}
+            {isStatusShown && location ? ` · ${location}` : location}
+          </Text>
+          <View style={styles.community}>
+            {cafe.stats && <StatsSummary stats={cafe.stats} />}
+            {cafe.recommendation && <RecommendationLine recommendation={cafe.recommendation} />}
+          </View>
         </View>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {isStatusShown && <OpenStatusText status={status} variant="caption" />}
-          {isStatusShown && location ? ` · ${location}` : location}
-        </Text>
-        {cafe.stats && <StatsSummary stats={cafe.stats} />}
-        {cafe.recommendation && <RecommendationLine recommendation={cafe.recommendation} />}
-      </View>
-      {saveState && (
-        <View role="img" aria-label={`Saved: ${SAVE_STATE_LABELS[saveState]}`} style={styles.badge}>
-          <PinGlyph state={saveState} size={24} />
-        </View>
-      )}
-    </Touchable>
+        {saveState && (
+          <View
+            role="img"
+            aria-label={`Saved: ${SAVE_STATE_LABELS[saveState]}`}
+            style={styles.badge}
+          >
+            <PinGlyph state={saveState} size={24} />
+          </View>
+        )}
+      </Touchable>
+      {/* A sibling of the row, because a screen reader cannot reach a button inside another. */}
+      {!saveState && <SaveCafeButton cafe={cafe} style={styles.saveButton} />}
+    </View>
   );
 }
 
@@ -91,7 +110,14 @@ function StatsSummary({ stats }: { stats: CafeStats }) {
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   details: { flex: 1, gap: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  community: { gap: spacing.xs, paddingRight: spacing.xl },
+  saveButton: { position: 'absolute', bottom: 0, right: -spacing.md },
   badge: { position: 'absolute', top: 6, left: 50 },
 }));

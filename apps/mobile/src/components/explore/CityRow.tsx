@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { City } from '@/api/places';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -8,6 +8,9 @@ import { describeCityLocation, getCityArea, type SearchArea } from '@/explore/se
 import { formatCount } from '@/lib/plural';
 import { createStyles } from '@/theme';
 
+/** With less width than this, multiplied by the text scale, the count wraps under the names. */
+const MIN_NAMES_WIDTH = 100;
+
 interface CityRowProps {
   city: City & { distanceMeters?: number };
   onChoose: (area: SearchArea) => void;
@@ -15,6 +18,7 @@ interface CityRowProps {
 
 export function CityRow({ city, onChoose }: CityRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { measurementSystem } = useDevice();
   const isDistrict = city.city !== city.name;
   return (
@@ -25,7 +29,7 @@ export function CityRow({ city, onChoose }: CityRowProps) {
           color="textSecondary"
         />
       </View>
-      <View style={styles.names}>
+      <View style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}>
         <Text variant="bodyStrong">{city.name}</Text>
         <Text variant="caption" color="textSecondary">
           {city.distanceMeters === undefined
@@ -43,7 +47,14 @@ export function CityRow({ city, onChoose }: CityRowProps) {
 }
 
 const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   icon: {
     width: size.touchTarget,
     height: size.touchTarget,
@@ -52,5 +63,5 @@ const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.surfaceMuted,
   },
-  names: { flex: 1 },
+  names: { flexGrow: 1 },
 }));

@@ -15,7 +15,7 @@ import { useOwnData } from '@/offline/hooks';
 import { createStyles } from '@/theme';
 
 import { CafeRow } from './CafeRow';
-import { DataCredit } from './ResultsFooter';
+import { DataCredit } from './DataCredit';
 import { SearchErrorBanner } from './SearchErrorBanner';
 
 const MAX_PIN_COUNT = 100;
@@ -39,7 +39,7 @@ export function ResultMap({
   const now = useNow();
   const { savedCafes } = useOwnData();
   const { query, cafes } = useAreaCafes(area, filters, now);
-  const { mapRef, initialRegion } = useAreaCamera(area, cafes[0]);
+  const { mapRef, initialRegion } = useAreaCamera(area, cafes);
   const [region, setRegion] = useState(initialRegion);
   const [selectedCafeId, setSelectedCafeId] = useState<string | null>(null);
 

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
-import { Button, Text, Touchable } from '@/components/ui';
-import { useDevice } from '@/device';
+import { Button } from '@/components/ui';
 import { createStyles } from '@/theme';
 
-const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+import { DataCredit } from './DataCredit';
 
 export function ResultsFooter({ onAddCafe }: { onAddCafe: () => void }) {
   const styles = useStyles();
@@ -22,25 +21,6 @@ export function ResultsFooter({ onAddCafe }: { onAddCafe: () => void }) {
   );
 }
 
-export function DataCredit() {
-  const styles = useStyles();
-  const { openUrl } = useDevice();
-  return (
-    <Touchable role="link" onPress={() => void openUrl(COPYRIGHT_URL)} style={styles.credit}>
-      <Text variant="caption" color="textTertiary" align="center" style={styles.creditText}>
-        Cafés © OpenStreetMap contributors
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   footer: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg },
-  credit: { minHeight: size.touchTarget, alignSelf: 'center', justifyContent: 'center' },
-  creditText: {
-    overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.tag,
-    backgroundColor: colors.background,
-  },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useCacheVisitDetail, type FeedVisit } from '@/api/feeds';
 import { useMe } from '@/auth/useAccount';
+import { SaveCafeButton } from '@/components/cafes/SaveCafeButton';
 import { InteractionBar } from '@/components/interactions/InteractionBar';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Card, GoBackTag, Scores, Tag, Text, Touchable } from '@/components/ui';
@@ -10,7 +11,6 @@ import { useCommentCount } from '@/offline/overlays';
 import { createStyles } from '@/theme';
 import { VISIBILITY_OPTIONS } from '@/visits/labels';
 
-import { SaveCafeButton } from './SaveCafeButton';
 import { VisitCardHeader } from './VisitCardHeader';
 
 export function VisitCard({ visit }: { visit: FeedVisit }) {

@@ -108,8 +108,9 @@ const useStyles = createStyles(({ spacing }) => ({
   byline: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
   name: { flexShrink: 1 },

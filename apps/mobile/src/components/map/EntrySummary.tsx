@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
 import { CafeThumbnail } from '@/components/cafes/CafeThumbnail';
+import { OpenStatusText } from '@/components/cafes/OpenStatusText';
 import { Icon, Scores, Tag, Text } from '@/components/ui';
-import { formatRelativeDate } from '@/lib/calendarDate';
+import { getOpenStatus } from '@/hours/openStatus';
+import { useNow } from '@/hours/useNow';
+import { formatRelativeDate, toCalendarDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
-import { useToday } from '@/lib/useToday';
 import type { MapEntry } from '@/map/mapEntries';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 import { createStyles, type TextVariant } from '@/theme';
@@ -19,7 +21,9 @@ interface EntrySummaryProps {
 /** A saved café's picture, name, state, last ratings and private note. */
 export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryProps) {
   const styles = useStyles();
-  const today = useToday();
+  const now = useNow();
+  const today = toCalendarDate(now);
+  const openStatus = getOpenStatus(entry, now);
   const { name, state, note, lastVisit, isClosed } = entry;
   const visitText = lastVisit && `last visit ${formatRelativeDate(lastVisit.visitedOn, today)}`;
   const details = [isClosed && 'Closed for good', locationText, visitText ?? entry.address];
@@ -40,6 +44,9 @@ export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryP
             {detailText}
           </Text>
         )}
+        {!isClosed && openStatus.kind !== 'unknown' && (
+          <OpenStatusText status={openStatus} variant="caption" />
+        )}
         {lastVisit ? <Scores cup={lastVisit.cupScore} room={lastVisit.roomScore} tag={tag} /> : tag}
         {note !== null && (
           <View style={styles.note}>
@@ -59,5 +66,5 @@ const useStyles = createStyles(({ spacing }) => ({
   details: { flex: 1, gap: 3 },
   note: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
   noteIcon: { marginTop: spacing.xxs },
-  noteText: { flex: 1 },
+  noteText: { flex: 1, minWidth: 0 },
 }));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, Card, Touchable, useAnnouncement } from '@/components/ui';
 import type { MapEntry } from '@/map/mapEntries';
@@ -13,9 +13,11 @@ export function PinCard({ entry }: { entry: MapEntry }) {
   useAnnouncement(entry.name);
   return (
     <Card isFloating style={styles.card}>
-      <Touchable role="link" onPress={openCafe}>
-        <EntrySummary entry={entry} locationText={entry.city} nameVariant="subtitle" />
-      </Touchable>
+      <ScrollView alwaysBounceVertical={false}>
+        <Touchable role="link" onPress={openCafe}>
+          <EntrySummary entry={entry} locationText={entry.city} nameVariant="subtitle" />
+        </Touchable>
+      </ScrollView>
       <View style={styles.actions}>
         <Button
           label="View café"
@@ -37,7 +39,7 @@ export function PinCard({ entry }: { entry: MapEntry }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { padding: 14 },
+  card: { flexShrink: 1, padding: 14 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { formatCount, pluralizeNoun } from '@/lib/plural';
@@ -11,6 +11,8 @@ const COLUMNS = [
   { field: 'cityCount', singular: 'city', plural: 'cities' },
   { field: 'countryCount', singular: 'country', plural: 'countries' },
 ] as const;
+
+const MAX_FONT_SCALE_FOR_ONE_ROW = 1.2;
 
 interface PassportCountsProps {
   counts: PassportTotals;
@@ -26,6 +28,7 @@ export function PassportCounts({
   color = 'textPrimary',
   labelColor = 'textTertiary',
 }: PassportCountsProps) {
+  const hasTwoRows = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_ONE_ROW;
   return (
     <View style={styles.row}>
       {COLUMNS.map(({ field, singular, plural }) => (
@@ -34,7 +37,7 @@ export function PassportCounts({
           accessible
           role="group"
           aria-label={formatCount(counts[field], singular, plural)}
-          style={styles.column}
+          style={[styles.column, hasTwoRows && styles.halfWidth]}
         >
           <Text variant="count" color={counts[field] > previousCounts[field] ? 'accent' : color}>
             {counts[field]}
@@ -51,5 +54,6 @@ export function PassportCounts({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
   column: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2 },
+  halfWidth: { flexBasis: '50%' },
   label: { letterSpacing: 0.8 },
 });

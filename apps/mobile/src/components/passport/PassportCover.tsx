@@ -1,17 +1,20 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
-import { useMe } from '@/auth/useAccount';
 import { Icon, Text } from '@/components/ui';
 import type { PassportTotals } from '@/passport/stamps';
 import { createStyles, useTheme } from '@/theme';
 
 import { PassportCounts } from './PassportCounts';
 
-export function PassportCover({ counts }: { counts: PassportTotals }) {
+interface PassportCoverProps {
+  holderName: string;
+  counts?: PassportTotals;
+}
+
+export function PassportCover({ holderName, counts }: PassportCoverProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const me = useMe();
   return (
     <LinearGradient
       colors={[colors.passportCoverStart, colors.passportCoverEnd]}
@@ -24,13 +27,20 @@ export function PassportCover({ counts }: { counts: PassportTotals }) {
           <Text variant="label" color="onPassportCoverMuted">
             Coffee passport
           </Text>
-          <Text variant="titleItalic" color="onPassportCover" numberOfLines={2}>
-            {me.displayName}
+          <Text
+            variant="titleItalic"
+            color="onPassportCover"
+            numberOfLines={2}
+            adjustsFontSizeToFit
+          >
+            {holderName}
           </Text>
         </View>
         <Icon name="passport" size={36} color="onPassportCover" />
       </View>
-      <PassportCounts counts={counts} color="onPassportCover" labelColor="onPassportCoverMuted" />
+      {counts && (
+        <PassportCounts counts={counts} color="onPassportCover" labelColor="onPassportCoverMuted" />
+      )}
     </LinearGradient>
   );
 }

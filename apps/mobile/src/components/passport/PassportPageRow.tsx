@@ -5,7 +5,7 @@ import { PassportStamp } from '@/components/stamps/PassportStamp';
 import { SectionLabel, Text, Touchable } from '@/components/ui';
 import { formatLongDate } from '@/lib/calendarDate';
 import { formatCount } from '@/lib/plural';
-import type { PassportRow } from '@/passport/passportRows';
+import { STAMPS_PER_ROW, type PassportRow } from '@/passport/passportRows';
 import type { StampedVisit } from '@/passport/stamps';
 import { createStyles } from '@/theme';
 
@@ -20,6 +20,16 @@ function StampButton({ visit, cafe }: StampedVisit) {
     >
       <PassportStamp cafe={cafe} visit={visit} size={size} />
     </Touchable>
+  );
+}
+
+function EmptySlot() {
+  const styles = useStyles();
+  const size = useStampSize();
+  return (
+    <View style={{ width: size, height: size }}>
+      <View style={styles.emptySlot} />
+    </View>
   );
 }
 
@@ -55,6 +65,9 @@ export function PassportPageRow({ row }: { row: PassportRow }) {
             // The index as key lets the list recycle these views.
             <StampButton key={index} {...stamp} />
           ))}
+          {Array.from({ length: STAMPS_PER_ROW - row.stamps.length }, (_, index) => (
+            <EmptySlot key={index} />
+          ))}
         </View>
       );
     case 'pageEnd':
@@ -71,7 +84,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   pageStart: {
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     marginTop: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
@@ -79,9 +93,17 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  countryName: { flex: 1 },
+  countryName: { flexShrink: 1, minWidth: 0 },
   city: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   stamps: { flexDirection: 'row', gap: STAMP_GAP, padding: STAMP_GAP },
+  emptySlot: {
+    flex: 1,
+    margin: spacing.md,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
   pageEnd: {
     height: radius.card,
     borderBottomWidth: 1,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useMe } from '@/auth/useAccount';
 import { Card, EmptyState, List } from '@/components/ui';
 import { useSyncNow } from '@/offline/hooks';
 import { buildPassportRows } from '@/passport/passportRows';
@@ -24,6 +25,7 @@ export function UnstampedPage() {
 }
 
 export function PassportPages({ stamps }: { stamps: StampedVisit[] }) {
+  const me = useMe();
   const syncNow = useSyncNow();
   return (
     <List
@@ -32,7 +34,9 @@ export function PassportPages({ stamps }: { stamps: StampedVisit[] }) {
       getItemType={(row) => row.type}
       renderItem={({ item }) => <PassportPageRow row={item} />}
       separator="none"
-      ListHeaderComponent={<PassportCover counts={countPassport(stamps)} />}
+      ListHeaderComponent={
+        <PassportCover holderName={me.displayName} counts={countPassport(stamps)} />
+      }
       ListEmptyComponent={UnstampedPage}
       onRefresh={syncNow}
     />

@@ -16,12 +16,13 @@ const SHARED_STAMP_COUNT = 3 * STAMPS_PER_ROW;
 
 function PassportSummary({ stamps }: { stamps: StampedVisit[] }) {
   const styles = useStyles();
+  const me = useMe();
   const size = useStampSize();
   const stampsByCafe = groupBy(stamps, ({ cafe }) => cafe.id);
   const latestStamps = Array.from(stampsByCafe.values(), ([latestStamp]) => latestStamp);
   return (
     <>
-      <PassportCover counts={countPassport(stamps)} />
+      <PassportCover holderName={me.displayName} counts={countPassport(stamps)} />
       <Card style={styles.stampGrid}>
         {latestStamps.slice(0, SHARED_STAMP_COUNT).map((stamp) => (
           <PassportStamp key={stamp.visit.id} {...stamp} size={size} />

@@ -8,7 +8,10 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** A tab's title fits beside two buttons at 320 points up to this scale. */
-const MAX_TITLE_SCALE = 1.25;
+const MAX_TAB_TITLE_SCALE = 1.25;
+
+/** A header does not scroll, so a larger title would leave little room for the content. */
+const MAX_TITLE_SCALE = 1.5;
 
 /** The large title of a tab. */
 export function TitleHeader({ title, actions }: { title: string; actions?: ReactNode }) {
@@ -19,7 +22,7 @@ export function TitleHeader({ title, actions }: { title: string; actions?: React
         role="heading"
         variant="display"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_TAB_TITLE_SCALE}
         style={styles.titles}
       >
         {title}
@@ -48,7 +51,12 @@ export function BackHeader({ title, actions }: { title?: string; actions?: React
       <BackButton />
       <View style={[styles.titles, styles.titlesAfterButton]}>
         {title !== undefined && (
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
         )}
@@ -69,7 +77,12 @@ export function CloseHeader({ title, overline }: { title: string; overline?: str
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -28,7 +28,7 @@ export function SectionLabel({ label, detail, style }: SectionLabelProps) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   text: { flexShrink: 1 },
   rule: { flexGrow: 1, minWidth: spacing.md, height: 1, backgroundColor: colors.border },
 }));

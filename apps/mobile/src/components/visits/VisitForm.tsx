@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PhotoField } from '@/components/photos/PhotoField';
 import {
@@ -22,8 +22,12 @@ import { GoBackQuestion } from './GoBackQuestion';
 import { StarRating } from './StarRating';
 import { VisibilityField } from './VisibilityField';
 
+/** With less width than this, multiplied by the text scale, the drink wraps under the date. */
+const MIN_DRINK_WIDTH = 136;
+
 export function VisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const form = useVisitForm({ cafe, visit, onSaved });
   const { values, setValues, errors } = form;
 
@@ -80,7 +84,7 @@ export function VisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
           value={values.drink}
           error={errors.drink}
           onChangeText={(drink) => setValues({ drink })}
-          containerStyle={styles.drink}
+          containerStyle={[styles.drink, { flexBasis: MIN_DRINK_WIDTH * fontScale }]}
         />
       </View>
       <DateError message={errors.visitedOn} duplicateVisitId={form.duplicateVisit?.id} />
@@ -114,5 +118,5 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  drink: { flexGrow: 1, flexBasis: 136 },
+  drink: { flexGrow: 1, flexShrink: 1 },
 }));

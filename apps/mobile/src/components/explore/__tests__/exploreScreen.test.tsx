@@ -39,9 +39,17 @@ describe('the list', () => {
 
     await renderExplore({ responses: { 'GET /places/search': buildPage([place]) } });
 
-    expect(screen.getByRole('button', { name: /Café Aurora/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /^Café Aurora/ })).toHaveTextContent(
       /110 m.*67% go back.*4\.0.*3\.5.*Jonas would go back/,
     );
+  });
+
+  it('saves a café as want to try from its row', async () => {
+    await renderExplore();
+
+    await pressButton('Save Café Aurora as want to try');
+
+    expect(screen.getByLabelText('Saved: Want to try')).toBeVisible();
   });
 
   it('combines the two filters', async () => {
@@ -196,6 +204,16 @@ describe('the map', () => {
     expect(screen.getByRole('button', { name: 'Add a café' })).toBeVisible();
   });
 
+  it('retries a failed search from its error banner', async () => {
+    const { http } = await renderExplore({ responses: { 'GET /places/search': buildError(500) } });
+    await pressButton('Show map');
+    http.respond({ 'GET /places/search': buildPage([buildPlace()]) });
+
+    await pressButton(/The search failed/);
+
+    expect(screen.getByRole('button', { name: 'Café Aurora' })).toBeVisible();
+  });
+
   it('is not offered in a build without one', async () => {
     await renderExplore({ MapView: null });
 
@@ -213,6 +231,13 @@ describe('offline from a cold start', () => {
   it('shows the cached cafés under a banner', () => {
     expect(screen.getByText(/You’re offline/)).toBeVisible();
     expect(screen.getByText('Café Aurora')).toBeVisible();
+  });
+
+  it('shows the cached cafés on the map without an error banner', async () => {
+    await pressButton('Show map');
+
+    expect(screen.getByRole('button', { name: 'Café Aurora' })).toBeVisible();
+    expect(screen.queryByText(/The search failed/)).toBeNull();
   });
 
   it('finds a cached café by name', async () => {

@@ -1,13 +1,13 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Cafe } from '@/api/types';
 import { IconButton, showToast } from '@/components/ui';
 import { useDevice } from '@/device';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 import { useEnqueue, useOwnData } from '@/offline/hooks';
+import type { QueuedCafe } from '@/offline/types';
 
 /** Saves an unsaved café as want to try. It never changes the state of a saved café. */
-export function SaveCafeButton({ cafe, style }: { cafe: Cafe; style: StyleProp<ViewStyle> }) {
+export function SaveCafeButton({ cafe, style }: { cafe: QueuedCafe; style: StyleProp<ViewStyle> }) {
   const enqueue = useEnqueue();
   const { haptics } = useDevice();
   const { savedCafes, isLoaded } = useOwnData();
