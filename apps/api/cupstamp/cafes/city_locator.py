@@ -11,7 +11,8 @@ from typing import NamedTuple, Self, TypedDict
 
 from tzfpy import get_tz
 
-from cupstamp.cafes.geometry import EARTH_RADIUS_METERS, Circle, Vector, to_vector
+from cupstamp.cafes.circle import Circle
+from cupstamp.cafes.geometry import EARTH_RADIUS_METERS, Vector, to_vector
 from cupstamp.cafes.grid import build_cell_filter, get_cell, list_cells
 from cupstamp.cafes.models import City
 from cupstamp.core.errors import ServiceUnavailableError

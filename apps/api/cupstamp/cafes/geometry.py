@@ -1,7 +1,7 @@
 """Positions as points on the unit sphere, which has no seam at the antimeridian or the poles."""
 
 import math
-from typing import NamedTuple, Self, TypeVar
+from typing import Self, TypeVar
 
 from django.db import models
 from django.db.backends.base.base import BaseDatabaseWrapper
@@ -29,26 +29,6 @@ def measure_meters(start: Vector, end: Vector) -> float:
 
 def convert_to_degrees(distance_meters: float) -> float:
     return math.degrees(distance_meters / EARTH_RADIUS_METERS)
-
-
-class Circle(NamedTuple):
-    lat: float
-    lng: float
-    radius_meters: float
-
-    @property
-    def lat_range(self) -> tuple[float, float]:
-        margin = convert_to_degrees(self.radius_meters)
-        return max(self.lat - margin, -90), min(self.lat + margin, 90)
-
-    @property
-    def lng_range(self) -> tuple[float, float]:
-        """Spans every longitude if the circle contains a pole or crosses the antimeridian."""
-        poleward_lat = max(map(abs, self.lat_range))
-        margin = convert_to_degrees(self.radius_meters) / math.cos(math.radians(poleward_lat))
-        if abs(self.lng) + margin > 180:
-            return -180, 180
-        return self.lng - margin, self.lng + margin
 
 
 class CubeField(models.Field[str, str]):

@@ -7,7 +7,7 @@ from django.db.models import F, IntegerField
 from django.db.models.functions import Cast, Floor
 from django.db.models.lookups import In
 
-from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.circle import Circle
 
 CELLS_PER_DEGREE = 2
 ROW_STRIDE = 1000

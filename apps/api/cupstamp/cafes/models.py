@@ -7,7 +7,8 @@ from django.core.validators import URLValidator
 from django.db import models
 from django.db.models import Q
 
-from cupstamp.cafes.geometry import Circle, PositionedModel, PositionedQuerySet
+from cupstamp.cafes.circle import Circle
+from cupstamp.cafes.geometry import PositionedModel, PositionedQuerySet
 from cupstamp.cafes.grid import CELL, build_cell_filter
 from cupstamp.core.text import build_search_text
 

@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 Tags = Mapping[str, str]
 
+ELEMENT_TYPES = ("node", "way", "relation")
 # Editors give negative ids to objects that were never uploaded.
 VALID_IDS = range(1, 2**40)
 COORDINATE_DECIMAL_PLACES = 7

@@ -8,8 +8,8 @@ from uuid import UUID
 from django.db import transaction
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts
+from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.city_locator import CityLocator, Locality
-from cupstamp.cafes.geometry import Circle
 from cupstamp.cafes.grid import build_cell_filter, get_cell
 from cupstamp.cafes.models import Cafe
 from cupstamp.cafes.osm.addresses import format_address

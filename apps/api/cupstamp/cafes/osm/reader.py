@@ -21,7 +21,7 @@ DECOMPRESSORS: dict[str, Callable[[bytes], bytes]] = {
 }
 OSMIUM_SUFFIXES = (".pbf", ".osm", ".xml")
 JSON_SUFFIXES = (".json", ".geojson")
-READ_ERRORS = (EOFError, OSError, RuntimeError, ValueError, osmium.InvalidLocationError, zlib.error)
+DECODING_ERRORS = (EOFError, RuntimeError, ValueError, osmium.InvalidLocationError, zlib.error)
 
 
 @dataclass
@@ -40,7 +40,9 @@ def read_extract(path: Path) -> CafeExtract:
         extract = _parse_elements(*read_elements(path))
     except json.JSONDecodeError as error:
         raise OsmFileError(f"is not valid JSON: {error}") from error
-    except READ_ERRORS as error:
+    except DECODING_ERRORS as error:
+        raise OsmFileError(f"is truncated, damaged or in another format: {error}") from error
+    except OSError as error:
         raise OsmFileError(f"cannot be read: {error}") from error
     if not extract.records and extract.skip_counts.keys() <= {SkipReason.NOT_A_CAFE}:
         cause = extract.metadata.query_error or "expected amenity=cafe or shop=coffee"

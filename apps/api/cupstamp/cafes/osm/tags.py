@@ -8,7 +8,7 @@ from django.core.exceptions import ValidationError
 from osmium.osm import TagList
 
 from cupstamp.cafes.models import MAX_TEXT_LENGTH, build_cafe_search_text, validate_website
-from cupstamp.cafes.osm.elements import VALID_IDS, OsmElement, Tags
+from cupstamp.cafes.osm.elements import ELEMENT_TYPES, VALID_IDS, OsmElement, Tags
 
 PLACE_ID_PREFIX = "osm:"
 CAFE_TAGS = (("amenity", "cafe"), ("shop", "coffee"))
@@ -61,7 +61,7 @@ def parse_cafe(element: OsmElement) -> CafeRecord | SkipReason:
         return SkipReason.DISUSED
     if not names:
         return SkipReason.NO_NAME
-    if element.id not in VALID_IDS:
+    if element.type not in ELEMENT_TYPES or element.id not in VALID_IDS:
         return SkipReason.NO_ID
     if element.position is None:
         return SkipReason.NO_POSITION

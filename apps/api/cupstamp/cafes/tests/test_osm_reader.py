@@ -122,6 +122,14 @@ def test_unusable_feature_is_skipped(tmp_path, feature_id, coordinates, expected
     assert extract.skip_counts == {expected_reason: 1}
 
 
+def test_element_of_an_unknown_type_is_skipped(tmp_path):
+    elements = [build_node() | {"type": "area"}]
+
+    extract = read_extract(write_json(tmp_path / "city.json", {"elements": elements}))
+
+    assert extract.skip_counts == {"no OpenStreetMap id": 1}
+
+
 def test_duplicates_within_30_meters_merge_their_details(tmp_path):
     elements = [
         build_node(1, lat=60.17, name="Bewley's", opening_hours="24/7"),
@@ -151,10 +159,12 @@ def test_branches_over_30_meters_apart_stay_separate(tmp_path):
         ("city.json", b'{"features": [1]}', "has a malformed element"),
         ("city.json", b'{"features": []}', "contains no OpenStreetMap cafés"),
         ("city.json", b'{"elements": [], "remark": "Query timed out"}', "Query timed out"),
-        ("city.json.gz", gzip.compress(b'{"elements": []}', mtime=0)[:-9], "cannot be read"),
-        ("city.osm", b'<osm version="0.6"><node id="1"', "cannot be read: XML parsing error"),
-        ("city.osm", b'<osm version="0.6"><node lat="x"/></osm>', "cannot be read"),
-        ("city.osm.pbf", b"<html>Not found</html>", "cannot be read: PBF error"),
+        ("city.json.gz", gzip.compress(b'{"elements": []}', mtime=0)[:-9], "is truncated"),
+        ("city.osm.gz", gzip.compress(b'<osm version="0.6"/>', mtime=0)[:-9], "is truncated"),
+        ("city.json.gz", b"{}", "cannot be read: Not a gzipped file"),
+        ("city.osm", b'<osm version="0.6"><node id="1"', "XML parsing error"),
+        ("city.osm", b'<osm version="0.6"><node lat="x"/></osm>', "damaged"),
+        ("city.osm.pbf", b"<html>Not found</html>", "in another format: PBF error"),
     ],
 )
 def test_broken_file_raises_an_error_with_the_cause(tmp_path, file_name, content, expected_cause):

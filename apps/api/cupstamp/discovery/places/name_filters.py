@@ -5,7 +5,7 @@ from django.db.models import Q, Value
 from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
-from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.text import fold_text
 
@@ -24,7 +24,7 @@ def filter_area_by_name(cafes: CafeQuerySet, area: Circle, name: str) -> CafeQue
 
 
 def filter_world_by_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
-    """A Latin word of one or two letters matches only the start of a word."""
+    """A word that is too short for a trigram matches only the start of a word."""
     words = fold_text(name).split()
     # The repeated conditions also lower PostgreSQL's estimate. It would otherwise expect two common
     # words to fill a limit at once, and read the whole table when no name has both.

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from django.db.models import F, Q
 
-from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 

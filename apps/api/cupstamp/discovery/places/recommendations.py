@@ -8,7 +8,7 @@ from uuid import UUID
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import BooleanField, F, Func, Max, Q, QuerySet
 
-from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.circle import Circle
 from cupstamp.social.selectors import get_followee_ids
 from cupstamp.visits.models import Visit
 

@@ -6,7 +6,7 @@ from django.db.models import Q
 from django.db.models.functions import Length
 from django.utils import timezone
 
-from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.hours import is_open_at
 from cupstamp.cafes.models import Cafe
 from cupstamp.core.pagination import PAGE_SIZE, Page

@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
-from cupstamp.cafes.geometry import Circle
+from cupstamp.cafes.circle import Circle
 from cupstamp.core.pagination import Page
 from cupstamp.core.serializers import parse_query
 from cupstamp.discovery.places.photos import get_cover_photos

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.contrib.postgres.search import TrigramWordSimilarity
-from django.db.models import F, OuterRef, Q, Subquery, Value
+from django.db.models import F, FloatField, Func, OuterRef, Q, Subquery, Value
 from django.db.models.functions import Greatest
 from django.db.models.lookups import IsNull
 from django.shortcuts import get_object_or_404
@@ -40,10 +40,12 @@ def list_cafe_visits(viewer_id: UUID, cafe_id: UUID, cursor: str | None) -> Page
 
 def list_similar_cafes(viewer_id: UUID, name: str, lat: float, lng: float) -> list[Cafe]:
     """Return the cafés that a new one with this name and position may duplicate, best first."""
+    folded_name = fold_text(name)
     # Either name can be the longer one: "Kaph" for "Kaph Coffee", or "Kaph Coffee" for "Kaph".
     similarity = Greatest(
-        TrigramWordSimilarity(fold_text(name), "search_text"),
-        TrigramWordSimilarity(F("search_text"), Value(fold_text(name))),
+        TrigramWordSimilarity(folded_name, "search_text"),
+        Func("search_text", Value(folded_name), function="WORD_SIMILARITY"),
+        output_field=FloatField(),
     )
     is_similar = Q(similarity__gte=MIN_NAME_SIMILARITY) | Q(
         distance_meters__lte=SAME_BUILDING_RADIUS_METERS

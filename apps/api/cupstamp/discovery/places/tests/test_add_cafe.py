@@ -38,7 +38,7 @@ def test_repeated_id_returns_the_stored_cafe(api_client, body):
     assert Cafe.objects.count() == 1
 
 
-def test_id_of_another_member_is_not_found(api_client, create_client, body):
+def test_id_of_another_profile_is_not_found(api_client, create_client, body):
     api_client.post("/cafes", body)
 
     assert create_client(ProfileFactory()).post("/cafes", body).status_code == 404

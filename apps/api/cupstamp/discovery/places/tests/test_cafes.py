@@ -40,7 +40,7 @@ def test_detail_makes_three_queries(api_client, django_assert_num_queries):
 
 
 @pytest.mark.parametrize("suffix", ["", "/visits", "/photos"])
-def test_private_cafe_of_another_member_is_not_found(api_client, suffix):
+def test_private_cafe_of_another_profile_is_not_found(api_client, suffix):
     cafe = CafeFactory(private_to=ProfileFactory())
 
     assert api_client.get(f"/cafes/{cafe.id}{suffix}").status_code == 404

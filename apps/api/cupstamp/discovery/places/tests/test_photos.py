@@ -38,7 +38,7 @@ def test_own_hidden_or_private_photo_is_left_out(has_photo, cafe, profile, field
     assert has_photo() is False
 
 
-def test_photo_of_a_blocked_member_is_left_out(has_photo, cafe, profile):
+def test_photo_of_a_blocked_profile_is_excluded(has_photo, cafe, profile):
     PhotoFactory(visit__cafe=cafe, visit__profile=BlockFactory(blocker=profile).blocked)
 
     assert has_photo() is False
@@ -54,7 +54,7 @@ def test_cover_of_each_cafe_is_from_its_latest_visit_with_a_photo(api_client, ca
     assert [row["coverPhoto"]["id"] for row in rows] == [str(photos[1].id), str(other_photo.id)]
 
 
-def test_photo_names_its_member_and_date(api_client, cafe):
+def test_photo_has_its_profile_and_date(api_client, cafe):
     PhotoFactory(visit__cafe=cafe, visit__visited_on="2027-01-06", visit__profile__handle="ines")
 
     row = api_client.get(f"/cafes/{cafe.id}/photos").json()["results"][0]

@@ -33,7 +33,7 @@ def test_similar_name_comes_before_a_nearer_neighbour(api_client):
     assert get_similar_names(api_client, "Regatta") == ["Regatta", "Moomin Bar"]
 
 
-def test_private_cafe_of_another_member_is_not_similar(api_client):
+def test_private_cafe_of_another_profile_is_not_similar(api_client):
     CafeFactory(name="Regatta", private_to=ProfileFactory())
 
     assert get_similar_names(api_client, "Regatta") == []
