@@ -40,8 +40,9 @@ function serializeClient(client: PersistedClient): string {
   const queries: PersistedQuery[] = [];
   let totalLength = 0;
   for (const query of newestFirst) {
-    totalLength += JSON.stringify(query).length;
-    if (totalLength > MAX_CACHE_LENGTH) break;
+    const queryLength = JSON.stringify(query).length;
+    if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
+    totalLength += queryLength;
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

@@ -65,13 +65,17 @@ export function createAccount(options: AccountOptions): Account {
 }
 
 export function deleteAccountData(device: AccountOptions['device'], profileId: string): void {
-  const { photoFiles, storage } = device;
-  const accountStorage = createAccountStorage(storage, profileId);
+  const accountStorage = createAccountStorage(device.storage, profileId);
   for (const key of accountStorage.getAllKeys()) accountStorage.removeItem(key);
+  deleteOrphanedPhotoFiles(device);
+}
 
-  // Another account, whose sign-in expired, may still have photos in its queue or drafts.
-  const otherValues = storage.getAllKeys().map((key) => storage.getItem(key));
-  for (const fileName of photoFiles.listFileNames()) {
-    if (!otherValues.some((value) => value?.includes(fileName))) photoFiles.delete(fileName);
+/** Searches every account's queue and drafts: one whose sign-in expired keeps its photos. */
+export function deleteOrphanedPhotoFiles({ photoFiles, storage }: AccountOptions['device']): void {
+  const fileNames = photoFiles.listFileNames();
+  if (fileNames.length === 0) return;
+  const storedValues = storage.getAllKeys().map((key) => storage.getItem(key));
+  for (const fileName of fileNames) {
+    if (!storedValues.some((value) => value?.includes(fileName))) photoFiles.delete(fileName);
   }
 }

@@ -10,7 +10,12 @@ import type { Me } from '@/api/types';
 import type { DeviceServices } from '@/device';
 import { createStoredValue } from '@/stores/storedValue';
 
-import { createAccount, deleteAccountData, type Account } from './account';
+import {
+  createAccount,
+  deleteAccountData,
+  deleteOrphanedPhotoFiles,
+  type Account,
+} from './account';
 import { createCredentials, deleteTokens, saveTokens, type Tokens } from './credentials';
 
 export const ME_KEY = 'me';
@@ -78,9 +83,8 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
     }
     const { tokens } = lastVerification;
     const { accessToken } = tokens;
-    const me = await createApiClient((request) => transport({ ...request, accessToken })).get(
-      '/me',
-    );
+    const api = createApiClient((request) => transport({ ...request, accessToken }));
+    const me = await api.get('/me');
     await saveTokens(secureStorage, { ...tokens, profileId: me.id });
     storedMe.write(me);
     lastVerification = null;
@@ -98,6 +102,7 @@ export function createSession(device: SessionDevice, adapter?: AxiosAdapter): Se
     }
   }
 
+  deleteOrphanedPhotoFiles(device);
   const restoredMe = storedMe.read();
   if (restoredMe) {
     openAccount(restoredMe);

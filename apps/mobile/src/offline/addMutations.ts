@@ -1,5 +1,5 @@
 import { getStateForAnswer } from './applyMutations';
-import { getVisitId, isUnsynced } from './queue';
+import { findDependents, getVisitId, isUnsynced } from './queue';
 import type { Mutation, MutationOf, Queue, QueueEntry } from './types';
 
 /** Returns a waiting entry with a new id. */
@@ -23,7 +23,7 @@ function addMutation(queue: Queue, mutation: Mutation, createEntry: CreateEntry)
     case 'deleteComment':
       return addDeletion(queue, mutation, createEntry);
     default:
-      return [...removeSuperseded(queue, mutation), createEntry(mutation)];
+      return [...removeSuperseded(queue, mutation, createEntry), createEntry(mutation)];
   }
 }
 
@@ -113,15 +113,15 @@ function getOverwrittenKey(mutation: Mutation): string | null {
 }
 
 /** A waiting entry is removed only from the end of the queue, where nothing depends on it. */
-function removeSuperseded(queue: Queue, mutation: Mutation): Queue {
+function removeSuperseded(queue: Queue, mutation: Mutation, createEntry: CreateEntry): Queue {
   const key = getOverwrittenKey(mutation);
   if (key === null) return queue;
-  return queue.filter((entry, index) => {
-    const isRepeat =
-      index === queue.length - 1 && isUnsynced(entry) && entry.mutation.type === mutation.type;
-    return !(
-      getOverwrittenKey(entry.mutation) === key &&
-      (isRepeat || entry.status === 'rejected')
-    );
+  return queue.flatMap((entry) => {
+    if (!isUnsynced(entry) || getOverwrittenKey(entry.mutation) !== key) return [entry];
+    const isSameType = entry.mutation.type === mutation.type;
+    if (entry.status === 'waiting') return isSameType && entry === queue.at(-1) ? [] : [entry];
+    // The dependents of a rejected entry need its replacement ahead of them.
+    const hasDependents = findDependents(queue, entry.id).length > 0;
+    return isSameType && hasDependents ? [createEntry(mutation)] : [];
   });
 }

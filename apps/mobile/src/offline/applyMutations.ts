@@ -13,7 +13,7 @@ import type {
   VisitFields,
 } from './types';
 
-interface Draft {
+interface Tables {
   visits: Map<string, LocalVisit>;
   savedCafes: Map<string, SavedCafe>;
   cafes: Map<string, LocalCafe>;
@@ -58,65 +58,65 @@ export function affectsOwnData({ mutation, status }: QueueEntry): boolean {
 /** The member's own data as it will be once the server has applied `queue`. */
 export function applyMutations(snapshot: Snapshot, queue: Queue): OwnData {
   const entries = queue.filter(affectsOwnData);
-  const draft: Draft = {
+  const tables: Tables = {
     visits: new Map(snapshot.visits),
     savedCafes: new Map(snapshot.savedCafes),
     cafes: new Map(snapshot.cafes),
   };
-  for (const entry of entries) applyEntry(draft, entry);
+  for (const entry of entries) applyEntry(tables, entry);
   return {
-    ...draft,
-    rejectedVisits: extractRejectedVisits(draft, entries),
+    ...tables,
+    rejectedVisits: extractRejectedVisits(tables, entries),
     isLoaded: snapshot.isLoaded,
   };
 }
 
-function extractRejectedVisits(draft: Draft, entries: Queue): Map<string, LocalVisit> {
+function extractRejectedVisits(tables: Tables, entries: Queue): Map<string, LocalVisit> {
   const rejectedVisits = new Map<string, LocalVisit>();
   for (const { mutation, status } of entries) {
     if (mutation.type !== 'createVisit' || status !== 'rejected') continue;
-    const visit = draft.visits.get(mutation.visitId);
+    const visit = tables.visits.get(mutation.visitId);
     if (visit) rejectedVisits.set(visit.id, visit);
-    draft.visits.delete(mutation.visitId);
+    tables.visits.delete(mutation.visitId);
   }
   return rejectedVisits;
 }
 
 // The snapshot may already hold an entry's effect, or may have lost its target to another device.
-function applyEntry(draft: Draft, { mutation, queuedAt, status }: QueueEntry) {
+function applyEntry(tables: Tables, { mutation, queuedAt, status }: QueueEntry) {
   switch (mutation.type) {
     case 'addCafe':
-      addCafe(draft, mutation.cafe);
+      addCafe(tables, mutation.cafe);
       break;
     case 'saveCafe':
-      addCafe(draft, mutation.cafe);
-      setSaveState(draft, mutation.cafe.id, mutation.state, queuedAt);
+      addCafe(tables, mutation.cafe);
+      setSaveState(tables, mutation.cafe.id, mutation.state, queuedAt);
       break;
     case 'setCafeNote':
-      updateRow(draft.savedCafes, mutation.cafeId, () => ({ note: mutation.note || null }));
+      updateRow(tables.savedCafes, mutation.cafeId, () => ({ note: mutation.note || null }));
       break;
     case 'unsaveCafe':
-      draft.savedCafes.delete(mutation.cafeId);
+      tables.savedCafes.delete(mutation.cafeId);
       break;
     case 'createVisit':
-      createVisit(draft, mutation, queuedAt);
+      createVisit(tables, mutation, queuedAt);
       if (status === 'rejected') break;
-      setSaveState(draft, mutation.cafe.id, getStateForAnswer(mutation.fields), queuedAt);
+      setSaveState(tables, mutation.cafe.id, getStateForAnswer(mutation.fields), queuedAt);
       break;
     case 'updateVisit':
-      updateVisit(draft, mutation, queuedAt);
+      updateVisit(tables, mutation, queuedAt);
       break;
     case 'deleteVisit':
-      draft.visits.delete(mutation.visitId);
+      tables.visits.delete(mutation.visitId);
       break;
     case 'addPhoto':
-      updateRow(draft.visits, mutation.visitId, ({ photos }) => {
+      updateRow(tables.visits, mutation.visitId, ({ photos }) => {
         const isStored = photos.some((photo) => photo.id === mutation.photo.id);
         return { photos: isStored ? photos : [...photos, mutation.photo] };
       });
       break;
     case 'deletePhoto':
-      updateRow(draft.visits, mutation.visitId, ({ photos }) => ({
+      updateRow(tables.visits, mutation.visitId, ({ photos }) => ({
         photos: photos.filter((photo) => photo.id !== mutation.photoId),
       }));
       break;
@@ -132,44 +132,44 @@ function updateRow<Row>(
   if (row) rows.set(id, { ...row, ...getChanges(row) });
 }
 
-function addCafe(draft: Draft, cafe: QueuedCafe) {
-  if (!draft.cafes.has(cafe.id)) draft.cafes.set(cafe.id, { ...UNKNOWN_CAFE_FIELDS, ...cafe });
+function addCafe(tables: Tables, cafe: QueuedCafe) {
+  if (!tables.cafes.has(cafe.id)) tables.cafes.set(cafe.id, { ...UNKNOWN_CAFE_FIELDS, ...cafe });
 }
 
-function setSaveState(draft: Draft, cafeId: string, state: SaveState, updatedAt: string) {
-  const note = draft.savedCafes.get(cafeId)?.note ?? null;
-  draft.savedCafes.set(cafeId, { cafeId, state, note, updatedAt });
+function setSaveState(tables: Tables, cafeId: string, state: SaveState, updatedAt: string) {
+  const note = tables.savedCafes.get(cafeId)?.note ?? null;
+  tables.savedCafes.set(cafeId, { cafeId, state, note, updatedAt });
 }
 
 export function getStateForAnswer({ wouldGoBack }: VisitFields): SaveState {
   return wouldGoBack ? 'go_back' : 'visited';
 }
 
-function createVisit(draft: Draft, mutation: MutationOf<'createVisit'>, createdAt: string) {
+function createVisit(tables: Tables, mutation: MutationOf<'createVisit'>, createdAt: string) {
   const { visitId: id, cafe, fields } = mutation;
-  addCafe(draft, cafe);
-  const visit = draft.visits.get(id) ?? {
+  addCafe(tables, cafe);
+  const visit = tables.visits.get(id) ?? {
     id,
     cafeId: cafe.id,
     hidden: false,
     photos: [],
     createdAt,
   };
-  draft.visits.set(id, { ...visit, ...fields });
+  tables.visits.set(id, { ...visit, ...fields });
 }
 
-function updateVisit(draft: Draft, mutation: MutationOf<'updateVisit'>, updatedAt: string) {
-  const previous = draft.visits.get(mutation.visitId);
+function updateVisit(tables: Tables, mutation: MutationOf<'updateVisit'>, updatedAt: string) {
+  const previous = tables.visits.get(mutation.visitId);
   if (!previous) return;
   const visit = { ...previous, ...mutation.changes };
-  draft.visits.set(visit.id, visit);
-  if ('wouldGoBack' in mutation.changes && isLatestVisit(draft, visit)) {
-    setSaveState(draft, visit.cafeId, getStateForAnswer(visit), updatedAt);
+  tables.visits.set(visit.id, visit);
+  if ('wouldGoBack' in mutation.changes && isLatestVisit(tables, visit)) {
+    setSaveState(tables, visit.cafeId, getStateForAnswer(visit), updatedAt);
   }
 }
 
-function isLatestVisit(draft: Draft, { cafeId, visitedOn }: LocalVisit): boolean {
-  return [...draft.visits.values()].every(
+function isLatestVisit(tables: Tables, { cafeId, visitedOn }: LocalVisit): boolean {
+  return [...tables.visits.values()].every(
     (other) => other.cafeId !== cafeId || other.visitedOn <= visitedOn,
   );
 }

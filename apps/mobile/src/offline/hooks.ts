@@ -4,9 +4,16 @@ import type { RequestError } from '@/api/errors';
 import { useAccount } from '@/auth/useAccount';
 
 import type { LocalState } from './localData';
-import { listPendingChanges } from './queue';
+import { getVisitId, isUnsynced, listPendingChanges } from './queue';
 import type { SyncEngine } from './syncEngine';
-import type { OwnData, QueueEntry } from './types';
+import type { Mutation, OwnData, Queue, QueueEntry } from './types';
+
+const VISIT_EDIT_TYPES: Mutation['type'][] = [
+  'createVisit',
+  'updateVisit',
+  'deleteVisit',
+  'deletePhoto',
+];
 
 export interface SyncStatus {
   isOffline: boolean;
@@ -41,8 +48,12 @@ function useEntryCount(status: QueueEntry['status']): number {
   );
 }
 
+export function useIsOffline(): boolean {
+  return useStore(useAccount().connectivity, (state) => !state.isOnline);
+}
+
 export function useSyncStatus(): SyncStatus {
-  const isOffline = useStore(useAccount().connectivity, (state) => !state.isOnline);
+  const isOffline = useIsOffline();
   const waitingCount = useEntryCount('waiting');
   const rejectedCount = useEntryCount('rejected');
   const error = useLocalState((state) => state.pullError);
@@ -50,12 +61,25 @@ export function useSyncStatus(): SyncStatus {
   return { isOffline, waitingCount, rejectedCount, unsyncedCount, error };
 }
 
-/** `synced` means that the server has the visit, whether or not later edits are waiting. */
+/** False until the server has accepted the visit's creation. */
+export function useIsVisitOnServer(visitId: string): boolean {
+  return useLocalState(({ queue }) => listStatuses(queue, visitId, ['createVisit']).length === 0);
+}
+
+/** A waiting upload does not count, because the photo carries its own tag. */
 export function useVisitSyncState(visitId: string): 'synced' | 'waiting' | 'rejected' {
   return useLocalState(({ queue }) => {
-    const creation = queue.find(
-      ({ mutation }) => mutation.type === 'createVisit' && mutation.visitId === visitId,
-    );
-    return !creation || creation.status === 'accepted' ? 'synced' : creation.status;
+    const editStatuses = listStatuses(queue, visitId, VISIT_EDIT_TYPES);
+    const uploadStatuses = listStatuses(queue, visitId, ['addPhoto']);
+    if ([...editStatuses, ...uploadStatuses].includes('rejected')) return 'rejected';
+    return editStatuses.length > 0 ? 'waiting' : 'synced';
   });
+}
+
+/** The statuses of the visit's unsynced entries of the given `types`. */
+function listStatuses(queue: Queue, visitId: string, types: Mutation['type'][]) {
+  return queue
+    .filter(isUnsynced)
+    .filter(({ mutation }) => types.includes(mutation.type) && getVisitId(mutation) === visitId)
+    .map((entry) => entry.status);
 }

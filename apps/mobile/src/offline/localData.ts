@@ -28,6 +28,8 @@ export interface LocalData {
   updateQueue: (transform: QueueTransform) => void;
   patchSnapshot: (patch: SnapshotPatch) => void;
   resetSnapshot: () => void;
+  /** Deletes the files that no queued upload needs. */
+  releasePhotoFiles: (fileNames: string[]) => void;
 }
 
 function getPhotoFileNames(queue: Queue): string[] {
@@ -74,9 +76,13 @@ export function createLocalData(
     const ownData = isOwnDataCurrent ? previous.ownData : applyMutations(previous.snapshot, queue);
     store.setState({ queue, ownData });
 
-    const usedFileNames = new Set(getPhotoFileNames(queue));
-    for (const fileName of getPhotoFileNames(previous.queue)) {
-      if (!usedFileNames.has(fileName)) photoFiles.delete(fileName);
+    releasePhotoFiles(getPhotoFileNames(previous.queue));
+  }
+
+  function releasePhotoFiles(fileNames: string[]) {
+    const queuedFileNames = new Set(getPhotoFileNames(store.getState().queue));
+    for (const fileName of fileNames) {
+      if (!queuedFileNames.has(fileName)) photoFiles.delete(fileName);
     }
   }
 
@@ -87,6 +93,7 @@ export function createLocalData(
   return {
     store,
     updateQueue,
+    releasePhotoFiles,
     patchSnapshot: (patch) => setSnapshot(snapshotStorage.append(store.getState().snapshot, patch)),
     resetSnapshot() {
       snapshotStorage.replace(EMPTY_SNAPSHOT);

@@ -28,7 +28,14 @@ export function listPendingChanges(queue: Queue): QueueEntry[] {
   );
 }
 
-/** Whether `mutation` writes to something that `earlier` creates. */
+/** Whether `upload` would reach more people than the member chose if it preceded `edit`. */
+function isRestrictedBy(upload: Mutation, edit: Mutation): boolean {
+  if (upload.type !== 'addPhoto' || edit.type !== 'updateVisit') return false;
+  const { visibility = 'public' } = edit.changes;
+  return upload.visitId === edit.visitId && visibility !== 'public';
+}
+
+/** Whether `mutation` must never be sent without `earlier`. */
 function dependsOn(mutation: Mutation, earlier: Mutation): boolean {
   switch (earlier.type) {
     case 'addCafe':
@@ -38,32 +45,37 @@ function dependsOn(mutation: Mutation, earlier: Mutation): boolean {
     case 'createVisit':
       return getVisitId(mutation) === earlier.visitId;
     default:
-      return false;
+      return isRestrictedBy(mutation, earlier);
   }
 }
 
 function mustWaitFor(mutation: Mutation, earlier: Mutation): boolean {
-  // An edit may narrow who sees the photo, and a deletion may free its slot.
-  const affectsUpload = earlier.type === 'updateVisit' || earlier.type === 'deletePhoto';
-  if (mutation.type === 'addPhoto' && affectsUpload) return mutation.visitId === earlier.visitId;
+  // The deletion may bring the visit under the photo limit.
+  if (mutation.type === 'addPhoto' && earlier.type === 'deletePhoto') {
+    return mutation.visitId === earlier.visitId;
+  }
+  // The visit may be what saves the café, and only a saved café takes a note.
+  if (mutation.type === 'setCafeNote' && earlier.type === 'createVisit') {
+    return mutation.cafeId === earlier.cafe.id;
+  }
   return dependsOn(mutation, earlier);
 }
 
-/** The first waiting entry that satisfies `predicate` and that no earlier entry blocks. */
+/** The first waiting entry that satisfies `predicate` and that no other entry blocks. */
 export function findSendableEntry(
   queue: Queue,
   predicate: (entry: QueueEntry) => boolean,
 ): QueueEntry | undefined {
   const entries = queue.filter(isUnsynced);
+  const isBlocked = ({ mutation }: QueueEntry, index: number) =>
+    entries.slice(0, index).some((earlier) => mustWaitFor(mutation, earlier.mutation)) ||
+    entries.slice(index + 1).some((later) => isRestrictedBy(mutation, later.mutation));
   return entries.find(
-    (entry, index) =>
-      entry.status === 'waiting' &&
-      predicate(entry) &&
-      !entries.slice(0, index).some((earlier) => mustWaitFor(entry.mutation, earlier.mutation)),
+    (entry, index) => entry.status === 'waiting' && predicate(entry) && !isBlocked(entry, index),
   );
 }
 
-/** The later entries that cannot succeed without the entry `entryId`, directly or indirectly. */
+/** The later entries that depend on the entry `entryId`, directly or indirectly. */
 export function findDependents(queue: Queue, entryId: number): QueueEntry[] {
   const chain: QueueEntry[] = [];
   for (const entry of queue) {

@@ -26,6 +26,8 @@ export interface SyncEngine {
 /** Writes, photos, changes and cafés are separate tasks, so that none of them delays another. */
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const { connectivity, localData } = context;
+  let lastPull = Promise.resolve();
+  let stopWatching: (() => void) | undefined;
 
   const cafeTask = createRetryingTask(() => refreshStaleCafes(context));
   const pullTask = createRetryingTask(async () => {
@@ -40,7 +42,6 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     }),
   );
   const tasks = [writeTask, photoTask, pullTask, cafeTask];
-  let lastPull = Promise.resolve();
 
   async function syncNow() {
     await writeTask.run();
@@ -57,8 +58,6 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     if (isOnline) void syncNow();
     else pullTask.schedule();
   }
-
-  let stopWatching: (() => void) | undefined;
 
   return {
     enqueue: (...mutations) =>

@@ -57,6 +57,8 @@ export function startSyncTriggers(account: Account, refreshMe: () => Promise<voi
   return () => {
     clearInterval(pollTimer);
     appStateSubscription.remove();
+    // A sign-in can end in the background, and the next one must not inherit that state.
+    focusManager.setFocused(undefined);
     stopListening();
     stopWatching();
     liveConnection.disconnect();

@@ -1,9 +1,15 @@
 import type { CafeWithHours, Changes, OwnVisit, SavedCafe, SaveState } from '@/api/types';
+import { MAX_PHOTO_COUNT } from '@/visits/visitForm';
 
 import { buildCafe, buildPhoto, buildSavedCafe, buildVisit } from './builders';
-import { buildError, buildPage, type FakeHandler, type FakeResponses } from './fakeHttp';
+import {
+  buildError,
+  buildPage,
+  NO_CONTENT,
+  type FakeHandler,
+  type FakeResponses,
+} from './fakeHttp';
 
-const MAX_PHOTOS = 4;
 const DELETED = buildError(410, 'deleted', 'This was deleted.');
 const DUPLICATE = buildError(409, 'duplicate_visit', 'You already logged this café today');
 const NOT_FOUND = buildError(404, 'not_found', 'Not found.');
@@ -12,8 +18,9 @@ const PHOTO_LIMIT = buildError(409, 'photo_limit', 'A visit can have up to 4 pho
 export interface OwnDataRows {
   visits?: OwnVisit[];
   savedCafes?: SavedCafe[];
-  /** A café that is referred to but not listed here is `buildCafe({ id })`. */
   cafes?: CafeWithHours[];
+  /** Makes a write to a café that is not in `cafes` a 404. Otherwise it is `buildCafe({ id })`. */
+  rejectsUnknownCafes?: boolean;
 }
 
 export interface FakeOwnDataApi {
@@ -27,14 +34,16 @@ export function createFakeOwnDataApi(rows: OwnDataRows = {}): FakeOwnDataApi {
   const visits = new Map<string, OwnVisit | null>();
   const savedCafes = new Map<string, SavedCafe | null>();
   const deletedPhotoIds = new Set<string>();
-  /** The id of the row that each revision changed. */
-  const changeLog: string[] = [];
+  /** By visit id or café id. A row is reported only at the revision of its last change. */
+  const rowRevisions = new Map<string, number>();
+  let lastRevision = 0;
 
   const getCafe = (id: string) => cafes.get(id) ?? buildCafe({ id });
+  const isCafeUnknown = (id: string) => rows.rejectsUnknownCafes === true && !cafes.has(id);
 
   function writeRow<Row>(table: Map<string, Row>, id: string, row: Row): Row | undefined {
+    if (JSON.stringify(row) !== JSON.stringify(table.get(id))) rowRevisions.set(id, ++lastRevision);
     table.set(id, row);
-    changeLog.push(id);
     return row ?? undefined;
   }
 
@@ -62,28 +71,32 @@ export function createFakeOwnDataApi(rows: OwnDataRows = {}): FakeOwnDataApi {
     const photo = buildPhoto({ id, storageKey: `key-${id}` });
     if (deletedPhotoIds.has(id)) return DELETED;
     if (visit.photos.some((other) => other.id === id)) return photo;
-    if (visit.photos.length >= MAX_PHOTOS) return PHOTO_LIMIT;
+    if (visit.photos.length >= MAX_PHOTO_COUNT) return PHOTO_LIMIT;
     writeRow(visits, visit.id, { ...visit, photos: [...visit.photos, photo] });
     return photo;
   }
 
-  function withVisit(handle: (visit: OwnVisit, body: unknown) => unknown): FakeHandler {
+  function createVisitHandler(
+    handleRequest: (visit: OwnVisit, body: unknown) => unknown,
+  ): FakeHandler {
     return ({ path: { id = '' }, body }) => {
       const visit = visits.get(id);
       if (visit === undefined) return NOT_FOUND;
-      return visit ? handle(visit, body) : DELETED;
+      return visit ? handleRequest(visit, body) : DELETED;
     };
   }
 
   function getChanges(sinceRevision = 0, pageSize = Infinity): Changes {
-    const revision = Math.min(changeLog.length, sinceRevision + pageSize);
-    const ids = [...new Set(changeLog.slice(sinceRevision, revision))];
+    const revision = Math.min(lastRevision, sinceRevision + pageSize);
+    const ids = [...rowRevisions].flatMap(([id, rowRevision]) =>
+      rowRevision > sinceRevision && rowRevision <= revision ? [id] : [],
+    );
     const changedVisits = ids.flatMap((id) => visits.get(id) ?? []);
     const changedSavedCafes = ids.flatMap((id) => savedCafes.get(id) ?? []);
     const cafeIds = new Set([...changedVisits, ...changedSavedCafes].map((row) => row.cafeId));
     return {
       revision,
-      hasMore: revision < changeLog.length,
+      hasMore: revision < lastRevision,
       visits: changedVisits,
       savedCafes: changedSavedCafes,
       cafes: [...cafeIds].map(getCafe),
@@ -101,30 +114,34 @@ export function createFakeOwnDataApi(rows: OwnDataRows = {}): FakeOwnDataApi {
       return cafe;
     },
     'PUT /saved-cafes/{id}': ({ path: { id = '' }, body }) =>
-      setSaveState(id, (body as SavedCafe).state),
+      isCafeUnknown(id) ? NOT_FOUND : setSaveState(id, (body as SavedCafe).state),
     'PATCH /saved-cafes/{id}': ({ path: { id = '' }, body }) => {
       const savedCafe = savedCafes.get(id);
       if (savedCafe === undefined) return NOT_FOUND;
       return savedCafe ? writeRow(savedCafes, id, { ...savedCafe, ...(body as object) }) : DELETED;
     },
-    'DELETE /saved-cafes/{id}': ({ path: { id = '' } }) => writeRow(savedCafes, id, null),
+    'DELETE /saved-cafes/{id}': ({ path: { id = '' } }) => {
+      if (savedCafes.get(id)) writeRow(savedCafes, id, null);
+    },
     'POST /visits': ({ body }) => {
       const visit = buildVisit(body as Partial<OwnVisit>);
+      if (isCafeUnknown(visit.cafeId)) return NOT_FOUND;
       return visits.has(visit.id) ? (visits.get(visit.id) ?? DELETED) : saveVisit(visit);
     },
-    'PATCH /visits/{id}': withVisit((visit, body) =>
+    'PATCH /visits/{id}': createVisitHandler((visit, body) =>
       saveVisit({ ...visit, ...(body as object) }, visit),
     ),
     'DELETE /visits/{id}': ({ path: { id = '' } }) => writeRow(visits, id, null),
-    'POST /visits/{id}/photos': withVisit((visit, body) =>
+    'POST /visits/{id}/photos': createVisitHandler((visit, body) =>
       addPhoto(visit, (body as { id: string }).id),
     ),
     'DELETE /visits/{id}/photos/{photoId}': ({ path: { id = '', photoId = '' } }) => {
-      deletedPhotoIds.add(photoId);
       const visit = visits.get(id);
-      if (!visit) return;
+      if (!visit) return visit === null ? NO_CONTENT : NOT_FOUND;
+      deletedPhotoIds.add(photoId);
       const photos = visit.photos.filter((photo) => photo.id !== photoId);
       writeRow(visits, id, { ...visit, photos });
+      return NO_CONTENT;
     },
   };
 

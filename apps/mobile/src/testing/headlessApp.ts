@@ -15,6 +15,8 @@ export interface HeadlessApp extends Account {
   session: Session;
   getOwnData: () => OwnData;
   getQueue: () => Queue;
+  /** The method and path of each write that reached the API, oldest first. */
+  listWrites: () => string[];
   setOnline: (isOnline: boolean) => void;
 }
 
@@ -31,6 +33,7 @@ export function launchHeadlessApp(device: FakeDevice, http: FakeHttp): HeadlessA
     session,
     getOwnData: () => account.localData.store.getState().ownData,
     getQueue: () => account.localData.store.getState().queue,
+    listWrites: () => http.getRequests('(?!GET).*').map((request) => request.target),
     setOnline(isOnline) {
       http.setOnline(isOnline);
       account.connectivity.setState({ isOnline });

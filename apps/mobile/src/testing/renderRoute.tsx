@@ -45,6 +45,11 @@ export async function advanceTime(milliseconds = 10): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** A slow operation's result, which `advanceTime` delivers. */
+export function resolveAfter<Value>(milliseconds: number, value: Value): Promise<Value> {
+  return new Promise((resolve) => setTimeout(() => resolve(value), milliseconds));
+}
+
 /** Starts the real app at `path`, with a fake device, a fake API and fake timers. */
 export async function renderRoute(
   path: string,

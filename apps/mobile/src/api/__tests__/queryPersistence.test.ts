@@ -63,6 +63,13 @@ it('drops the oldest queries past the size limit', async () => {
   expect(await listKeysAfterRestart()).toEqual(['newest', 'older']);
 });
 
+it('keeps older queries when the newest alone is past the size limit', async () => {
+  await runQuery('older', () => 'rows');
+  await runQuery('newest', () => 'x'.repeat(1_000_000));
+
+  expect(await listKeysAfterRestart()).toEqual(['older']);
+});
+
 it('drops a cache written by another app version', async () => {
   await runQuery('feed', () => 'rows');
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useInteractions } from '@/api/interactions';
 import { useMe } from '@/auth/useAccount';
 import { List } from '@/components/ui';
-import { useOwnData, useVisitSyncState } from '@/offline/hooks';
+import { useIsVisitOnServer, useOwnData } from '@/offline/hooks';
 
 import { CommentThread } from './CommentThread';
 
@@ -18,7 +18,7 @@ interface VisitInteractionsProps {
 export function VisitInteractions({ visitId, ownerId, header }: VisitInteractionsProps) {
   const isOwnVisit = useMe().id === ownerId;
   const isPrivate = useOwnData().visits.get(visitId)?.visibility === 'private';
-  const isSynced = useVisitSyncState(visitId) === 'synced';
+  const isSynced = useIsVisitOnServer(visitId);
   // A private visit keeps the comments from when it was shared, and its owner may delete them.
   const hasComments = Boolean(useInteractions(visitId, { enabled: isSynced }).data?.commentCount);
 

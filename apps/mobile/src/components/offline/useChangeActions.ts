@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
 
 import { useAccount } from '@/auth/useAccount';
-import type { MenuAction } from '@/components/ui';
+import { showToast, type MenuAction } from '@/components/ui';
 import { useDevice } from '@/device';
 import { formatCount } from '@/lib/plural';
 import type { ChangeDescription } from '@/offline/describeChange';
 import { findDependents, listPendingChanges } from '@/offline/queue';
-import type { Queue, QueueEntry } from '@/offline/types';
+import type { Mutation, Queue, QueueEntry } from '@/offline/types';
 import { getMergeMutations, type VisitCollision } from '@/offline/visitCollision';
+
+/** The server may already have applied an entry that was sent and not rejected. */
+function isDiscardable({ status, wasSent }: QueueEntry): boolean {
+  return status === 'rejected' || !wasSent;
+}
 
 function getDiscardMessage(queue: Queue, { id, mutation }: QueueEntry): string {
   const loss =
@@ -36,34 +41,41 @@ export function useChangeActions(
   const { confirm } = useDevice();
   const { localData, syncEngine } = useAccount();
 
-  async function mergeVisits(visits: VisitCollision) {
+  function discardEntry(replacements?: Mutation[]) {
+    // The connection can return while the confirmation is open.
+    const currentEntry = localData.store.getState().queue.find(({ id }) => id === entry.id);
+    if (currentEntry && isDiscardable(currentEntry))
+      syncEngine.discardEntry(entry.id, replacements);
+    else showToast('That change has already been sent.');
+  }
+
+  async function confirmMerge(visits: VisitCollision) {
     const isConfirmed = await confirm({
       title: 'Merge the two visits?',
       message: getMergeMessage(visits),
       confirmLabel: 'Merge',
     });
-    if (isConfirmed) syncEngine.discardEntry(entry.id, getMergeMutations(visits));
+    if (isConfirmed) discardEntry(getMergeMutations(visits));
   }
 
-  async function discardChange() {
+  async function confirmDiscard() {
     const isConfirmed = await confirm({
       title: 'Discard this change?',
       message: getDiscardMessage(localData.store.getState().queue, entry),
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) syncEngine.discardEntry(entry.id);
+    if (isConfirmed) discardEntry();
   }
 
-  const isRejected = entry.status === 'rejected';
   const actions: MenuAction[] = [];
   if (collision) {
     actions.push({
       label: 'Merge visits',
       icon: 'merge',
-      onPress: () => void mergeVisits(collision),
+      onPress: () => void confirmMerge(collision),
     });
-  } else if (isRejected) {
+  } else if (entry.status === 'rejected') {
     actions.push({
       label: 'Retry',
       icon: 'refresh',
@@ -74,9 +86,8 @@ export function useChangeActions(
     const label = collision ? 'Change date' : 'Edit';
     actions.push({ label, icon: 'pencil-outline', onPress: () => router.push(editHref) });
   }
-  // The server may already have applied an entry that was sent and not answered.
-  if (isRejected || !entry.wasSent) {
-    const onPress = () => void discardChange();
+  if (isDiscardable(entry)) {
+    const onPress = () => void confirmDiscard();
     actions.push({ label: 'Discard', icon: 'delete-outline', isDestructive: true, onPress });
   }
   return actions;

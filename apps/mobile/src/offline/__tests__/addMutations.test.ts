@@ -113,6 +113,18 @@ it('replaces a rejected value with a later choice, so that a retry cannot undo i
   expect(listMutations(app)).toEqual([{ type: 'unsaveCafe', cafeId: 'cafe-1' }]);
 });
 
+it('keeps a save ahead of a private note when a rejected save is replaced', async () => {
+  const app = await createHeadlessApp({ responses: { 'PUT /saved-cafes/{id}': buildError(400) } });
+  const setNote = { type: 'setCafeNote', cafeId: 'cafe-1', note: 'Back room' };
+  const laterSave = { type: 'saveCafe', cafe: buildCafe(), state: 'go_back' };
+  app.syncEngine.enqueue({ ...laterSave, state: 'visited' }, setNote);
+  await jest.advanceTimersByTimeAsync(0);
+
+  app.syncEngine.enqueue(laterSave);
+
+  expect(listMutations(app)).toEqual([laterSave, setNote, laterSave]);
+});
+
 it('throws and shows no change when the queue cannot be stored', async () => {
   const app = await createHeadlessApp();
   jest.spyOn(app.device.storage, 'setItem').mockImplementation(() => {

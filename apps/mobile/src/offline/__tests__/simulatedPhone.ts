@@ -22,10 +22,10 @@ function failRequest(config, failure) {
 export async function createSimulatedPhone(server) {
   const device = createFakeDevice();
   await storeSignIn(device, buildMe());
-  let process;
+  let instance;
 
   function launchApp() {
-    const state = { remainingWrites: Infinity, packets: [] };
+    const state = { remainingWrites: Infinity, pendingMessages: [] };
     const guardWrite =
       (write) =>
       (...values) => {
@@ -38,7 +38,7 @@ export async function createSimulatedPhone(server) {
       removeItem: guardWrite(device.storage.removeItem),
     };
     const photoFiles = { ...device.photoFiles, delete: guardWrite(device.photoFiles.delete) };
-    const waitForDelivery = () => new Promise((resolve) => state.packets.push(resolve));
+    const waitForDelivery = () => new Promise((resolve) => state.pendingMessages.push(resolve));
 
     async function adapter(config) {
       const fault = await waitForDelivery();
@@ -54,10 +54,10 @@ export async function createSimulatedPhone(server) {
       return response;
     }
 
-    process?.app.close();
+    instance?.app.close();
     const app = launchHeadlessApp({ ...device, storage, photoFiles }, { ...server, adapter });
     void app.syncEngine.syncNow();
-    process = { app, state };
+    instance = { app, state };
   }
 
   launchApp();
@@ -65,15 +65,16 @@ export async function createSimulatedPhone(server) {
   return {
     device,
     launchApp,
-    getApp: () => process.app,
-    hasCrashed: () => process.state.remainingWrites < 0,
-    hasPackets: () => process.state.packets.length > 0,
+    getApp: () => instance.app,
+    hasCrashed: () => instance.state.remainingWrites < 0,
+    hasPendingMessages: () => instance.state.pendingMessages.length > 0,
     crashAfterWrites(writeCount) {
-      process.state.remainingWrites = writeCount;
+      instance.state.remainingWrites = writeCount;
     },
-    deliverPacket(index, fault) {
-      const { packets } = process.state;
-      if (packets.length > 0) packets.splice(index % packets.length, 1)[0](fault);
+    deliverMessage(index, fault) {
+      const { pendingMessages } = instance.state;
+      if (pendingMessages.length > 0)
+        pendingMessages.splice(index % pendingMessages.length, 1)[0](fault);
     },
   };
 }

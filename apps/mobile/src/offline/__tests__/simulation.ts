@@ -38,7 +38,7 @@ export const ACTIONS = {
 };
 
 function createServer() {
-  const ownDataApi = createFakeOwnDataApi();
+  const ownDataApi = createFakeOwnDataApi({ cafes: CATALOGUE, rejectsUnknownCafes: true });
   let { accessToken } = FAKE_TOKENS;
   const handlers = {
     ...ownDataApi.responses,
@@ -85,8 +85,8 @@ export async function createSimulation() {
 
   const STEPS = {
     act: performAction,
-    deliver: (phone, { index, fault }) => phone.deliverPacket(index, fault),
-    drain: deliverAllPackets,
+    deliver: (phone, { index, fault }) => phone.deliverMessage(index, fault),
+    drain: deliverAllMessages,
     sync: (phone) => void phone.getApp().syncEngine.syncNow(),
     disconnect: (phone) => phone.getApp().connectivity.setState({ isOnline: false }),
     restart: (phone) => phone.launchApp(),
@@ -95,11 +95,11 @@ export async function createSimulation() {
     wait: () => jest.advanceTimersByTime(30_000),
   };
 
-  async function deliverAllPackets(phone, { fault = 'none' } = {}) {
+  async function deliverAllMessages(phone, { fault = 'none' } = {}) {
     void phone.getApp().syncEngine.syncNow();
     await flushPromises();
-    while (phone.hasPackets() && !phone.hasCrashed()) {
-      phone.deliverPacket(0, fault);
+    while (phone.hasPendingMessages() && !phone.hasCrashed()) {
+      phone.deliverMessage(0, fault);
       await flushPromises();
     }
   }
@@ -114,8 +114,6 @@ export async function createSimulation() {
     } else if (rejection.code === 'photo_limit') {
       syncEngine.discardEntry(id);
       history.push({ type: 'deletePhoto', photoId: mutation.photo.id });
-    } else if (rejection.code === 'not_found' && mutation.type === 'setCafeNote') {
-      syncEngine.discardEntry(id);
     } else {
       syncEngine.retryEntry(id);
     }
@@ -132,17 +130,17 @@ export async function createSimulation() {
       if (phone.hasCrashed()) phone.launchApp();
     },
     /** Ends all faults, and syncs until both queues are empty or `maxRounds` have passed. */
-    async settle(maxRounds = 20) {
+    async syncUntilIdle(maxRounds = 20) {
       for (const phone of phones) phone.launchApp();
       for (let round = 0; round < maxRounds; round += 1) {
-        const wasSettled = phones.every((phone) => phone.getApp().getQueue().length === 0);
+        const wasIdle = phones.every((phone) => phone.getApp().getQueue().length === 0);
         for (const phone of phones) {
-          await deliverAllPackets(phone);
+          await deliverAllMessages(phone);
           for (const entry of phone.getApp().getQueue()) {
             if (entry.rejection) resolveRejection(phone, entry);
           }
         }
-        if (wasSettled) return;
+        if (wasIdle) return;
       }
     },
   };

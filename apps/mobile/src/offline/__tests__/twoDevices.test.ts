@@ -6,20 +6,20 @@ import { ACTIONS, createSimulation } from './simulation';
 const RUN_COUNT = Number(process.env.SYNC_PROPERTY_RUNS ?? 100);
 const SEED = Number(process.env.SYNC_PROPERTY_SEED ?? 1);
 
-function weighStep(weight, kind, fields = {}) {
+function buildWeightedStep(weight, kind, fields = {}) {
   const common = { kind: fc.constant(kind), phoneIndex: fc.nat(1), index: fc.nat(5) };
   return { weight, arbitrary: fc.record({ ...common, ...fields }) };
 }
 
 const stepArbitrary = fc.oneof(
-  weighStep(8, 'act', { action: fc.constantFrom(...Object.keys(ACTIONS)) }),
-  weighStep(6, 'act', { action: fc.constantFrom('createVisit', 'addPhoto') }),
-  weighStep(8, 'deliver', { fault: fc.constant('none') }),
-  weighStep(8, 'deliver', { fault: fc.constantFrom(...FAULTS) }),
-  weighStep(4, 'drain'),
-  weighStep(2, 'drain', { fault: fc.constantFrom('serverError', 'lostResponse') }),
+  buildWeightedStep(8, 'act', { action: fc.constantFrom(...Object.keys(ACTIONS)) }),
+  buildWeightedStep(6, 'act', { action: fc.constantFrom('createVisit', 'addPhoto') }),
+  buildWeightedStep(8, 'deliver', { fault: fc.constant('none') }),
+  buildWeightedStep(8, 'deliver', { fault: fc.constantFrom(...FAULTS) }),
+  buildWeightedStep(4, 'drain'),
+  buildWeightedStep(2, 'drain', { fault: fc.constantFrom('serverError', 'lostResponse') }),
   ...['sync', 'disconnect', 'restart', 'crash', 'expireToken', 'wait'].map((kind) =>
-    weighStep(1, kind),
+    buildWeightedStep(1, kind),
   ),
 );
 
@@ -57,7 +57,7 @@ async function checkSequence(steps) {
   jest.clearAllTimers();
   const simulation = await createSimulation();
   for (const step of steps) await simulation.runStep(step);
-  await simulation.settle();
+  await simulation.syncUntilIdle();
 
   const freshFetch = simulation.server.getChanges();
   expect(sortRows(freshFetch.visits.map(summarizeVisit))).toEqual(
@@ -66,6 +66,7 @@ async function checkSequence(steps) {
   for (const phone of simulation.phones) {
     const { visits, savedCafes, cafes } = phone.getApp().getOwnData();
     expect(phone.getApp().getQueue()).toEqual([]);
+    expect(phone.device.photoFiles.listFileNames()).toEqual([]);
     expect(sortRows(visits.values())).toEqual(sortRows(freshFetch.visits));
     expect(sortRows(savedCafes.values())).toEqual(sortRows(freshFetch.savedCafes));
     expect(sortRows(cafes.values())).toMatchObject(sortRows(freshFetch.cafes));

@@ -11,9 +11,9 @@ const NO_SOCKET = { 'POST /realtime/tickets': buildError(503) };
 
 async function startApp(responses = {}) {
   const app = await createHeadlessApp({ responses });
-  startSyncTriggers(app, app.session.refreshMe);
+  const stopSync = startSyncTriggers(app, app.session.refreshMe);
   await jest.advanceTimersByTimeAsync(0);
-  return app;
+  return { ...app, stopSync };
 }
 
 async function setAppState(status) {
@@ -92,6 +92,18 @@ it('retries after 2, 4, 8, 16 and 30 seconds', async () => {
 });
 
 it('reads another device’s visit within a minute without a socket', async () => {
+  const app = await startApp(NO_SOCKET);
+  logVisitElsewhere(app);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(app.getOwnData().visits.size).toBe(1);
+});
+
+it('polls after a previous sign-in ended in the background', async () => {
+  const previousApp = await startApp();
+  await setAppState('background');
+  previousApp.stopSync();
   const app = await startApp(NO_SOCKET);
   logVisitElsewhere(app);
 

@@ -4,7 +4,7 @@ import { buildFeedVisit, buildProfile, buildVisit } from '@/testing/builders';
 import { createFakeDevice } from '@/testing/fakeDevice';
 import { buildError, buildPage, NO_CONTENT, NO_RESPONSE } from '@/testing/fakeHttp';
 import { buildVisitCreation, createPhotoUpload } from '@/testing/mutations';
-import { renderRoute } from '@/testing/renderRoute';
+import { advanceTime, renderRoute, resolveAfter } from '@/testing/renderRoute';
 import { pressButton } from '@/testing/userActions';
 
 const FOLLOW = { type: 'setFollow', profile: buildProfile(), isFollowing: true };
@@ -63,6 +63,18 @@ describe('a waiting change', () => {
     expect(device.confirm.mock.lastCall[0].message).toBe(
       'This change will be lost. So will 1 change that depends on it.',
     );
+  });
+
+  it('says so if it was sent while the discard was being confirmed', async () => {
+    const { device, setOnline } = await renderRoute('/pending-changes', options);
+    device.confirm.mockReturnValue(resolveAfter(1000, true));
+    await pressButton(/^Options for New visit/);
+    await pressButton('Discard');
+
+    await setOnline(true);
+    await advanceTime(1000);
+
+    expect(screen.getByText('That change has already been sent.')).toBeOnTheScreen();
   });
 });
 
