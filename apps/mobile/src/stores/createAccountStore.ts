@@ -9,6 +9,19 @@ interface AccountStoreOptions<State> {
   partialize?: (state: State) => Partial<State>;
 }
 
+function ignoreWriteErrors(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    ...storage,
+    setItem(key, value) {
+      try {
+        storage.setItem(key, value);
+      } catch {
+        // With the phone's storage full, the store works from memory. Enqueueing reports the cause.
+      }
+    },
+  };
+}
+
 /** Defines a zustand store of which each account has its own instance, persisted under `name`. */
 export function createAccountStore<State>(
   name: string,
@@ -20,7 +33,7 @@ export function createAccountStore<State>(
   function getStore(accountStorage: KeyValueStorage): StoreApi<State> {
     let store = stores.get(accountStorage);
     if (!store) {
-      const storage = createJSONStorage<Partial<State>>(() => accountStorage);
+      const storage = createJSONStorage<Partial<State>>(() => ignoreWriteErrors(accountStorage));
       store = createStore<State>()(persist(initializer, { name, storage, partialize }));
       stores.set(accountStorage, store);
     }

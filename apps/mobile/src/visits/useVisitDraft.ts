@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useAccount } from '@/auth/useAccount';
 import { useDiscardConfirmation } from '@/components/ui';
-import { useDevice } from '@/device';
 import { useVisitDraftStore, type VisitFormPath } from '@/stores/visitDrafts';
 
 import { hasDraftChanges, type VisitDraft } from './visitDraft';
@@ -16,7 +16,7 @@ interface VisitDraftOptions {
 
 /** A form's draft: stored on every change, restored on mount, and discarded only on confirmation. */
 export function useVisitDraft({ path, original, emptyDraft, discardTitle }: VisitDraftOptions) {
-  const { photoFiles } = useDevice();
+  const { releasePhotoFiles } = useAccount().localData;
   const getDraft = useVisitDraftStore((state) => state.getDraft);
   const storeDraft = useVisitDraftStore((state) => state.storeDraft);
   const removeDraft = useVisitDraftStore((state) => state.removeDraft);
@@ -25,19 +25,15 @@ export function useVisitDraft({ path, original, emptyDraft, discardTitle }: Visi
   const hasChanges = hasDraftChanges(draft, original);
 
   useEffect(() => {
-    try {
-      if (hasChanges || draft.isAwaitingPhotos) storeDraft(path, draft);
-      else removeDraft(path);
-    } catch {
-      // With the phone's storage full, the form works from memory and saving reports the cause.
-    }
+    if (hasChanges) storeDraft(path, draft);
+    else removeDraft(path);
   }, [draft, hasChanges, path, removeDraft, storeDraft]);
 
   const { skipConfirmation } = useDiscardConfirmation(hasChanges, {
     title: discardTitle,
     onDiscard: () => {
       removeDraft(path);
-      for (const photo of draft.addedPhotos) photoFiles.delete(photo.fileName);
+      releasePhotoFiles(draft.addedPhotos.map((photo) => photo.fileName));
     },
   });
 

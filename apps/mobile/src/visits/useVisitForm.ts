@@ -50,8 +50,8 @@ export function useVisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
   const { draft, setDraft, isRestored, releaseDraft } = useVisitDraft({
     path: visit ? `/visits/${visitId}/edit` : `/cafes/${cafe.id}/log-visit`,
     original,
-    // A new visit that is restored on a later day keeps the date on which it was started.
-    emptyDraft: createDraft(visit ? {} : { visitedOn: today }),
+    // A restored draft keeps the defaults that it showed, even if they have changed since.
+    emptyDraft: createDraft(visit ? {} : emptyValues),
     discardTitle: visit ? 'Discard your changes?' : 'Discard this visit?',
   });
   const draftPhotos = useDraftPhotos(draft, setDraft, visit?.photos ?? []);

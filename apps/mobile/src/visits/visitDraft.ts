@@ -2,8 +2,8 @@ import type { LocalPhoto, LocalVisit, Mutation, PendingPhoto, VisitFields } from
 
 import type { VisitFormValues } from './visitForm';
 
-/** Holds only what the member touched, so that saving keeps another device's other edits. */
 export interface VisitDraft {
+  /** Of an existing visit, only the touched fields, so that another device's other edits stay. */
   edits: Partial<VisitFormValues>;
   /** The draft owns these files until it is saved. */
   addedPhotos: PendingPhoto[];
@@ -30,7 +30,8 @@ function pickChanges<Values extends object>(
 
 export function hasDraftChanges(draft: VisitDraft, original: VisitFormValues): boolean {
   const editCount = Object.keys(pickChanges(original, draft.edits)).length;
-  return editCount + draft.addedPhotos.length + draft.removedPhotoIds.length > 0;
+  const changeCount = editCount + draft.addedPhotos.length + draft.removedPhotoIds.length;
+  return changeCount > 0 || draft.isAwaitingPhotos;
 }
 
 /** Returns the photos that the visit will have once `draft` is saved. */

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePhotoSource, type PhotoSize } from '@/api/usePhotoSource';
 import { Icon, Tag } from '@/components/ui';
+import { useIsOffline } from '@/offline/hooks';
 import { isPendingPhoto, type LocalPhoto } from '@/offline/types';
 import { createStyles } from '@/theme';
 
@@ -35,14 +36,24 @@ export function VisitPhoto({
   const styles = useStyles();
   const { source, onError } = usePhotoSource(photo, size);
   const status = isStatusHidden ? null : getPhotoStatus(photo);
+  const [failedPhotoId, setFailedPhotoId] = useState<string | null>(null);
+  // A failed image loads again only when its source changes, which it then does on reconnect.
+  const isAwaitingConnection = useIsOffline() && failedPhotoId === photo.id;
+
+  function handleError() {
+    setFailedPhotoId(photo.id);
+    onError();
+  }
+
   return (
     <View style={[styles.frame, style]}>
       {placeholder ?? (
         <Icon name="image-outline" size={24} color="textTertiary" style={styles.placeholder} />
       )}
       <Image
-        source={source}
-        onError={onError}
+        source={isAwaitingConnection ? null : source}
+        onLoad={() => setFailedPhotoId(null)}
+        onError={handleError}
         recyclingKey={photo.id}
         transition={150}
         accessible={label !== undefined}

@@ -11,11 +11,11 @@ import { toFormValues } from '../visitForm';
 describe('hasDraftChanges', () => {
   it.each([
     ['an edit that was undone', { edits: { cupScore: 4 } }, false],
-    ['an open camera', { isAwaitingPhotos: true }, false],
+    ['a photo that is being added', { isAwaitingPhotos: true }, true],
     ['an edit', { edits: { cupScore: 5 } }, true],
     ['an added photo', { addedPhotos: [buildPendingPhoto()] }, true],
     ['a removed photo', { removedPhotoIds: ['photo-1'] }, true],
-  ])('judges %s', (_name, content, expected) => {
+  ])('classifies %s', (_name, content, expected) => {
     const original = toFormValues(buildVisitFields({ cupScore: 4 }));
 
     expect(hasDraftChanges({ ...createDraft(), ...content }, original)).toBe(expected);

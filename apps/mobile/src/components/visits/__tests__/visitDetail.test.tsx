@@ -1,12 +1,14 @@
-import { screen } from 'expo-router/testing-library';
+import { Image } from 'expo-image';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildCafe, buildPhoto, buildProfile, buildVisit } from '@/testing/builders';
 import { buildError, buildPage, NO_RESPONSE } from '@/testing/fakeHttp';
-import { renderRoute } from '@/testing/renderRoute';
+import { buildVisitUpdate } from '@/testing/mutations';
+import { advanceTime, renderRoute } from '@/testing/renderRoute';
 import { pressButton } from '@/testing/userActions';
 
 const photos = [buildPhoto(), buildPhoto({ id: 'photo-2', storageKey: 'key-2' })];
-const memberVisit = { ...buildVisit({ photos }), cafe: buildCafe(), profile: buildProfile() };
+const remoteVisit = { ...buildVisit({ photos }), cafe: buildCafe(), profile: buildProfile() };
 const interactions = {
   'GET /visits/{id}/interactions': { likeCount: 0, commentCount: 0, isLiked: false },
   'GET /visits/{id}/comments': buildPage([]),
@@ -17,7 +19,7 @@ function renderOwnVisit(fields = {}, options = {}) {
   return renderRoute('/visits/visit-1', { ownData, responses: interactions, ...options });
 }
 
-function renderMemberVisit(response: object = memberVisit) {
+function renderRemoteVisit(response: object = remoteVisit) {
   const responses = { ...interactions, 'GET /visits/{id}': response };
   return renderRoute('/visits/visit-1', { responses });
 }
@@ -38,6 +40,39 @@ describe('an own visit', () => {
     await renderOwnVisit(fields);
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it.each([
+    [429, 'Saved on this phone, waiting to sync.'],
+    [400, 'This visit couldn’t be synced.'],
+  ])(
+    'does not claim to be private after the edit was answered with %d',
+    async (status, expectedText) => {
+      await renderOwnVisit(
+        {},
+        {
+          queuedMutations: [buildVisitUpdate({ visibility: 'private' })],
+          responses: { ...interactions, 'PATCH /visits/{id}': buildError(status) },
+        },
+      );
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
+
+  it('requests a photo that failed offline again on reconnect', async () => {
+    const { setOnline } = await renderOwnVisit({ photos: [buildPhoto()] }, { isOnline: false });
+    const image = screen.UNSAFE_getByType(Image);
+    fireEvent(image, 'error');
+    await advanceTime();
+    const offlineSource = image.props.source;
+
+    await setOnline(true);
+
+    expect([offlineSource, image.props.source]).toMatchObject([
+      null,
+      { uri: 'https://api.cupstamp.test/photos/key-1/thumbnail' },
+    ]);
   });
 
   it('marks a photo whose upload is pending', async () => {
@@ -73,14 +108,14 @@ describe('an own visit', () => {
 
 describe('another member’s visit', () => {
   it('shows a skeleton while it loads', async () => {
-    await renderMemberVisit(NO_RESPONSE);
+    await renderRemoteVisit(NO_RESPONSE);
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   });
 
   it('loads on Retry after an error', async () => {
-    const { http } = await renderMemberVisit(buildError(400));
-    http.respond({ 'GET /visits/{id}': memberVisit });
+    const { http } = await renderRemoteVisit(buildError(400));
+    http.respond({ 'GET /visits/{id}': remoteVisit });
 
     await pressButton('Retry');
 
@@ -88,7 +123,7 @@ describe('another member’s visit', () => {
   });
 
   it('replaces the cached visit once it is no longer visible', async () => {
-    const { http, emitLiveEvent } = await renderMemberVisit();
+    const { http, emitLiveEvent } = await renderRemoteVisit();
     http.respond({ 'GET /visits/{id}': buildError(404) });
 
     await emitLiveEvent('people');
@@ -97,7 +132,7 @@ describe('another member’s visit', () => {
   });
 
   it('can be reported', async () => {
-    await renderMemberVisit();
+    await renderRemoteVisit();
 
     await pressButton('Report visit');
 
@@ -106,7 +141,7 @@ describe('another member’s visit', () => {
   });
 
   it('reports the photo that the viewer shows', async () => {
-    await renderMemberVisit();
+    await renderRemoteVisit();
     await pressButton('Open photo 1 of 2');
     await pressButton('Next photo');
 

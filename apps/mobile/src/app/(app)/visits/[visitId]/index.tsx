@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { showToast } from '@/components/ui';
-import { MemberVisitDetail } from '@/components/visits/MemberVisitDetail';
 import { OwnVisitDetail } from '@/components/visits/OwnVisitDetail';
+import { RemoteVisitDetail } from '@/components/visits/RemoteVisitDetail';
 import { useDevice } from '@/device';
 import { navigateBack } from '@/lib/navigation';
 import { useEnqueue } from '@/offline/hooks';
@@ -37,6 +37,6 @@ export default function VisitScreen() {
   return ownVisit ? (
     <OwnVisitDetail {...ownVisit} onDelete={() => void deleteVisit()} />
   ) : (
-    <MemberVisitDetail visitId={visitId} />
+    <RemoteVisitDetail visitId={visitId} />
   );
 }

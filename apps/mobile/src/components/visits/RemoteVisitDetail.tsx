@@ -26,7 +26,7 @@ import { STAMP_SIZE } from './VisitHeading';
 import { VisitUnavailable } from './VisitUnavailable';
 
 /** A visit that is not in the viewer's own data, read from the server. */
-export function MemberVisitDetail({ visitId }: { visitId: string }) {
+export function RemoteVisitDetail({ visitId }: { visitId: string }) {
   const me = useMe();
   const { blocks } = usePendingRelations();
   const { data: visit, error, refetch } = useVisitQuery(visitId);
