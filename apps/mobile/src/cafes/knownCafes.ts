@@ -14,7 +14,7 @@ export function isCafeSynced(cafe: LocalCafe): boolean {
 }
 
 /** Keeps the first café with each id. */
-export function removeDuplicateCafes<Cafe extends { id: string }>(cafes: readonly Cafe[]): Cafe[] {
+function removeDuplicateCafes<Cafe extends { id: string }>(cafes: readonly Cafe[]): Cafe[] {
   const cafesById = new Map<string, Cafe>();
   for (const cafe of cafes) {
     if (!cafesById.has(cafe.id)) cafesById.set(cafe.id, cafe);
@@ -34,4 +34,17 @@ export function mergeCafeCopies(copies: (KnownCafe | undefined)[]): KnownCafe | 
     .filter((copy) => copy !== undefined)
     .sort((a, b) => (a.hoursValidUntil ?? '').localeCompare(b.hoursValidUntil ?? ''))
     .reduce<KnownCafe | undefined>((merged, copy) => ({ ...merged, ...copy }), undefined);
+}
+
+/** Returns one copy of each café that has not closed. */
+export function listSearchableCafes(
+  recentCafes: readonly RecentCafe[],
+  ownCafes: ReadonlyMap<string, LocalCafe>,
+): KnownCafe[] {
+  const mergedCafes = recentCafes.flatMap(
+    (cafe) => mergeCafeCopies([cafe, ownCafes.get(cafe.id)]) ?? [],
+  );
+  return removeDuplicateCafes([...mergedCafes, ...ownCafes.values()]).filter(
+    ({ isClosed }) => !isClosed,
+  );
 }

@@ -6,7 +6,7 @@ import type { Page } from '@/api/types';
 import { useOwnData } from '@/offline/hooks';
 import { useExploreStore } from '@/stores/exploreStore';
 
-import { isCafeSynced, mergeCafeCopies, removeDuplicateCafes, type KnownCafe } from './knownCafes';
+import { isCafeSynced, listSearchableCafes, mergeCafeCopies, type KnownCafe } from './knownCafes';
 
 /** Returns the café at once if any screen has shown it, and fetches its current details. */
 export function useCafe(cafeId: string) {
@@ -25,10 +25,7 @@ export function useCafe(cafeId: string) {
 /** Returns the cafés that can be searched without the server. */
 export function useKnownCafes(): KnownCafe[] {
   const recentCafes = useExploreStore((state) => state.recentCafes);
-  const ownCafes = useOwnData().cafes;
-  return removeDuplicateCafes<KnownCafe>([...recentCafes, ...ownCafes.values()]).filter(
-    ({ isClosed }) => !isClosed,
-  );
+  return listSearchableCafes(recentCafes, useOwnData().cafes);
 }
 
 function findCafeOfCachedVisit(queryClient: QueryClient, cafeId: string): KnownCafe | undefined {

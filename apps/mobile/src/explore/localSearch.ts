@@ -1,10 +1,16 @@
 /** Searches the cafés on the phone, for when the server has not answered. */
 import type { PlaceFilters } from '@/api/places';
 import type { KnownCafe } from '@/cafes/knownCafes';
+import type { NewCafe } from '@/cafes/newCafe';
 import type { Coordinates } from '@/device';
 import { getOpenStatus } from '@/hours/openStatus';
 import { foldText } from '@/lib/text';
 import { filterByDistance, sortByDistance } from '@/map/regions';
+
+// The server applies the same limits to similar cafés.
+const SIMILAR_NAME_RADIUS_METERS = 300;
+const SAME_BUILDING_RADIUS_METERS = 25;
+const MAX_SIMILAR_CAFE_COUNT = 3;
 
 /** Returns the cafés within `radiusMeters` of `origin`, nearest first. */
 export function findCafesNear(
@@ -16,11 +22,16 @@ export function findCafesNear(
 }
 
 export function findCafesByName(cafes: readonly KnownCafe[], query: string): KnownCafe[] {
-  const words = foldText(query).split(' ');
-  return cafes.filter((cafe) => {
-    const name = foldText(cafe.name);
-    return words.every((word) => name.includes(word));
-  });
+  return cafes.filter((cafe) => containsWords(cafe.name, query));
+}
+
+/** Returns the cafés that `newCafe` may duplicate: those with a similar name, then its neighbours. */
+export function findSimilarCafes(cafes: readonly KnownCafe[], newCafe: NewCafe): KnownCafe[] {
+  const nameMatches = findCafesNear(cafes, newCafe, SIMILAR_NAME_RADIUS_METERS).filter(
+    ({ name }) => containsWords(name, newCafe.name) || containsWords(newCafe.name, name),
+  );
+  const positionMatches = findCafesNear(cafes, newCafe, SAME_BUILDING_RADIUS_METERS);
+  return [...new Set([...nameMatches, ...positionMatches])].slice(0, MAX_SIMILAR_CAFE_COUNT);
 }
 
 export function applyFilters(
@@ -31,4 +42,11 @@ export function applyFilters(
   return cafes
     .filter((cafe) => !recommended || Boolean(cafe.recommendation))
     .filter((cafe) => !openNow || getOpenStatus(cafe, now).kind === 'open');
+}
+
+function containsWords(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(' ')
+    .every((word) => foldedText.includes(word));
 }

@@ -1,7 +1,7 @@
 import { buildCafe } from '@/testing/builders';
 import { buildPlace } from '@/testing/placeBuilders';
 
-import { addRecentCafes, mergeCafeCopies } from '../knownCafes';
+import { addRecentCafes, listSearchableCafes, mergeCafeCopies } from '../knownCafes';
 
 describe('addRecentCafes', () => {
   it('moves a café that is seen again to the front, in its new form', () => {
@@ -37,5 +37,22 @@ describe('mergeCafeCopies', () => {
 
   it('is undefined without a copy', () => {
     expect(mergeCafeCopies([undefined])).toBeUndefined();
+  });
+});
+
+describe('listSearchableCafes', () => {
+  const recentCafes = [buildPlace({ hoursValidUntil: '2027-01-10T00:00:00+02:00' })];
+  const hoursValidUntil = '2027-02-22T00:00:00+02:00';
+
+  it('takes the hours of a saved café that was refreshed after Explore listed it', () => {
+    const ownCafes = new Map([['cafe-1', buildCafe({ hoursValidUntil })]]);
+
+    expect(listSearchableCafes(recentCafes, ownCafes)).toMatchObject([{ hoursValidUntil }]);
+  });
+
+  it('omits a saved café that closed after Explore listed it', () => {
+    const ownCafes = new Map([['cafe-1', buildCafe({ hoursValidUntil, isClosed: true })]]);
+
+    expect(listSearchableCafes(recentCafes, ownCafes)).toEqual([]);
   });
 });

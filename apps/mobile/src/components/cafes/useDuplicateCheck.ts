@@ -4,24 +4,22 @@ import { useKnownCafes } from '@/cafes/useCafe';
 import { showActionMenu, type MenuAction } from '@/components/ui';
 import { useDevice } from '@/device';
 import { formatDistance } from '@/explore/distance';
-import { findCafesByName, findCafesNear } from '@/explore/localSearch';
+import { findSimilarCafes } from '@/explore/localSearch';
 import { getDistanceMeters } from '@/map/regions';
 import type { QueuedCafe } from '@/offline/types';
 
-const SIMILAR_CAFE_RADIUS_METERS = 300;
-
-interface Outcomes {
+interface DuplicateCheckHandlers {
   onNew: (cafe: NewCafe) => void;
   onExisting: (cafeId: string) => void;
 }
 
 /** Offers similar cafés nearby before one is added: the server's, or those on the phone. */
-export function useDuplicateCheck() {
+export function useDuplicateCheck({ onNew, onExisting }: DuplicateCheckHandlers) {
   const { measurementSystem } = useDevice();
   const knownCafes = useKnownCafes();
-  const { mutate: findSimilarCafes, isPending } = useFindSimilarCafes();
+  const { mutate: fetchSimilarCafes, isPending } = useFindSimilarCafes();
 
-  function offerCafes(newCafe: NewCafe, cafes: QueuedCafe[], { onNew, onExisting }: Outcomes) {
+  function offerCafes(newCafe: NewCafe, cafes: QueuedCafe[]) {
     const actions = cafes.map((cafe): MenuAction => {
       const distance = formatDistance(getDistanceMeters(newCafe, cafe), measurementSystem);
       return {
@@ -40,13 +38,12 @@ export function useDuplicateCheck() {
     });
   }
 
-  function checkForDuplicates(newCafe: NewCafe, outcomes: Outcomes) {
-    findSimilarCafes(newCafe, {
+  function checkForDuplicates(newCafe: NewCafe) {
+    fetchSimilarCafes(newCafe, {
       onSettled: (page) => {
-        const nearbyCafes = findCafesNear(knownCafes, newCafe, SIMILAR_CAFE_RADIUS_METERS);
-        const similarCafes = page?.results ?? findCafesByName(nearbyCafes, newCafe.name);
-        if (similarCafes.length === 0) outcomes.onNew(newCafe);
-        else offerCafes(newCafe, similarCafes, outcomes);
+        const similarCafes = page?.results ?? findSimilarCafes(knownCafes, newCafe);
+        if (similarCafes.length === 0) onNew(newCafe);
+        else offerCafes(newCafe, similarCafes);
       },
     });
   }

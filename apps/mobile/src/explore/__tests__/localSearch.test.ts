@@ -1,7 +1,7 @@
 import { buildProfile } from '@/testing/builders';
 import { buildPlace } from '@/testing/placeBuilders';
 
-import { applyFilters, findCafesByName, findCafesNear } from '../localSearch';
+import { applyFilters, findCafesByName, findCafesNear, findSimilarCafes } from '../localSearch';
 
 const getNames = (cafes) => cafes.map((cafe) => cafe.name);
 
@@ -19,6 +19,18 @@ it('finds a name without case, accents or word order', () => {
   const cafes = [buildPlace({ name: 'Bewley’s Café' }), buildPlace({ name: 'Kaph' })];
 
   expect(getNames(findCafesByName(cafes, 'cafe bewleys'))).toEqual(['Bewley’s Café']);
+});
+
+it.each([
+  ['a longer name at 200 m', 'Kaph Coffee Bar', 60.0018, ['Kaph Coffee']],
+  ['a shorter name at 200 m', 'Kaph', 60.0018, ['Kaph Coffee']],
+  ['the same name at 400 m', 'Kaph Coffee', 60.0036, []],
+  ['another name at 10 m', 'Aurora', 60.0001, ['Kaph Coffee']],
+  ['another name at 200 m', 'Aurora', 60.0018, []],
+])('finds the similar cafés for %s', (_, name, lat, expected) => {
+  const cafes = [buildPlace({ name: 'Kaph Coffee', lat: 60, lng: 25 })];
+
+  expect(getNames(findSimilarCafes(cafes, { name, lat, lng: 25 }))).toEqual(expected);
 });
 
 it.each([

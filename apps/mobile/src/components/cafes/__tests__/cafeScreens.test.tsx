@@ -56,6 +56,23 @@ describe('the café page', () => {
     });
   });
 
+  it('shares the café', async () => {
+    const { device } = await renderCafe();
+
+    await pressButton('Share');
+
+    expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining('Café Aurora'));
+  });
+
+  it('reports the café from its menu', async () => {
+    await renderCafe();
+    await pressButton('More on this café');
+
+    await pressButton(/Report this café/);
+
+    expect(screen.getSearchParams()).toMatchObject({ targetType: 'cafe', targetId: 'cafe-1' });
+  });
+
   it('reports a note from its menu', async () => {
     await renderCafe({ responses: { 'GET /cafes/{id}/visits': buildPage([buildCafeVisit()]) } });
     await pressButton('More on Jonas Weber’s visit');
@@ -141,7 +158,7 @@ describe('saving', () => {
     expect(screen.getByRole('button', { name: /Ask for the back room/ })).toBeVisible();
   });
 
-  it('refuses a note over 500 characters', async () => {
+  it('rejects a note over 500 characters', async () => {
     await renderCafe({ ownData: SAVED }, '/cafes/cafe-1/note');
 
     await typeText('Private note', 'a'.repeat(501));
