@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from anyascii import anyascii
 
@@ -23,6 +24,7 @@ def build_search_text(*names: str) -> str:
     return " ".join(dict.fromkeys(filter(None, folded_names + transliterations)))
 
 
+@lru_cache(maxsize=4096)
 def _fold_character(character: str) -> str:
     is_letter_mark_or_number = unicodedata.category(character)[0] in "LMN"
     if not is_letter_mark_or_number:

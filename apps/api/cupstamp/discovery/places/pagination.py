@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator
 from typing import NamedTuple
 
-from django.db.models import F, Q
+from django.db.models import BooleanField, Case, F, Q, When
 
 from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.models import Cafe, CafeQuerySet
@@ -85,7 +85,9 @@ def _build_keyset_condition(last_key: SortKey | None) -> Q:
     if last_key is None:
         return Q()
     distance, cafe_id = last_key
-    return Q(distance_meters__gte=distance) & (Q(distance_meters__gt=distance) | Q(id__gt=cafe_id))
+    # One condition, because with three PostgreSQL expects few rows and sorts the whole area.
+    tie = When(distance_meters=distance, then=Q(id__gt=cafe_id))
+    return Q(Case(tie, default=Q(distance_meters__gt=distance), output_field=BooleanField()))
 
 
 def _get_sort_key(cafe: Cafe) -> SortKey:
