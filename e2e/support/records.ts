@@ -9,7 +9,7 @@ import { getToday } from '@/lib/calendarDate';
 import type { Member } from './members';
 
 export const PHOTO_PATH = path.join(__dirname, 'photo.jpg');
-export const HELSINKI = { lat: 60.1694, lng: 24.9445 };
+export const HELSINKI = { lat: 60.168, lng: 24.9442 };
 
 /** Returns the bundled cafés nearest to the preview's position. Every test sees the same ones. */
 export async function listNearbyCafes({ api }: Member): Promise<[Cafe, Cafe, ...Cafe[]]> {

@@ -17,7 +17,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   inboxUrl: 'http://localhost:8025',
   locationPermission: 'granted',
   cameraPermission: 'granted',
-  position: { lat: 60.1694, lng: 24.9445 },
+  position: { lat: 60.168, lng: 24.9442 },
   isOffline: false,
 };
 

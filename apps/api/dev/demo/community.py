@@ -1,15 +1,19 @@
 """Creates the demo members, and their follows, likes, comments and reports."""
 
-from datetime import date
+from datetime import date, timedelta
+from itertools import cycle
 from random import Random
 from uuid import uuid4
 
+from django.utils import timezone
+
 from cupstamp.accounts.models import Profile
 from cupstamp.accounts.services import get_or_create_profile, update_profile
+from cupstamp.interactions.models import Comment
 from cupstamp.interactions.services import create_comment, create_like
 from cupstamp.moderation.models import ReportReason, TargetType
 from cupstamp.moderation.services import create_report
-from cupstamp.social.models import Follow
+from cupstamp.social.models import Follow, Notification
 from cupstamp.social.services import create_follow
 from cupstamp.visits.models import Visibility, Visit
 from cupstamp.visits.photos.services import add_photo
@@ -17,6 +21,9 @@ from cupstamp.visits.services import create_visit
 from dev.demo import content
 from dev.demo.photos import draw_photo
 from dev.demo.visits import list_central_cafes
+
+LIKED_VISIT_COUNT = 24
+ACTIVITY_DURATION = timedelta(hours=9)
 
 
 def create_profile(member: content.DemoMember) -> Profile:
@@ -42,22 +49,36 @@ def create_follow_request(follower: Profile, followee: Profile) -> None:
 
 
 def create_likes_and_comments(random: Random) -> None:
-    for follow in Follow.objects.filter(is_pending=False).order_by("created_at"):
-        visits = Visit.objects.public().filter(profile_id=follow.followee_id)
-        for visit in visits.order_by("-sequence")[: random.randint(1, 3)]:
-            create_like(follow.follower_id, visit.id)
-            if random.random() < 0.4:
-                create_comment(
-                    profile_id=follow.follower_id,
-                    visit_id=visit.id,
-                    comment_id=uuid4(),
-                    text=random.choice(content.COMMENTS),
-                )
+    """Followers like the latest visits, and one of them comments and gets a reply."""
+    visits = Visit.objects.public().order_by("-sequence")[:LIKED_VISIT_COUNT]
+    for visit, comment in zip(reversed(visits), cycle(content.COMMENTS)):
+        follows = Follow.objects.filter(followee_id=visit.profile_id, is_pending=False)
+        follower_ids = list(follows.order_by("created_at").values_list("follower_id", flat=True))
+        if not follower_ids:
+            continue
+        for follower_id in random.sample(follower_ids, k=random.randint(1, len(follower_ids))):
+            create_like(follower_id, visit.id)
+        for author_id, text in (
+            (random.choice(follower_ids), comment),
+            (visit.profile_id, content.REPLIES_BY_COMMENT[comment]),
+        ):
+            create_comment(profile_id=author_id, visit_id=visit.id, comment_id=uuid4(), text=text)
+
+
+def backdate_activity() -> None:
+    """Spread notifications and comments over the last hours, keeping their order."""
+    now = timezone.now()
+    Follow.objects.update(created_at=now - ACTIVITY_DURATION)
+    for model in (Notification, Comment):
+        row_ids = model.objects.order_by("-created_at").values_list("id", flat=True)
+        for index, row_id in enumerate(row_ids, start=1):
+            age = ACTIVITY_DURATION * index / len(row_ids)
+            model.objects.filter(pk=row_id).update(created_at=now - age)
 
 
 def create_reports(spammer: Profile, reporter: Profile, visited_on: date, random: Random) -> None:
     """Create one open report of each target type."""
-    cafe = list_central_cafes("DE", 30)[-1]
+    cafe = list_central_cafes("DE")[-1]
     visit_id, photo_id, comment_id = uuid4(), uuid4(), uuid4()
     create_visit(
         spammer.id,
@@ -70,7 +91,7 @@ def create_reports(spammer: Profile, reporter: Profile, visited_on: date, random
         note=content.SPAM_TEXT,
         visibility=Visibility.PUBLIC,
     )
-    add_photo(spammer.id, visit_id, photo_id, draw_photo(random))
+    add_photo(spammer.id, visit_id, photo_id, draw_photo(random, has_milk=False))
     create_comment(
         profile_id=spammer.id, visit_id=visit_id, comment_id=comment_id, text=content.SPAM_TEXT
     )

@@ -5,6 +5,7 @@ from typing import Any
 from django.core.management.base import BaseCommand
 from django.utils import timezone
 
+from cupstamp.social.services import create_block
 from dev.demo import community, visits
 from dev.demo.content import MEMBERS
 
@@ -28,9 +29,11 @@ class Command(BaseCommand):
             )
         ]
         visits.create_visits(planned_visits, random)
-        visits.save_wishlist(profiles["mara"], "FI", random)
+        visits.save_wishlist(profiles["mara"])
 
         community.create_follows(profiles)
         community.create_likes_and_comments(random)
         community.create_follow_request(profiles["elias"], profiles["mara"])
+        create_block(blocker_id=profiles["mara"].id, blocked_id=profiles["bean_deals"].id)
+        community.backdate_activity()
         self.stdout.write(f"Created {len(profiles)} demo members and {len(planned_visits)} visits.")
