@@ -19,7 +19,7 @@ export function SectionLabel({ label, detail, style }: SectionLabelProps) {
       </Text>
       <View style={styles.rule} />
       {detail !== undefined && (
-        <Text variant="label" color="textTertiary" align="right" style={styles.text}>
+        <Text variant="label" color="textTertiary" align="right" style={styles.detail}>
           {detail}
         </Text>
       )}
@@ -30,5 +30,6 @@ export function SectionLabel({ label, detail, style }: SectionLabelProps) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   text: { flexShrink: 1 },
+  detail: { flexShrink: 1, marginLeft: 'auto' },
   rule: { flexGrow: 1, minWidth: spacing.md, height: 1, backgroundColor: colors.border },
 }));

@@ -88,7 +88,7 @@ describe('the list', () => {
   it('opens a café before its details have loaded', async () => {
     await renderExplore();
 
-    await pressButton(/Café Aurora/);
+    await pressButton(/^Café Aurora/);
 
     expect(screen.getByRole('heading', { name: 'Café Aurora' })).toBeVisible();
   });
@@ -247,7 +247,7 @@ describe('offline from a cold start', () => {
   });
 
   it('opens the visit form for a café that was only listed', async () => {
-    await pressButton(/Café Aurora/);
+    await pressButton(/^Café Aurora/);
 
     await pressButton('Log visit');
 
