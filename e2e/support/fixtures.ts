@@ -8,7 +8,7 @@ import {
 } from '@playwright/test';
 
 import type { PreviewSettings } from '../../dev/preview/src/settings';
-import { createOnboardedMember, type Member, type MemberOptions } from './members';
+import { createOnboardedMember, type Member, type MemberOptions, type Session } from './members';
 import { STACK, type Stack } from './stack';
 
 export interface AppOptions extends BrowserContextOptions {
@@ -21,10 +21,10 @@ interface Fixtures {
   createMember: (options?: MemberOptions) => Promise<Member>;
   member: Member;
   /** Each call is another device. With a null `member`, the app is signed out. */
-  openApp: (member: Member | null, path?: string, options?: AppOptions) => Promise<Page>;
+  openApp: (member: Session | null, path?: string, options?: AppOptions) => Promise<Page>;
 }
 
-function buildLocalStorage(member: Member | null, settings: Partial<PreviewSettings>) {
+function buildLocalStorage(member: Session | null, settings: Partial<PreviewSettings>) {
   const session = member && {
     'storage:me': { version: 1, value: member.me },
     'keychain:tokens': { ...member.tokens, profileId: member.me.id },

@@ -10,10 +10,13 @@ import type { Tokens } from '@/auth/credentials';
 
 import { API_DIRECTORY, type Stack } from './stack';
 
-/** A signed-in account, with a client for arranging its data through the API. */
-export interface Member {
+export interface Session {
   me: Me;
   tokens: Tokens;
+}
+
+/** A signed-in account, with a client for arranging its data through the API. */
+export interface Member extends Session {
   api: ApiClient;
 }
 

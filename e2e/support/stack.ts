@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const API_PORT = 8100;
 const SMTP_PORT = 1125;
 const INBOX_PORT = 8125;
 const PREVIEW_PORT = 8182;
 const START_TIMEOUT_MS = 300_000;
 
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const API_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/api');
 
 const ENV_FILE = path.join(API_DIRECTORY, '.env');
