@@ -43,6 +43,7 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: the index bundles them all.' },
         ...NATIVE_ONLY_PACKAGES.map((name) => ({
           name,
           message: 'Import it in src/device/native and expose it through DeviceServices.',

@@ -24,6 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // A test that expects a warning replaces the method with `jest.spyOn(console, ...)`.
 const consoleMessages: string[] = [];
 

@@ -2,7 +2,10 @@
  * The server writes each timestamp with the café's own UTC offset, so the café's wall-clock time
  * is read from the string and the phone's time zone plays no part.
  */
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalCafe } from '@/offline/types';
 

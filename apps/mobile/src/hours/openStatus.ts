@@ -1,4 +1,7 @@
-import { differenceInHours, format, isAfter, parseISO } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { format } from 'date-fns/format';
+import { isAfter } from 'date-fns/isAfter';
+import { parseISO } from 'date-fns/parseISO';
 
 import {
   type CafeHours,

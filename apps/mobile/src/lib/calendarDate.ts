@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the `YYYY-MM-DD` date of `date` in the device's time zone. */
 export function toCalendarDate(date: Date): string {

@@ -1,4 +1,9 @@
-import { eachMonthOfInterval, endOfYear, format, max, min, subMonths } from 'date-fns';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { endOfYear } from 'date-fns/endOfYear';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subMonths } from 'date-fns/subMonths';
 
 import { parseCalendarDate } from '@/lib/calendarDate';
 import { groupBy, type Group } from '@/lib/groupBy';
