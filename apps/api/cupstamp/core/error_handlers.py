@@ -8,7 +8,13 @@ from django.core.exceptions import RequestDataTooBig
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from psycopg.errors import ForeignKeyViolation
-from rest_framework.exceptions import APIException, NotFound, ParseError, ValidationError
+from rest_framework.exceptions import (
+    APIException,
+    ErrorDetail,
+    NotFound,
+    ParseError,
+    ValidationError,
+)
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
@@ -66,11 +72,12 @@ def _serialize_error(error: APIException) -> dict[str, Any]:
     return ApiErrorSerializer({"code": code, "message": message, "fields": fields}).data
 
 
-def _flatten_messages(detail: Any) -> Iterator[Any]:
+def _flatten_messages(detail: Any) -> Iterator[ErrorDetail]:
     if isinstance(detail, dict):
         yield from _flatten_messages(list(detail.values()))
     elif isinstance(detail, list):
         for item in detail:
             yield from _flatten_messages(item)
     else:
-        yield detail
+        # A message can quote input with a lone surrogate, which UTF-8 cannot encode.
+        yield ErrorDetail(detail.encode(errors="replace").decode(), detail.code)

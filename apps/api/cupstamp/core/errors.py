@@ -19,6 +19,12 @@ class DeletedError(APIException):
     default_detail = "This was deleted."
 
 
+class LengthRequiredError(APIException):
+    status_code = status.HTTP_411_LENGTH_REQUIRED
+    default_code = "length_required"
+    default_detail = "Send the body with a Content-Length header."
+
+
 class PayloadTooLargeError(APIException):
     status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
     default_code = "too_large"

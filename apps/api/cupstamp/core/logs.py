@@ -9,12 +9,12 @@ request_id = ContextVar("request_id", default="-")
 # Our own messages hold none of these. Messages and exceptions from libraries may quote them.
 SENSITIVE_TEXT = re.compile(
     r"""
-      (?<=DETAIL:\ \ ).*                      # the row values in a PostgreSQL error
-    | (?<=\S\?)\w+=\S*                        # a query string
-    | (?<![^\s<(\["'])[^\s<(\[@]+@\w[\w.-]*   # an e-mail address, or a URL's credentials
-    | \beyJ[\w.-]+                            # a JSON Web Token
-    | (?<![\w.:])\d{1,3}\.\d{3,}(?![\w.])     # a coordinate
-    | (?<![\w.-])\d{6}(?![\w-])               # a sign-in code
+      (?<=DETAIL:\ \ ).*                          # the row values in a PostgreSQL error
+    | (?<=\S\?)\w+=\S*                            # a query string
+    | (?<![^\s<(\["'])[^\s<(\[@]+@\w[\w.-]*       # an e-mail address, or a URL's credentials
+    | \beyJ[\w.-]+                                # a JSON Web Token
+    | (?<![\w.])(?<!\d:)\d{1,3}\.\d{3,}(?!\.?\w)  # a coordinate, but no time or IP address
+    | (?<![\w.-])\d{6}(?![\w-])                   # a sign-in code
     """,
     re.VERBOSE,
 )

@@ -3,6 +3,8 @@ from typing import Any
 from rest_framework import serializers
 from rest_framework.request import Request
 
+from cupstamp.core.errors import LengthRequiredError
+
 
 def convert_to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")
@@ -42,6 +44,9 @@ def parse_body(
     serializer_class: type[CamelCaseSerializer], request: Request, *, partial: bool = False
 ) -> dict[str, Any]:
     """Return the validated body with snake_case keys, or raise `ValidationError`."""
+    # DRF reads a chunked body as empty, so a PATCH would succeed and change nothing.
+    if "HTTP_TRANSFER_ENCODING" in request.META:
+        raise LengthRequiredError
     return _validate_data(serializer_class(data=request.data, partial=partial))
 
 

@@ -23,6 +23,8 @@ def use_redacting_formatter(caplog, monkeypatch):
         ("Bearer eyJhbGciOiJIUzI1NiJ9.eyJzaWQiOjF9.c2ln-_", "Bearer [redacted]"),
         ("GET /realtime?ticket=abc failed", "GET /realtime?[redacted] failed"),
         ("near (52.52001, -13.4049)", "near ([redacted], -[redacted])"),
+        ('{"lat":52.52001}', '{"lat":[redacted]}'),
+        ("No city at 52.52001.", "No city at [redacted]."),
         ("Subject: 042117 is your code", "Subject: [redacted] is your code"),
         ("DETAIL:  Failing row contains (a note).", "DETAIL:  [redacted]"),
     ],
@@ -33,7 +35,9 @@ def test_sensitive_values_are_redacted(caplog, message, expected):
     assert caplog.text.endswith(f"example: {expected}\n")
 
 
-@pytest.mark.parametrize("message", [REQUEST_ID, "127.0.0.1:6379", "succeeded in 0.0123s"])
+@pytest.mark.parametrize(
+    "message", [REQUEST_ID, "192.168.0.1:6379", "08:15:30.125", "succeeded in 0.0123s"]
+)
 def test_diagnostic_values_are_kept(caplog, message):
     logger.error(message)
 

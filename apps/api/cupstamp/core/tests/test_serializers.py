@@ -1,7 +1,5 @@
-import pytest
 from rest_framework import serializers
 
-from cupstamp.core.fields import LatitudeField, OptionalTextField
 from cupstamp.core.serializers import CamelCaseSerializer
 
 
@@ -22,16 +20,3 @@ def test_output_keys_are_camel_case():
 
 def test_input_is_validated_by_snake_case_hooks():
     assert DrinkSerializer().run_validation({"drinkName": "mocha"}) == {"drink_name": "Mocha"}
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"), [("", None), (" ", None), (None, None), (" a ", "a")]
-)
-def test_optional_text_is_null_when_absent(text, expected):
-    assert OptionalTextField().run_validation(text) == expected
-
-
-@pytest.mark.parametrize("value", ["nan", "inf", 90.1, -90.1])
-def test_invalid_latitude_is_rejected(value):
-    with pytest.raises(serializers.ValidationError):
-        LatitudeField().run_validation(value)

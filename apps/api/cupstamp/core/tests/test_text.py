@@ -20,7 +20,7 @@ from cupstamp.core.text import build_search_text, fold_text
         ("☕️ %_", ""),
     ],
 )
-def test_fold_text(text, expected):
+def test_folding_drops_case_accents_and_punctuation(text, expected):
     assert fold_text(text) == expected
 
 
