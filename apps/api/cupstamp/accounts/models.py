@@ -9,7 +9,7 @@ HANDLE_PATTERN = "^[a-z0-9_]{3,20}$"
 
 
 class User(AbstractBaseUser):
-    """The sign-in identity. Only this table holds e-mail addresses, in lower case."""
+    """The sign-in identity. Only this table holds e-mail addresses; see `normalize_email`."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     email = models.EmailField(unique=True)
@@ -65,7 +65,7 @@ class Session(models.Model):
 
 
 class SocketTicket(models.Model):
-    """Opens one socket. A URL is no place for an access token, so it carries this instead."""
+    """Opens one socket. It replaces the access token in the URL, which a proxy may log."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     session = models.ForeignKey(Session, models.CASCADE, related_name="socket_tickets")

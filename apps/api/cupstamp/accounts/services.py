@@ -15,7 +15,7 @@ from cupstamp.core.text import build_search_text
 
 @transaction.atomic
 def get_or_create_profile(email: str) -> Profile:
-    """Return the profile for the lower-case `email`. A new one still has to be onboarded."""
+    """Return the profile for the normalized `email`. A new one still has to be onboarded."""
     user, _ = User.objects.get_or_create(email=email, defaults={"password": make_password(None)})
     profile, _ = Profile.objects.get_or_create(auth_user=user)
     return profile

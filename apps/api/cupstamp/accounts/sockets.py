@@ -1,35 +1,16 @@
-"""A member's sockets: the tickets that open them, and the channel-layer group that reaches them."""
+"""Sends messages to a profile's sockets through its channel-layer group."""
 
 import logging
 from collections.abc import Iterable
-from datetime import timedelta
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
-from django.utils import timezone
 from redis.exceptions import RedisError
 
-from cupstamp.accounts.models import Session, SocketTicket
-
 logger = logging.getLogger(__name__)
-
-TICKET_LIFETIME = timedelta(seconds=30)
-
-
-def issue_ticket(session: Session) -> SocketTicket:
-    return SocketTicket.objects.create(session=session, expires_at=timezone.now() + TICKET_LIFETIME)
-
-
-def redeem_ticket(ticket_id: UUID) -> Session | None:
-    """Return the ticket's session, or None if the ticket is unknown, expired or already used."""
-    tickets = SocketTicket.objects.filter(id=ticket_id, expires_at__gt=timezone.now())
-    session = Session.objects.filter(socket_tickets__in=tickets).first()
-    # Of concurrent callers, only one deletes the row.
-    deleted_count, _ = tickets.delete()
-    return session if deleted_count else None
 
 
 def get_group_name(profile_id: UUID) -> str:

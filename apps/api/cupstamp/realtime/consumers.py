@@ -4,12 +4,14 @@ from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.core.exceptions import TooManyFieldsSent
 from django.db import InterfaceError, OperationalError
 from django.http import QueryDict
 from redis.exceptions import RedisError
 
 from cupstamp.accounts.models import Session
-from cupstamp.accounts.sockets import get_group_name, redeem_ticket
+from cupstamp.accounts.socket_tickets import redeem_ticket
+from cupstamp.accounts.sockets import get_group_name
 
 logger = logging.getLogger(__name__)
 
@@ -60,7 +62,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
     def _authenticate_ticket(self) -> Session | None:
         try:
             ticket_id = UUID(QueryDict(self.scope["query_string"]).get("ticket", ""))
-        except ValueError:
+        except (ValueError, TooManyFieldsSent):
             return None
         return redeem_ticket(ticket_id)
 

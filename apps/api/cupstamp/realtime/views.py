@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_session
 from cupstamp.accounts.permissions import IsSignedIn
-from cupstamp.accounts.sockets import issue_ticket
+from cupstamp.accounts.socket_tickets import issue_ticket
 from cupstamp.core.serializers import CamelCaseSerializer
 
 

@@ -46,15 +46,16 @@ def test_invalid_handle_is_rejected(api_client, handle):
     assert (response.status_code, list(response.json()["fields"])) == (400, ["handle"])
 
 
-@pytest.mark.parametrize("display_name", ["", " M ", "M" * 31, "Ma\x00ra", None])
+@pytest.mark.parametrize("display_name", ["", " M ", "M" * 31, "Ma\x00ra", "\u200b\u200b", None])
 def test_invalid_display_name_is_rejected(api_client, display_name):
     response = api_client.patch("/me", {"displayName": display_name})
 
     assert (response.status_code, list(response.json()["fields"])) == (400, ["displayName"])
 
 
-def test_display_name_is_kept_on_one_line(api_client):
-    response = api_client.patch("/me", {"displayName": " Mara\n  Lind "})
+@pytest.mark.parametrize("display_name", [" Mara\n  Lind ", "Mara\x1b Lind", "\u202eMara Lind"])
+def test_display_name_is_one_line_of_visible_text(api_client, display_name):
+    response = api_client.patch("/me", {"displayName": display_name})
 
     assert response.json()["displayName"] == "Mara Lind"
 

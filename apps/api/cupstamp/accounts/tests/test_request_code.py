@@ -20,14 +20,25 @@ def test_mail_holds_a_six_digit_code(request_code, mailoutbox):
     assert re.search(r"\b\d{6}\b", mailoutbox[0].body)
 
 
-def test_address_is_trimmed_and_lowercased(request_code, mailoutbox):
-    request_code("  Mara@Example.COM ")
+@pytest.mark.parametrize(
+    "email", ["  Mara@Example.COM ", "mara@ｅｘａｍｐｌｅ.com", "mara@example.com\u200b"]
+)
+def test_address_is_normalized(request_code, mailoutbox, email):
+    request_code(email)
 
     assert mailoutbox[0].to == ["mara@example.com"]
 
 
 @pytest.mark.parametrize(
-    "email", ["", "mara", "mara@example.com\nBcc: x@example.com", f"{'a' * 250}@example.com"]
+    "email",
+    [
+        "",
+        "mara",
+        "mara@example.com\nBcc: x@example.com",
+        f"{'a' * 250}@example.com",
+        '"mara"@example.com',
+        "=?x?q??=@example.com",
+    ],
 )
 def test_invalid_address_is_rejected(request_code, email):
     response = request_code(email)
@@ -42,17 +53,17 @@ def test_neither_code_nor_address_is_stored_in_plain_text(receive_code):
     assert re.fullmatch("[0-9a-f]{128}", stored_code.email_hash + stored_code.code_hash)
 
 
-@pytest.mark.parametrize("email", ["new@example.com", "mara@example.com", "banned@example.com"])
+@pytest.mark.parametrize("email", ["new@example.com", "mara@example.com", "suspended@example.com"])
 def test_response_does_not_show_whether_an_account_exists(request_code, email):
     ProfileFactory(auth_user__email="mara@example.com")
-    ProfileFactory(auth_user__email="banned@example.com", is_suspended=True)
+    ProfileFactory(auth_user__email="suspended@example.com", is_suspended=True)
 
     response = request_code(email)
 
     assert (response.status_code, response.content) == (204, b"")
 
 
-def test_early_resend_is_told_how_long_to_wait(request_code, clock):
+def test_early_resend_is_rejected_with_retry_after(request_code, clock):
     request_code()
     clock.shift(timedelta(seconds=45))
 

@@ -4,7 +4,7 @@ import pytest
 
 from cupstamp.accounts.models import Session, SignInCode, SocketTicket
 from cupstamp.accounts.sessions import create_session
-from cupstamp.accounts.sockets import issue_ticket
+from cupstamp.accounts.socket_tickets import issue_ticket
 from cupstamp.accounts.tasks import delete_expired_credentials
 
 

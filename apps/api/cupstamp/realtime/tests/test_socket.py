@@ -57,7 +57,14 @@ async def test_ticket_of_a_revoked_session_is_rejected(socket_url, profile):
 
 
 @pytest.mark.parametrize(
-    "url", ["/realtime", "/realtime?ticket=x", f"/realtime?ticket={'0' * 32}", "/other"]
+    "url",
+    [
+        "/realtime",
+        "/realtime?ticket=x",
+        f"/realtime?ticket={'0' * 32}",
+        "/other",
+        pytest.param(f"/realtime?{'a=1&' * 1001}", id="too many parameters"),
+    ],
 )
 async def test_url_without_a_valid_ticket_is_rejected(url):
     assert not await attempt_connection(url)

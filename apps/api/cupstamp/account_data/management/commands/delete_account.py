@@ -1,9 +1,9 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.core.management.base import BaseCommand, CommandParser
 
 from cupstamp.account_data.deletion.services import delete_account
-from cupstamp.accounts.models import Profile
+from cupstamp.accounts.management.arguments import get_profile_by_email
 
 
 class Command(BaseCommand):
@@ -13,9 +13,7 @@ class Command(BaseCommand):
         parser.add_argument("email")
 
     def handle(self, *args: Any, **options: Any) -> None:
-        email = options["email"].strip().lower()
-        profile = Profile.objects.filter(auth_user__email=email).first()
-        if profile is None:
-            raise CommandError(f"No account has the address {email}.")
+        email = options["email"]
+        profile = get_profile_by_email(email)
         delete_account(profile.id)
         self.stdout.write(f"The account of {email} is deleted.")

@@ -1,8 +1,8 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.core.management.base import BaseCommand, CommandParser
 
-from cupstamp.accounts.models import Profile
+from cupstamp.accounts.management.arguments import get_profile_by_email
 from cupstamp.accounts.services import update_profile
 
 
@@ -14,9 +14,7 @@ class Command(BaseCommand):
         parser.add_argument("--revoke", action="store_true", help="Remove the moderator flag.")
 
     def handle(self, *args: Any, **options: Any) -> None:
-        email = options["email"].strip().lower()
-        profile = Profile.objects.filter(auth_user__email=email).first()
-        if profile is None:
-            raise CommandError(f"No account has the address {email}. It must sign in once first.")
+        email = options["email"]
+        profile = get_profile_by_email(email)
         update_profile(profile.id, is_moderator=not options["revoke"])
         self.stdout.write(f"{email} is {'no longer' if options['revoke'] else 'now'} a moderator.")
