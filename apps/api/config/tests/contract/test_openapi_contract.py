@@ -73,7 +73,7 @@ def send_case(client, case):
 def test_valid_requests_get_documented_responses(operation, api_client, known_values):
     statuses = []
     for case in generate_cases(operation, schemathesis.GenerationMode.POSITIVE):
-        # With each part that gets known values, the request reaches further into the server.
+        # Generated ids match no row, so each part of the request is also sent with known values.
         statuses.append(send_case(api_client, case))
         if case.path_parameters:
             case.path_parameters = select_values(known_values, case.path_parameters)
