@@ -8,9 +8,11 @@ media_directory=${2:?$usage}
 backup_directory=${3:?$usage}
 
 umask 077
+mkdir -p "$(dirname "$backup_directory")"
 mkdir "$backup_directory"
 
-# The database goes first: a photo's files are written before its row, so no dumped row lacks them.
+# The database goes first: a photo's files are written before its row, so the archive lacks only
+# those that are deleted while it runs.
 pg_dump --format custom --file "$backup_directory/database.partial" "$database_url"
 
 # GNU tar exits with 1 when files change while it reads, as they do on a running server.

@@ -70,6 +70,11 @@ services:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - caddy-data:/data
 
+networks:
+  default:
+    # Otherwise Docker relays all IPv6 clients from one address, and they share its rate limit.
+    enable_ipv6: true
+
 volumes:
   caddy-data:
   redis-data:

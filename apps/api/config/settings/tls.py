@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Mapping
 from typing import Any
-from urllib.parse import urlsplit
+from urllib.parse import parse_qsl, urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
 
@@ -12,15 +12,20 @@ SMTP_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
 
 def require_database_tls(database: Mapping[str, Any], local_hosts: Collection[str]) -> None:
     options = database["OPTIONS"]
-    host = database["HOST"] or options.get("host")
-    if _is_remote(host, local_hosts) and options.get("sslmode") not in ("verify-ca", "verify-full"):
+    host = options.get("hostaddr") or database["HOST"] or options.get("host")
+    # verify-ca would accept a certificate that the authority issued for any other host.
+    if _is_remote(host, local_hosts) and options.get("sslmode") != "verify-full":
         raise ImproperlyConfigured(f"DATABASE_URL needs ?sslmode=verify-full for the host {host}.")
 
 
 def require_redis_tls(redis_url: str, local_hosts: Collection[str]) -> None:
     url = urlsplit(redis_url)
-    if _is_remote(url.hostname, local_hosts) and url.scheme != "rediss":
+    if not _is_remote(url.hostname, local_hosts):
+        return
+    if url.scheme != "rediss":
         raise ImproperlyConfigured(f"REDIS_URL needs rediss:// for the host {url.hostname}.")
+    if dict(parse_qsl(url.query)).get("ssl_cert_reqs", "required") != "required":
+        raise ImproperlyConfigured("REDIS_URL must not turn off ssl_cert_reqs.")
 
 
 def require_smtp_tls(email: Mapping[str, Any], local_hosts: Collection[str]) -> None:
