@@ -1,4 +1,4 @@
-from django.db.models import IntegerField, Subquery
+from django.db.models import BooleanField, Func, IntegerField, Subquery
 
 
 class SubqueryCount(Subquery):
@@ -6,3 +6,11 @@ class SubqueryCount(Subquery):
 
     template = "(SELECT count(*) FROM (%(subquery)s) AS counted_rows)"
     output_field = IntegerField()
+
+
+class IsInArray(Func):
+    """`value = ANY(array)`. Unlike `IN (subquery)`, PostgreSQL never plans it as a join."""
+
+    template = "%(expressions)s)"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()

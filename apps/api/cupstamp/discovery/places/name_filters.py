@@ -1,12 +1,14 @@
 """Matches café names in the forms that keep PostgreSQL on the right index."""
 
 from anyascii import anyascii
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Q, Value
 from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
 from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.models import Cafe, CafeQuerySet
+from cupstamp.core.expressions import IsInArray
 from cupstamp.core.text import fold_text
 
 TRIGRAM_LENGTH = 3
@@ -17,10 +19,13 @@ MIN_COMMON_NAME_MATCH_COUNT = 3
 def filter_area_by_name(cafes: CafeQuerySet, area: Circle, name: str) -> CafeQuerySet:
     """Scanning outwards soon fills a page with a common name, but reads the city for a rare one."""
     words = fold_text(name).split()
-    long_words = [word for word in words if len(word) >= TRIGRAM_LENGTH]
-    if long_words and not _is_common_name(area, words):
-        cafes = cafes.filter(*map(_build_trigram_filter, long_words))
-    return _scan_for_words(cafes, words)
+    if _is_common_name(area, words):
+        return _scan_for_words(cafes, words)
+    if all(len(word) >= TRIGRAM_LENGTH for word in words):
+        return filter_world_by_name(cafes, name)
+    # A short word has no trigram. This subquery reads the area's names from the position index.
+    matches = _scan_for_words(Cafe.objects.all(), words).within(*area)
+    return cafes.filter(IsInArray("id", ArraySubquery(matches.values("id"))))
 
 
 def filter_world_by_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:

@@ -24,6 +24,8 @@ def list_cafe_photos(viewer_id: UUID, cafe_id: UUID, cursor: str | None) -> Page
 
 def get_cover_photos(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, dict[str, Any] | None]:
     """Return the fields of each café's first photo in `list_cafe_photos`, by café id."""
+    if not cafe_ids:
+        return {}
     photos = (
         _select_shared_visits(viewer_id)
         .filter(cafe_id=OuterRef("id"), photos__hidden=False)

@@ -6,19 +6,14 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import BooleanField, F, Func, Max, Q, QuerySet
+from django.db.models import F, Max, Q, QuerySet
 
 from cupstamp.cafes.circle import Circle
+from cupstamp.core.expressions import IsInArray
 from cupstamp.social.selectors import get_followee_ids
 from cupstamp.visits.models import Visit
 
 MAX_NAMED_FOLLOWEE_COUNT = 3
-
-
-class IsInArray(Func):
-    template = "%(expressions)s)"
-    arg_joiner = " = ANY("
-    output_field = BooleanField()
 
 
 @dataclass(frozen=True)
@@ -36,6 +31,8 @@ class Recommendation:
 
 def get_recommendations(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Recommendation]:
     """Key by café id, without the cafés that no followee recommends. Recent visitors come first."""
+    if not cafe_ids:
+        return {}
     rows = (
         _select_recommendations(viewer_id, Q(cafe_id__in=cafe_ids))
         .order_by(F("last_visited_on").desc(), "profile_id")

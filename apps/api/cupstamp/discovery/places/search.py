@@ -50,8 +50,10 @@ def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
     matches = filter_world_by_name(cafes, name).values("id")
     prefix_matches = cafes.filter(search_text__startswith=fold_text(name)).values("id")
     candidate_ids = prefix_matches[:MAX_CANDIDATE_COUNT].union(matches[:MAX_CANDIDATE_COUNT])
-    candidates = Cafe.objects.filter(id__in=candidate_ids).select_related("stats")
-    return Page(list(candidates.order_by(Length("name"), "name", "id")[:PAGE_SIZE]), None)
+    sorted_cafes = Cafe.objects.order_by(Length("name"), "name", "id")
+    # The limit comes before the join, which would otherwise read the stats of every candidate.
+    page_ids = sorted_cafes.filter(id__in=candidate_ids).values("id")[:PAGE_SIZE]
+    return Page(list(sorted_cafes.filter(id__in=page_ids).select_related("stats")), None)
 
 
 def _fetch_area_page(

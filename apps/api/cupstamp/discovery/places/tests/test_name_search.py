@@ -45,6 +45,21 @@ def test_rare_and_common_names_are_listed_nearest_first(api_client, names):
     assert get_names(search_places(api_client, q="kaph")) == names
 
 
+def test_short_word_matches_inside_a_nearby_name(api_client):
+    create_cafe_north(200, name="Kaph Coffee")
+    create_cafe_north(100, name="Naples Coffee")
+    create_cafe_north(0, name="Other Coffee")
+
+    assert get_names(search_places(api_client, q="coffee ap")) == ["Naples Coffee", "Kaph Coffee"]
+
+
+def test_short_word_does_not_match_private_or_closed_cafes(api_client):
+    CafeFactory(name="Kaph", private_to=ProfileFactory())
+    CafeFactory(name="Kaph", is_closed=True)
+
+    assert get_names(search_places(api_client, q="ap")) == []
+
+
 def test_matches_in_other_cities_follow_the_nearby_ones(api_client):
     create_cafe_north(900_000, name="Kaph Lapland")
     create_cafe_north(160_000, name="Kaph Tampere")
