@@ -83,21 +83,26 @@ PositionedT = TypeVar("PositionedT", bound=PositionedModel)
 
 class PositionedQuerySet(models.QuerySet[PositionedT]):
     def within(self, lat: float, lng: float, radius_meters: float) -> Self:
-        return self.filter(build_radius_filter(Cube(*to_vector(lat, lng)), radius_meters))
+        return self.filter(build_radius_filter(build_point(to_vector(lat, lng)), radius_meters))
 
     def nearest(self, lat: float, lng: float, radius_meters: float | None = None) -> Self:
         """Order by distance from (lat, lng) and annotate `distance_meters`.
 
         Add no second sort key: PostgreSQL 15 then sorts every row instead of reading the index.
         """
-        chord_length = ChordLength("position", Cube(*to_vector(lat, lng)))
+        chord_length = ChordLength("position", build_point(to_vector(lat, lng)))
         rows = self if radius_meters is None else self.within(lat, lng, radius_meters)
         return rows.order_by(chord_length).annotate(
             distance_meters=ASin(Least(chord_length / 2, 1.0)) * (2 * EARTH_RADIUS_METERS)
         )
 
 
-def build_radius_filter(origin: Cube | models.F, radius_meters: float) -> models.Q:
+def build_point(vector: Vector) -> models.Value:
+    """Return a `cube` literal, which has the form `(x, y, z)`."""
+    return models.Value(str(vector), CubeField())
+
+
+def build_radius_filter(origin: models.Value | models.F, radius_meters: float) -> models.Q:
     """Return a filter on `position`: a bounding box for the index, then the exact radius."""
     max_chord_length = 2 * math.sin(min(math.pi, radius_meters / EARTH_RADIUS_METERS) / 2)
     return models.Q(

@@ -13,10 +13,10 @@ from django.db.models import Q
 from cupstamp.account_data.imports.names import Name, parse_name
 from cupstamp.cafes.geometry import (
     EARTH_RADIUS_METERS,
-    Cube,
     EnlargedCube,
     IsInsideCube,
     Vector,
+    build_point,
     build_radius_filter,
     convert_to_degrees,
     measure_meters,
@@ -83,7 +83,7 @@ class PositionIndex:
     ) -> None:
         radius = radius_meters / EARTH_RADIUS_METERS
         boxes = [
-            Q(IsInsideCube("position", EnlargedCube(Cube(*to_vector(*position)), radius)))
+            Q(IsInsideCube("position", EnlargedCube(build_point(to_vector(*position)), radius)))
             for position in positions
         ]
         candidates = _load_candidates(Cafe.objects.visible_to(profile_id), boxes)
@@ -110,7 +110,7 @@ class NameIndex:
     def __init__(self, profile_id: UUID, cities: Iterable[City]) -> None:
         self._centers = {city.id: to_vector(city.lat, city.lng) for city in cities}
         areas = [
-            Q(city_id=city_id) | build_radius_filter(Cube(*center), SUBURB_RADIUS_METERS)
+            Q(city_id=city_id) | build_radius_filter(build_point(center), SUBURB_RADIUS_METERS)
             for city_id, center in self._centers.items()
         ]
         open_cafes = Cafe.objects.visible_to(profile_id).filter(is_closed=False)
