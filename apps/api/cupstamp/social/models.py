@@ -21,7 +21,14 @@ class Follow(models.Model):
             models.UniqueConstraint(name="follow_unique_pair", fields=["follower", "followee"]),
             models.CheckConstraint(name="follow_not_self", condition=~Q(follower=F("followee"))),
         )
-        indexes = (models.Index(name="follow_followee_id", fields=["followee", "-id"]),)
+        indexes = (
+            # Covers the list and the count of a member's followers.
+            models.Index(
+                name="follow_followee_id",
+                fields=["followee", "-id"],
+                include=["follower", "is_pending"],
+            ),
+        )
 
 
 class Block(models.Model):
