@@ -1,30 +1,20 @@
 from collections import Counter
 from datetime import timedelta
 from heapq import nlargest
+from typing import Any
 from uuid import UUID
 
-from django.db.models import (
-    Case,
-    Count,
-    Exists,
-    OuterRef,
-    Q,
-    QuerySet,
-    Subquery,
-    TextChoices,
-    Value,
-    When,
-)
-from django.db.models.functions import Coalesce, JSONObject
+from django.contrib.postgres.aggregates import BoolOr
+from django.db.models import Case, Count, OuterRef, Q, QuerySet, Subquery, TextChoices, Value, When
+from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from cupstamp.accounts.models import Profile
-from cupstamp.core.expressions import SubqueryCount
 from cupstamp.core.pagination import PAGE_SIZE, Page, paginate_queryset
 from cupstamp.core.text import fold_text
 from cupstamp.social.models import Follow
-from cupstamp.social.selectors import list_followees, list_followers, list_visible_profiles
+from cupstamp.social.selectors import get_followee_ids, get_follower_ids, list_visible_profiles
 from cupstamp.visits.models import Visit
 
 SUGGESTION_VISIT_COUNT = 200
@@ -38,19 +28,20 @@ class FollowState(TextChoices):
     FOLLOWING = "following"
 
 
-def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> Profile:
+def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> dict[str, Any]:
     """Load all that `ProfileDetailSerializer` reads. The counts cover what `viewer_id` may see."""
-    followers = list_followers(viewer_id, profile_id, is_pending=False)
-    follows_of_viewer = Follow.objects.filter(
-        follower_id=profile_id, followee_id=viewer_id, is_pending=False
-    )
-    profiles = _annotate_follow_state(list_visible_profiles(viewer_id), viewer_id).annotate(
-        follows_viewer=Exists(follows_of_viewer),
-        follower_count=SubqueryCount(followers.values("id")),
-        following_count=SubqueryCount(list_followees(viewer_id, profile_id).values("id")),
-        passport=_build_passport_subquery(viewer_id, profile_id),
-    )
-    return get_object_or_404(profiles, id=profile_id)
+    profiles = list_visible_profiles(viewer_id)
+    followers = profiles.filter(id__in=get_follower_ids(profile_id))
+    followees = profiles.filter(id__in=get_followee_ids(profile_id))
+    # The ORM builds these four queries faster than one query with a subquery for each count.
+    return {
+        **get_object_or_404(_annotate_follow_state(profiles, viewer_id).values(), id=profile_id),
+        **followees.aggregate(
+            following_count=Count("id"), follows_viewer=BoolOr(Q(id=viewer_id), default=False)
+        ),
+        "follower_count": followers.count(),
+        "passport": _count_passport(viewer_id, profile_id),
+    }
 
 
 def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Profile]:
@@ -103,13 +94,11 @@ def _annotate_follow_state(profiles: QuerySet[Profile], viewer_id: UUID) -> Quer
     )
 
 
-def _build_passport_subquery(viewer_id: UUID, profile_id: UUID) -> Subquery:
-    counts = JSONObject(
+def _count_passport(viewer_id: UUID, profile_id: UUID) -> dict[str, int]:
+    visits = Visit.objects.visible_to(viewer_id).filter(profile_id=profile_id)
+    return visits.aggregate(
         stamp_count=Count("id"),
         cafe_count=Count("cafe_id", distinct=True),
         city_count=Count("stamp__city_id", distinct=True),
         country_count=Count("stamp__country_code", distinct=True),
     )
-    visits = Visit.objects.visible_to(viewer_id).filter(profile_id=profile_id)
-    # Grouping by a constant makes Django omit GROUP BY, so no visits still give one row of zeros.
-    return Subquery(visits.values(group=Value(1)).annotate(counts=counts).values("counts"))
