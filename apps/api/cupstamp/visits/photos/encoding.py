@@ -58,7 +58,8 @@ def _decode_jpeg(upload: IO[bytes]) -> Image.Image:
         scale = FULL_EDGE / max(source.size)
         source.draft(None, (ceil(source.width * scale), ceil(source.height * scale)))
         source.thumbnail((FULL_EDGE, FULL_EDGE))
-        image = _convert_to_srgb(ImageOps.exif_transpose(source))
+        ImageOps.exif_transpose(source, in_place=True)
+        image = _convert_to_srgb(source)
     # Pillow would write the comment in `info` to the new file.
     image.info.clear()
     return image
@@ -93,10 +94,12 @@ def _encode_thumbnail(image: Image.Image) -> bytes:
 
 
 def _shrink_image(image: Image.Image, max_edge: int) -> Image.Image:
-    shrunk_image = image.copy()
+    scale = max_edge / max(image.size)
+    if scale >= 1:
+        return image
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
     # For shrinking, Hamming is about as sharp as the default, bicubic, and faster.
-    shrunk_image.thumbnail((max_edge, max_edge), Image.Resampling.HAMMING)
-    return shrunk_image
+    return image.resize((width, height), Image.Resampling.HAMMING)
 
 
 def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
