@@ -7,7 +7,7 @@ from uuid import UUID
 from django.contrib.postgres.aggregates import BoolOr
 from django.db.models import Case, Count, OuterRef, Q, QuerySet, Subquery, TextChoices, Value, When
 from django.db.models.functions import Coalesce
-from django.shortcuts import get_object_or_404
+from django.http import Http404
 from django.utils import timezone
 
 from cupstamp.accounts.models import Profile
@@ -31,11 +31,14 @@ class FollowState(TextChoices):
 def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> dict[str, Any]:
     """Load all that `ProfileDetailSerializer` reads. The counts cover what `viewer_id` may see."""
     profiles = list_visible_profiles(viewer_id)
+    row = _annotate_follow_state(profiles, viewer_id).filter(id=profile_id).values().first()
+    if row is None:
+        raise Http404
     followers = profiles.filter(id__in=get_follower_ids(profile_id))
     followees = profiles.filter(id__in=get_followee_ids(profile_id))
-    # The ORM builds these four queries faster than one query with a subquery for each count.
+    # The ORM builds separate queries faster than one query with a subquery for each count.
     return {
-        **get_object_or_404(_annotate_follow_state(profiles, viewer_id).values(), id=profile_id),
+        **row,
         **followees.aggregate(
             following_count=Count("id"), follows_viewer=BoolOr(Q(id=viewer_id), default=False)
         ),
