@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createOnboardedMember, type Member } from '../support/members';
-import { addCafe, logVisit } from '../support/records';
+import { addCafe, followMember, logVisit } from '../support/records';
 import { STACK } from '../support/stack';
 
 /** Santo Domingo de los Colorados: a long name, far from the demo data. */
@@ -17,10 +17,6 @@ const FOREIGN_CAFE_NAMES = [
   'مقهى الفيشاوي القديم',
   '☕️🌿 Mañana',
 ];
-
-function followMember({ api }: Member, followee: Member) {
-  return api.put('/follows/{profile_id}', { path: { profile_id: followee.me.id } });
-}
 
 /** The visit is for followers only, so that it stays out of the demo members' screens. */
 async function logCommentedVisit(author: Member, commenter: Member, cafe: { id: string }) {

@@ -30,7 +30,7 @@ function createClient({ apiUrl }: Stack, accessToken?: string): ApiClient {
   return createApiClient((request) => transport({ ...request, accessToken }));
 }
 
-export async function runManagementCommand(stack: Stack, ...args: string[]): Promise<void> {
+async function runManagementCommand(stack: Stack, ...args: string[]): Promise<void> {
   await promisify(execFile)('.venv/bin/python', ['manage.py', ...args], {
     cwd: API_DIRECTORY,
     env: { ...process.env, ...stack.serverEnvironment },

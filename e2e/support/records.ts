@@ -47,6 +47,10 @@ export function logVisit(
   });
 }
 
+export async function followMember({ api }: Member, followee: Member): Promise<void> {
+  await api.put('/follows/{profile_id}', { path: { profile_id: followee.me.id } });
+}
+
 export function uploadPhoto({ api }: Member, visit: { id: string }): Promise<Photo> {
   const body = new FormData();
   body.append('id', randomUUID());

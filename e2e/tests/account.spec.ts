@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { createUniqueHandle, readLatestCode } from '../support/members';
-import { addCafe, logVisit, uploadPhoto } from '../support/records';
+import { addCafe, followMember, logVisit, uploadPhoto } from '../support/records';
 
 test('a new member signs in with a mailed code and chooses a handle', async ({
   openApp,
@@ -32,7 +32,7 @@ test('acceptance 11: deleting an account signs out and removes its visits and ph
   stack,
 }) => {
   const follower = await createMember();
-  await follower.api.put('/follows/{profile_id}', { path: { profile_id: member.me.id } });
+  await followMember(follower, member);
   const cafe = await addCafe(member);
   const photo = await uploadPhoto(member, await logVisit(member, cafe));
   const fetchPhoto = () =>

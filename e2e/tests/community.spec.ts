@@ -1,10 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import type { Member } from '../support/members';
-import { addCafe, logVisit, uploadPhoto } from '../support/records';
-
-async function followMember(follower: Member, followee: Member): Promise<void> {
-  await follower.api.put('/follows/{profile_id}', { path: { profile_id: followee.me.id } });
-}
+import { addCafe, followMember, logVisit, uploadPhoto } from '../support/records';
 
 test('acceptance 6: a private visit is absent from a follower’s feed', async ({
   member,

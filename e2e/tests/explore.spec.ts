@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { addCafe, listNearbyCafes, logVisit } from '../support/records';
+import { addCafe, followMember, listNearbyCafes, logVisit } from '../support/records';
 import { answerRequiredQuestions, saveNewVisit } from '../support/visitSteps';
 
 const PORTO = { lat: 41.1496, lng: -8.611 };
@@ -50,7 +50,7 @@ test('"People I follow" keeps the cafés that a followee would go back to', asyn
   openApp,
 }) => {
   const followee = await createMember({ displayName: 'Noa Berg' });
-  await member.api.put('/follows/{profile_id}', { path: { profile_id: followee.me.id } });
+  await followMember(member, followee);
   const likedCafe = await addCafe(followee, PORTO);
   const dislikedCafe = await addCafe(followee, PORTO);
   await logVisit(followee, likedCafe, { wouldGoBack: true });

@@ -4,7 +4,6 @@ import type { Schemas } from './types';
 export type CafeDetail = Schemas['CafeDetail'];
 export type CafePhoto = Schemas['CafePhoto'];
 export type CafeStats = Schemas['CafeStats'];
-export type CafeVisit = Schemas['Visit'];
 export type Recommendation = Schemas['Recommendation'];
 
 export function useCafeDetail(cafeId: string, enabled: boolean) {

@@ -1,6 +1,7 @@
 import { useApiQuery, usePagedQuery, type QueryOptions } from './queries';
 import type { Schemas } from './types';
 
+export type Interactions = Schemas['Interactions'];
 export type VisitComment = Schemas['Comment'];
 
 export function useInteractions(visitId: string, options?: QueryOptions) {

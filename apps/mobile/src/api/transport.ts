@@ -8,7 +8,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-export interface HttpRequest {
+interface HttpRequest {
   method: HttpMethod;
   url: string;
   query?: object;

@@ -23,7 +23,7 @@ export const ME_KEY = 'me';
 type CodeRequest = RequestBody<'post', '/auth/email/request'>;
 type CodeVerification = RequestBody<'post', '/auth/email/verify'>;
 
-export type SessionState =
+type SessionState =
   { me: Me; account: Account; isExpired: false } | { me: null; account: null; isExpired: boolean };
 
 export interface Session {

@@ -1,8 +1,9 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 
-import { useCafeDetail, type CafeVisit } from '@/api/cafes';
+import { useCafeDetail } from '@/api/cafes';
 import { matchPaths, queryKeys } from '@/api/queryKeys';
 import type { Page } from '@/api/types';
+import type { Visit } from '@/api/visits';
 import { useOwnData } from '@/offline/hooks';
 import { useExploreStore } from '@/stores/exploreStore';
 
@@ -30,12 +31,12 @@ export function useKnownCafes(): KnownCafe[] {
 
 function findCafeOfCachedVisit(queryClient: QueryClient, cafeId: string): KnownCafe | undefined {
   const listedVisits = queryClient
-    .getQueriesData<{ pages: Page<CafeVisit>[] }>(
+    .getQueriesData<{ pages: Page<Visit>[] }>(
       matchPaths(['/feeds', '/profiles/{profile_id}/visits']),
     )
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.results) ?? []);
   const openedVisits = queryClient
-    .getQueriesData<CafeVisit>({ queryKey: queryKeys.path('/visits/{visit_id}') })
+    .getQueriesData<Visit>({ queryKey: queryKeys.path('/visits/{visit_id}') })
     .flatMap(([, visit]) => visit ?? []);
 
   const cafe = [...openedVisits, ...listedVisits].find((visit) => visit.cafeId === cafeId)?.cafe;

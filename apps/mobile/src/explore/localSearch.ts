@@ -4,7 +4,7 @@ import type { KnownCafe } from '@/cafes/knownCafes';
 import type { NewCafe } from '@/cafes/newCafe';
 import type { Coordinates } from '@/device';
 import { getOpenStatus } from '@/hours/openStatus';
-import { foldText } from '@/lib/text';
+import { createWordMatcher } from '@/lib/text';
 import { filterByDistance, sortByDistance } from '@/map/regions';
 
 // The server applies the same limits to similar cafés.
@@ -22,13 +22,14 @@ export function findCafesNear(
 }
 
 export function findCafesByName(cafes: readonly KnownCafe[], query: string): KnownCafe[] {
-  return cafes.filter((cafe) => containsWords(cafe.name, query));
+  const matchesQuery = createWordMatcher(query);
+  return cafes.filter(({ name }) => matchesQuery(name));
 }
 
 /** Returns the cafés that `newCafe` may duplicate: those with a similar name, then its neighbours. */
 export function findSimilarCafes(cafes: readonly KnownCafe[], newCafe: NewCafe): KnownCafe[] {
-  const nameMatches = findCafesNear(cafes, newCafe, SIMILAR_NAME_RADIUS_METERS).filter(
-    ({ name }) => containsWords(name, newCafe.name) || containsWords(newCafe.name, name),
+  const nameMatches = findCafesNear(cafes, newCafe, SIMILAR_NAME_RADIUS_METERS).filter(({ name }) =>
+    areNamesSimilar(name, newCafe.name),
   );
   const positionMatches = findCafesNear(cafes, newCafe, SAME_BUILDING_RADIUS_METERS);
   return [...new Set([...nameMatches, ...positionMatches])].slice(0, MAX_SIMILAR_CAFE_COUNT);
@@ -44,9 +45,8 @@ export function applyFilters(
     .filter((cafe) => !openNow || getOpenStatus(cafe, now).kind === 'open');
 }
 
-function containsWords(text: string, query: string): boolean {
-  const foldedText = foldText(text);
-  return foldText(query)
-    .split(' ')
-    .every((word) => foldedText.includes(word));
+function areNamesSimilar(name: string, otherName: string): boolean {
+  const matchesName = createWordMatcher(name);
+  const matchesOtherName = createWordMatcher(otherName);
+  return matchesName(otherName) || matchesOtherName(name);
 }

@@ -31,6 +31,15 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** Returns a predicate for texts that contain every word of `query`, both folded. */
+export function createWordMatcher(query: string): (text: string) => boolean {
+  const words = foldText(query).split(' ');
+  return (text) => {
+    const foldedText = foldText(text);
+    return words.every((word) => foldedText.includes(word));
+  };
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,7 +1,7 @@
 import type { SaveState } from '@/api/types';
 import { groupBy } from '@/lib/groupBy';
 import { sortBy } from '@/lib/sortBy';
-import { foldText } from '@/lib/text';
+import { createWordMatcher } from '@/lib/text';
 import type { LocalCafe, LocalVisit, OwnData } from '@/offline/types';
 
 /** A saved café with everything that the Map tab shows of it. */
@@ -40,14 +40,12 @@ export function countEntriesByState(entries: readonly MapEntry[]): Record<SaveSt
 
 /** Keeps the entries whose name, address, city, country and note contain every word of `query`. */
 export function searchEntries(entries: readonly MapEntry[], query: string): readonly MapEntry[] {
-  const foldedQuery = foldText(query);
-  if (!foldedQuery) return entries;
+  if (!query) return entries;
 
-  const words = foldedQuery.split(' ');
-  return entries.filter(({ name, address, city, countryName, note }) => {
-    const text = foldText([name, address, city, countryName, note].join(' '));
-    return words.every((word) => text.includes(word));
-  });
+  const matchesQuery = createWordMatcher(query);
+  return entries.filter(({ name, address, city, countryName, note }) =>
+    matchesQuery([name, address, city, countryName, note].join(' ')),
+  );
 }
 
 export function groupEntriesByCity(entries: readonly MapEntry[]): CityGroup[] {

@@ -16,7 +16,7 @@ export interface PendingRelations {
   blockedProfiles: ProfileSummary[];
 }
 
-export interface PendingComment {
+interface PendingComment {
   id: string;
   text: string;
   createdAt: string;

@@ -1,14 +1,13 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { ApiPath } from '@/api/client';
+import type { FeedVisit } from '@/api/feeds';
 import { invalidatePaths, matchPaths } from '@/api/queryKeys';
 import { isPagedData } from '@/api/queryPersistence';
-import type { Page, Schemas } from '@/api/types';
+import type { Page } from '@/api/types';
 
 import type { SyncObserver } from './syncContext';
 import type { Mutation } from './types';
-
-type FeedVisit = Schemas['FeedVisit'];
 
 export type LikeState = Pick<FeedVisit, 'isLiked' | 'likeCount'>;
 

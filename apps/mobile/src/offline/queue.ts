@@ -8,7 +8,7 @@ export function getVisitId(mutation: Mutation): string | null {
   return 'visitId' in mutation ? mutation.visitId : null;
 }
 
-export function getCafeId(mutation: Mutation): string | null {
+function getCafeId(mutation: Mutation): string | null {
   if ('cafe' in mutation) return mutation.cafe.id;
   return 'cafeId' in mutation ? mutation.cafeId : null;
 }

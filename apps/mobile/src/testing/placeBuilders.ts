@@ -1,5 +1,6 @@
-import type { CafeDetail, CafePhoto, CafeVisit } from '@/api/cafes';
+import type { CafeDetail, CafePhoto } from '@/api/cafes';
 import type { City, Place } from '@/api/places';
+import type { Visit } from '@/api/visits';
 
 import { buildCafe, buildPhoto, buildProfile, buildVisit, createBuilder } from './builders';
 
@@ -29,7 +30,7 @@ export const buildCity = createBuilder<City>({
   hoursText: null,
 });
 
-export const buildCafeVisit = createBuilder<CafeVisit>({
+export const buildCafeVisit = createBuilder<Visit>({
   ...buildVisit({ id: 'visit-jonas' }),
   cafe: buildCafe(),
   profile: buildProfile(),

@@ -2,7 +2,7 @@ import type { Visibility } from '@/api/types';
 import { countCharacters } from '@/lib/text';
 import type { LocalVisit, VisitFields } from '@/offline/types';
 
-export const MAX_DRINK_LENGTH = 40;
+const MAX_DRINK_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_PHOTO_COUNT = 4;
 

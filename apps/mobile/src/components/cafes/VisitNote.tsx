@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { CafeVisit } from '@/api/cafes';
+import type { Visit } from '@/api/visits';
 import {
   Avatar,
   GoBackTag,
@@ -20,7 +20,7 @@ import { createStyles } from '@/theme';
 const AVATAR_SIZE = 36;
 
 /** Another member's visit on a café's page. */
-export function VisitNote({ visit }: { visit: CafeVisit }) {
+export function VisitNote({ visit }: { visit: Visit }) {
   const styles = useStyles();
   const today = useToday();
   const { id, profile, drink, visitedOn, note } = visit;

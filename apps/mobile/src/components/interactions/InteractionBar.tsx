@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Schemas } from '@/api/types';
+import type { Interactions } from '@/api/interactions';
 import { useDevice } from '@/device';
 import { formatCount } from '@/lib/plural';
 import { useEnqueue } from '@/offline/hooks';
@@ -10,7 +10,7 @@ import { CountButton } from './CountButton';
 
 interface InteractionBarProps {
   visitId: string;
-  interactions: Schemas['Interactions'];
+  interactions: Interactions;
   onPressComments: () => void;
 }
 

@@ -50,16 +50,7 @@ export function BackHeader({ title, actions }: { title?: string; actions?: React
     <View style={styles.header}>
       <BackButton />
       <View style={[styles.titles, styles.titlesAfterButton]}>
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          >
-            {title}
-          </Text>
-        )}
+        {title !== undefined && <HeaderTitle title={title} />}
       </View>
       {actions}
     </View>
@@ -77,17 +68,18 @@ export function CloseHeader({ title, overline }: { title: string; overline?: str
             {overline}
           </Text>
         )}
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        >
-          {title}
-        </Text>
+        <HeaderTitle title={title} />
       </View>
       <IconButton icon="close" label="Close" onPress={navigateBack} />
     </View>
+  );
+}
+
+function HeaderTitle({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+      {title}
+    </Text>
   );
 }
 
