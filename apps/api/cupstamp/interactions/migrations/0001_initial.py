@@ -14,28 +14,6 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.CreateModel(
-            name="CommentTombstone",
-            fields=[
-                ("comment_id", models.UUIDField(primary_key=True, serialize=False)),
-                (
-                    "profile",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE,
-                        related_name="comment_tombstones",
-                        to="accounts.profile",
-                    ),
-                ),
-                (
-                    "visit",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE,
-                        related_name="comment_tombstones",
-                        to="visits.visit",
-                    ),
-                ),
-            ],
-        ),
-        migrations.CreateModel(
             name="Comment",
             fields=[
                 ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
@@ -63,6 +41,34 @@ class Migration(migrations.Migration):
             options={
                 "indexes": [
                     models.Index(fields=["visit", "created_at"], name="comment_visit_created_at")
+                ],
+            },
+        ),
+        migrations.CreateModel(
+            name="CommentTombstone",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("comment_id", models.UUIDField()),
+                (
+                    "profile",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="comment_tombstones",
+                        to="accounts.profile",
+                    ),
+                ),
+            ],
+            options={
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("profile", "comment_id"), name="comment_tombstone_unique_comment"
+                    )
                 ],
             },
         ),

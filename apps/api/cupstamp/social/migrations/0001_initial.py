@@ -151,7 +151,11 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="follow",
-            index=models.Index(fields=["followee", "-id"], name="follow_followee_id"),
+            index=models.Index(
+                fields=["followee", "-id"],
+                include=("follower", "is_pending"),
+                name="follow_followee_id",
+            ),
         ),
         migrations.AddConstraint(
             model_name="follow",

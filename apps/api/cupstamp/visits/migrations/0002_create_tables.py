@@ -270,7 +270,9 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="visit",
             index=models.Index(
-                fields=["profile", "cafe_lat", "cafe_lng"], name="visit_profile_position"
+                fields=["profile", "cafe_lat", "cafe_lng"],
+                include=("cafe", "visited_on", "would_go_back", "hidden", "visibility"),
+                name="visit_profile_position",
             ),
         ),
         migrations.AddIndex(
