@@ -4,7 +4,7 @@ import { getBackoffDelay } from './backoff';
 
 const BACKOFF_RESET_MS = 60_000;
 
-/** The latest evidence wins, whether it is a network event or the outcome of a request. */
+/** Set by the latest network event or request outcome. */
 export type Connectivity = StoreApi<{ isOnline: boolean }>;
 
 export function createConnectivity(): Connectivity {

@@ -10,7 +10,7 @@ import type { KeyValueStorage } from '@/device';
 
 export const MAX_CACHE_AGE_MS = 2 * millisecondsInWeek;
 const MAX_CACHE_LENGTH = 1_000_000;
-const MAX_CACHED_PAGES = 3;
+const MAX_CACHED_PAGE_COUNT = 3;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -22,8 +22,8 @@ export function isPagedData(data: unknown): data is InfiniteData<unknown> {
 function trimQuery(query: PersistedQuery): PersistedQuery {
   const data = isPagedData(query.state.data)
     ? {
-        pages: query.state.data.pages.slice(0, MAX_CACHED_PAGES),
-        pageParams: query.state.data.pageParams.slice(0, MAX_CACHED_PAGES),
+        pages: query.state.data.pages.slice(0, MAX_CACHED_PAGE_COUNT),
+        pageParams: query.state.data.pageParams.slice(0, MAX_CACHED_PAGE_COUNT),
       }
     : query.state.data;
   return {

@@ -3,6 +3,6 @@ import type { Schemas } from './types';
 
 export type Visit = Schemas['Visit'];
 
-export function useVisitQuery(visitId: string) {
+export function useVisit(visitId: string) {
   return useApiQuery('/visits/{visit_id}', { path: { visit_id: visitId } });
 }

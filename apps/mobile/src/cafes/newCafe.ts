@@ -22,7 +22,10 @@ export function validateCafeName(name: string): string | null {
 }
 
 /** A searched area starts zoomed out, so that its centre is not accepted as the café's position. */
-export function getStartRegion(position: Coordinates | null, area: Coordinates | null): MapRegion {
+export function getPinStartRegion(
+  position: Coordinates | null,
+  area: Coordinates | null,
+): MapRegion {
   if (area) return getRegionAround(area, CITY_SPAN_METERS);
   return position ? getRegionAround(position, STREET_SPAN_METERS) : WORLD_REGION;
 }

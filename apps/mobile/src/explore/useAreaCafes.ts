@@ -12,11 +12,11 @@ import { SEARCH_RADIUS_METERS, type SearchArea } from './searchArea';
 export function useAreaCafes(area: SearchArea, filters: PlaceFilters, now: Date) {
   const query = usePlaces(area, filters);
   const knownCafes = useKnownCafes();
-  const rememberPlaces = useExploreStore((state) => state.rememberPlaces);
+  const storePlaces = useExploreStore((state) => state.storePlaces);
 
   useEffect(() => {
-    if (query.data) rememberPlaces(query.data);
-  }, [query.data, rememberPlaces]);
+    if (query.data) storePlaces(query.data);
+  }, [query.data, storePlaces]);
 
   const cafes: KnownCafe[] =
     query.data ?? applyFilters(findCafesNear(knownCafes, area, SEARCH_RADIUS_METERS), filters, now);

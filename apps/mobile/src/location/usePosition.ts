@@ -31,7 +31,7 @@ function reducePosition(current: PositionState, next: PositionState): PositionSt
   return isUnchanged ? current : next;
 }
 
-/** Reads the position, without a prompt, whenever the screen or the app returns to the front. */
+/** Reads the position, without a prompt, on screen focus and on return to the foreground. */
 export function usePosition(): PositionResult {
   const { location, confirm, openSettings } = useDevice();
   const isFocused = useIsFocused();

@@ -5,7 +5,7 @@ import { sendMutation } from './sendMutation';
 import type { SyncContext } from './syncContext';
 import type { Queue, QueueEntry } from './types';
 
-const MAX_SERVER_ERRORS = 5;
+const MAX_SERVER_ERROR_COUNT = 5;
 const NOT_FOUND_MESSAGE = 'The café, visit or member is no longer available.';
 
 /** These say nothing about the entry itself, so it is retried without limit. */
@@ -21,14 +21,14 @@ function recordFailure(queue: Queue, entry: QueueEntry, error: RequestError): Qu
   if (error.status === 410) return discardEntry(queue, entry.id);
 
   const serverErrorCount = entry.serverErrorCount + 1;
-  if (error.status >= 500 && serverErrorCount < MAX_SERVER_ERRORS) {
+  if (error.status >= 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
     return updateEntry(queue, entry.id, { serverErrorCount });
   }
   const message = error.status === 404 ? NOT_FOUND_MESSAGE : error.message;
   return rejectEntry(queue, entry.id, { code: error.code, message });
 }
 
-/** Records the server's answer in the queue. Returns the error if the entry needs another try. */
+/** Records the server's response in the queue. Returns the error if the entry needs another try. */
 async function pushEntry(context: SyncContext, entry: QueueEntry): Promise<RequestError | null> {
   const { api, localData, photoFiles, observer } = context;
   if (!entry.wasSent) {
@@ -66,8 +66,8 @@ export async function pushWrites(context: SyncContext): Promise<void> {
   }
 }
 
-/** Tries each photo once, calling `onAnswer` per answer. Rejects if any needs another try. */
-export async function pushPhotos(context: SyncContext, onAnswer: () => void): Promise<void> {
+/** Tries each photo once, calling `onResponse` per response. Rejects if any needs another try. */
+export async function pushPhotos(context: SyncContext, onResponse: () => void): Promise<void> {
   const errorsByEntryId = new Map<number, RequestError>();
   for (;;) {
     const entry = findNextEntry(
@@ -77,7 +77,7 @@ export async function pushPhotos(context: SyncContext, onAnswer: () => void): Pr
     if (!entry) break;
     const error = await pushEntry(context, entry);
     if (error) errorsByEntryId.set(entry.id, error);
-    else onAnswer();
+    else onResponse();
   }
   const [firstError] = errorsByEntryId.values();
   if (firstError) throw firstError;

@@ -44,7 +44,7 @@ export function applyLike({ isLiked, likeCount }: LikeState, nextIsLiked: boolea
 }
 
 export function createQueryUpdater(queryClient: QueryClient): SyncObserver {
-  // Feed rows are patched in place, because a refetch would move them under the member's finger.
+  // Feed rows are patched in place, because a refetch would shift the list during a press.
   function patchFeedVisit(visitId: string, getChanges: (visit: FeedVisit) => Partial<FeedVisit>) {
     const patchPage = (page: Page<FeedVisit>) => ({
       ...page,

@@ -9,7 +9,7 @@ import {
   type SnapshotPatch,
 } from './snapshot';
 
-const MAX_JOURNAL_ROWS = 300;
+const MAX_JOURNAL_ROW_COUNT = 300;
 
 interface Journal {
   /** Identifies the base, so that a journal left over from an interrupted write is ignored. */
@@ -63,7 +63,7 @@ export function createSnapshotStorage(storage: KeyValueStorage): SnapshotStorage
   function append(snapshot: Snapshot, patch: SnapshotPatch): Snapshot {
     const nextSnapshot = applyPatches(snapshot, [patch]);
     const nextJournal = { ...journal, patches: [...journal.patches, patch] };
-    if (countRows(nextJournal.patches) > MAX_JOURNAL_ROWS) {
+    if (countRows(nextJournal.patches) > MAX_JOURNAL_ROW_COUNT) {
       replace(nextSnapshot);
     } else {
       storedJournal.write(nextJournal);

@@ -37,10 +37,10 @@ export type LocalCafe = Omit<CafeWithHours, ServerDerivedField> & {
   [Field in ServerDerivedField]: CafeWithHours[Field] | null;
 };
 
-type NewCafe = Pick<LocalCafe, 'id' | 'name' | 'lat' | 'lng'>;
+type AddedCafe = Pick<LocalCafe, 'id' | 'name' | 'lat' | 'lng'>;
 
-/** Travels with a mutation, so that the café shows before the server has confirmed the write. */
-export type QueuedCafe = NewCafe & Partial<LocalCafe>;
+/** Stored with a mutation, so that the café shows before the server has confirmed the write. */
+export type QueuedCafe = AddedCafe & Partial<LocalCafe>;
 
 export interface OwnData {
   visits: ReadonlyMap<string, LocalVisit>;
@@ -55,7 +55,7 @@ export interface OwnData {
 }
 
 export type Mutation =
-  | { type: 'addCafe'; cafe: NewCafe }
+  | { type: 'addCafe'; cafe: AddedCafe }
   | { type: 'saveCafe'; cafe: QueuedCafe; state: SaveState }
   | { type: 'setCafeNote'; cafeId: string; note: string | null }
   | { type: 'unsaveCafe'; cafeId: string }

@@ -10,13 +10,13 @@ interface ExploreState {
   /** Most recently seen first. */
   recentCafes: RecentCafe[];
   setLastCity: (city: SearchArea) => void;
-  rememberPlaces: (places: readonly Place[]) => void;
+  storePlaces: (places: readonly Place[]) => void;
 }
 
 export const useExploreStore = createAccountStore<ExploreState>('explore', (set) => ({
   lastCity: null,
   recentCafes: [],
   setLastCity: (lastCity) => set({ lastCity }),
-  rememberPlaces: (places) =>
+  storePlaces: (places) =>
     set(({ recentCafes }) => ({ recentCafes: addRecentCafes(recentCafes, places) })),
 }));

@@ -82,7 +82,7 @@ export function createFakeHttp(responses: FakeResponses = {}): FakeHttp {
   const requests: FakeRequest[] = [];
   let isOnline = true;
 
-  async function answerRequest(request: FakeRequest): Promise<FakeResponse> {
+  async function handleRequest(request: FakeRequest): Promise<FakeResponse> {
     requests.push(request);
     for (const [route, answer] of routes) {
       const match = matchRoute(route, request);
@@ -97,7 +97,7 @@ export function createFakeHttp(responses: FakeResponses = {}): FakeHttp {
   return {
     async adapter(config) {
       const { status, body } = isOnline
-        ? await answerRequest(parseRequest(config))
+        ? await handleRequest(parseRequest(config))
         : NETWORK_FAILURE;
       if (status === 0) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       const data = typeof body === 'string' ? body : JSON.stringify(body);

@@ -1,4 +1,4 @@
-/** Records the sockets that the app opens, and lets a test play the server's side. */
+/** Records the sockets that the app opens, and lets a test emit their server events. */
 export class FakeSocket {
   static instances: FakeSocket[] = [];
 

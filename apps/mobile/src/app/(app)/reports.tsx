@@ -10,7 +10,7 @@ import {
   SkeletonBlock,
   Toolbar,
 } from '@/components/ui';
-import { useNow } from '@/hours/useNow';
+import { useNow } from '@/lib/useNow';
 import { useTheme } from '@/theme';
 
 export default function ReportsScreen() {

@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { SharePicture } from '@/components/passport/SharePicture';
+import { ShareImage } from '@/components/passport/ShareImage';
 import { Button, CloseHeader, ScrollScreen, showToast } from '@/components/ui';
 import { useDevice } from '@/device';
 import { useStamps } from '@/passport/useStamps';
@@ -11,17 +11,17 @@ import { useStamps } from '@/passport/useStamps';
 export default function ShareScreen() {
   const { visitId } = useLocalSearchParams<{ visitId?: string }>();
   const { shareView } = useDevice();
-  const pictureRef = useRef<View>(null);
+  const imageRef = useRef<View>(null);
   const stamps = useStamps();
   const stamp = stamps.find(({ visit }) => visit.id === visitId);
   const subject = stamp ? 'stamp' : 'passport';
   const sharing = useMutation({
-    mutationFn: (picture: View) => shareView(picture, `cupstamp-${subject}`),
+    mutationFn: (view: View) => shareView(view, `cupstamp-${subject}`),
     onError: () => showToast('The picture couldn’t be shared. Try again.'),
   });
 
-  function sharePicture() {
-    if (pictureRef.current) sharing.mutate(pictureRef.current);
+  function shareImage() {
+    if (imageRef.current) sharing.mutate(imageRef.current);
   }
 
   if (stamps.length === 0) return <Redirect href="/passport" />;
@@ -34,11 +34,11 @@ export default function ShareScreen() {
           label="Share picture"
           icon="share-variant-outline"
           isLoading={sharing.isPending}
-          onPress={sharePicture}
+          onPress={shareImage}
         />
       }
     >
-      <SharePicture ref={pictureRef} stamps={stamps} stamp={stamp} />
+      <ShareImage ref={imageRef} stamps={stamps} stamp={stamp} />
     </ScrollScreen>
   );
 }

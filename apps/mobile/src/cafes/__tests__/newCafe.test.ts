@@ -1,4 +1,4 @@
-import { getPinPosition, getStartRegion, parseCoordinates, validateCafeName } from '../newCafe';
+import { getPinPosition, getPinStartRegion, parseCoordinates, validateCafeName } from '../newCafe';
 
 const HELSINKI = { lat: 60.1695, lng: 24.9354 };
 const BERLIN = { lat: 52.52, lng: 13.41 };
@@ -33,12 +33,12 @@ describe('validateCafeName', () => {
   });
 });
 
-describe('getStartRegion', () => {
+describe('getPinStartRegion', () => {
   it("starts with the pin at the member's position", () => {
-    expect(getPinPosition(getStartRegion(HELSINKI, null))).toEqual(HELSINKI);
+    expect(getPinPosition(getPinStartRegion(HELSINKI, null))).toEqual(HELSINKI);
   });
 
   it('does not take the centre of a searched city for the pin', () => {
-    expect(getPinPosition(getStartRegion(HELSINKI, BERLIN))).toBeNull();
+    expect(getPinPosition(getPinStartRegion(HELSINKI, BERLIN))).toBeNull();
   });
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useActivity, useMarkActivityRead } from '@/api/activity';
 import { EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
-import { useNow } from '@/hours/useNow';
+import { useNow } from '@/lib/useNow';
 import { useSyncStatus } from '@/offline/hooks';
 import { usePendingRelations } from '@/offline/overlays';
 

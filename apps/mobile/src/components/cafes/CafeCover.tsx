@@ -29,7 +29,7 @@ interface CafeCoverProps {
   photosQuery: PagedQuery<CafePhoto>;
 }
 
-/** The photo strip, or for a café without photos, its stamp on a tinted ground. */
+/** The photo strip, or for a café without photos, its stamp on a tinted background. */
 export function CafeCover({ cafe, lastVisit, photos, photosQuery }: CafeCoverProps) {
   const height = COVER_HEIGHT + useSafeAreaInsets().top;
   const color = useStampColor(cafe.id);

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import type { CafeHours } from '@/hours/cafeTime';
 import { getOpenStatus } from '@/hours/openStatus';
-import { useNow } from '@/hours/useNow';
 import { getWeekSchedule, type DaySchedule } from '@/hours/weekSchedule';
+import { useNow } from '@/lib/useNow';
 import { createStyles } from '@/theme';
 
 import { OpenStatusText } from './OpenStatusText';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   formatCoordinates,
   getPinPosition,
-  getStartRegion,
+  getPinStartRegion,
   parseCoordinates,
 } from '@/cafes/newCafe';
 import { CafeMap } from '@/components/map/CafeMap';
@@ -44,7 +44,7 @@ export function MapPinField({ startRegion, positionResult, isInvalid, onChange }
           <MyPositionButton
             positionResult={positionResult}
             onPosition={(position) =>
-              mapRef.current?.animateToRegion(getStartRegion(position, null))
+              mapRef.current?.animateToRegion(getPinStartRegion(position, null))
             }
           />
         </View>

@@ -12,7 +12,7 @@ import { navigateBack } from '@/lib/navigation';
 import { countCharacters } from '@/lib/text';
 import { useEnqueue } from '@/offline/hooks';
 
-const MAX_NOTE_LENGTH = 500;
+const MAX_CAFE_NOTE_LENGTH = 500;
 
 interface PrivateNoteFormProps {
   cafeName: string;
@@ -24,7 +24,7 @@ export function PrivateNoteForm({ cafeName, savedCafe }: PrivateNoteFormProps) {
   const [initialText] = useState(savedCafe.note ?? '');
   const [text, setText] = useState(initialText);
   const hasEdits = text.trim() !== initialText;
-  const isTooLong = countCharacters(text) > MAX_NOTE_LENGTH;
+  const isTooLong = countCharacters(text) > MAX_CAFE_NOTE_LENGTH;
   const { skipConfirmation } = useDiscardConfirmation(hasEdits);
 
   function saveNote() {
@@ -45,8 +45,8 @@ export function PrivateNoteForm({ cafeName, savedCafe }: PrivateNoteFormProps) {
         isLabelHidden
         placeholder="Ask for the back room…"
         hint="Only you see this. It shows on your map, and you can search for it there."
-        error={isTooLong ? `Use at most ${MAX_NOTE_LENGTH} characters.` : null}
-        characterLimit={MAX_NOTE_LENGTH}
+        error={isTooLong ? `Use at most ${MAX_CAFE_NOTE_LENGTH} characters.` : null}
+        characterLimit={MAX_CAFE_NOTE_LENGTH}
         multiline
         autoFocus
         autoCapitalize="sentences"

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { EmptyState, List, RowsSkeleton, SectionLabel } from '@/components/ui';
-import { useNow } from '@/hours/useNow';
+import { useNow } from '@/lib/useNow';
 import { useExploreStore } from '@/stores/exploreStore';
 import { createStyles } from '@/theme';
 

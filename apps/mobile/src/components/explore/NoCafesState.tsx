@@ -7,7 +7,7 @@ import type { SearchArea } from '@/explore/searchArea';
 import { createStyles } from '@/theme';
 
 import { CityRow } from './CityRow';
-import { openAddCafe } from './openAddCafe';
+import { openNewCafeForm } from './openNewCafeForm';
 
 export interface AreaResultsProps {
   area: SearchArea;
@@ -48,7 +48,7 @@ export function NoCafesState({ area, filters, onChooseArea, onClearFilters }: Ar
       icon="coffee-outline"
       title="No cafés here yet"
       message="Know one? Put it on the map."
-      action={{ label: 'Add a café', onPress: () => openAddCafe(area) }}
+      action={{ label: 'Add a café', onPress: () => openNewCafeForm(area) }}
     >
       <NearestCities area={area} onChooseArea={onChooseArea} />
     </EmptyState>

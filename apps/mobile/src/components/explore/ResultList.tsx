@@ -5,12 +5,12 @@ import { useAutoPaging } from '@/api/useAutoPaging';
 import type { KnownCafe } from '@/cafes/knownCafes';
 import { PagedList, RowsSkeleton, SectionLabel } from '@/components/ui';
 import { useAreaCafes } from '@/explore/useAreaCafes';
-import { useNow } from '@/hours/useNow';
+import { useNow } from '@/lib/useNow';
 import { createStyles } from '@/theme';
 
 import { CafeRow } from './CafeRow';
 import { NoCafesState, type AreaResultsProps } from './NoCafesState';
-import { openAddCafe } from './openAddCafe';
+import { openNewCafeForm } from './openNewCafeForm';
 import { ResultsFooter } from './ResultsFooter';
 import { SearchErrorBanner } from './SearchErrorBanner';
 
@@ -41,7 +41,7 @@ export function ResultList(props: AreaResultsProps) {
           </View>
         )
       }
-      footer={cafes.length > 0 && <ResultsFooter onAddCafe={() => openAddCafe(area)} />}
+      footer={cafes.length > 0 && <ResultsFooter onAddCafe={() => openNewCafeForm(area)} />}
       skeleton={skeleton}
       empty={query.hasNextPage ? skeleton : <NoCafesState {...props} />}
       errorTitle="The cafés didn’t load"

@@ -9,7 +9,7 @@ import type { Coordinates } from '@/device';
 import { getVisibleRadiusMeters, hasMovedFrom, type SearchArea } from '@/explore/searchArea';
 import { useAreaCafes } from '@/explore/useAreaCafes';
 import { useAreaCamera } from '@/explore/useAreaCamera';
-import { useNow } from '@/hours/useNow';
+import { useNow } from '@/lib/useNow';
 import { getDistanceMeters } from '@/map/regions';
 import { useOwnData } from '@/offline/hooks';
 import { createStyles } from '@/theme';

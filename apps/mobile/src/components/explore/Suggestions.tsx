@@ -8,15 +8,15 @@ import { useKnownCafes } from '@/cafes/useCafe';
 import { Banner, EmptyState, RowsSkeleton, SectionLabel } from '@/components/ui';
 import { findCafesByName } from '@/explore/localSearch';
 import { SEARCH_RADIUS_METERS, type SearchArea } from '@/explore/searchArea';
-import { useNow } from '@/hours/useNow';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { useNow } from '@/lib/useNow';
 import { getDistanceMeters } from '@/map/regions';
 import { useExploreStore } from '@/stores/exploreStore';
 import { createStyles } from '@/theme';
 
 import { CafeRow } from './CafeRow';
 import { CityRow } from './CityRow';
-import { openAddCafe } from './openAddCafe';
+import { openNewCafeForm } from './openNewCafeForm';
 import { ResultsFooter } from './ResultsFooter';
 
 const MAX_CITY_COUNT_ABOVE_CAFES = 3;
@@ -33,7 +33,7 @@ export function Suggestions({ text, area, onChooseArea }: SuggestionsProps) {
   const styles = useStyles();
   const now = useNow();
   const knownCafes = useKnownCafes();
-  const rememberPlaces = useExploreStore((state) => state.rememberPlaces);
+  const storePlaces = useExploreStore((state) => state.storePlaces);
   const debouncedText = useDebouncedValue(text);
   const cityQuery = useCitiesByName(debouncedText);
   const cafeQuery = usePlacesByName(debouncedText, area);
@@ -45,7 +45,7 @@ export function Suggestions({ text, area, onChooseArea }: SuggestionsProps) {
   const cities = cafes.length > 0 ? allCities.slice(0, MAX_CITY_COUNT_ABOVE_CAFES) : allCities;
   const error = cityQuery.error ?? cafeQuery.error;
   const isSearching = text !== debouncedText || cityQuery.isFetching || cafeQuery.isFetching;
-  const addCafe = () => openAddCafe(area, text);
+  const addCafe = () => openNewCafeForm(area, text);
 
   function renderEnd() {
     if (error || cities.length + cafes.length > 0) return <ResultsFooter onAddCafe={addCafe} />;
@@ -94,7 +94,7 @@ export function Suggestions({ text, area, onChooseArea }: SuggestionsProps) {
               origin={area}
               now={now}
               locationText={getLocationText(cafe, area)}
-              onOpen={() => rememberPlaces(cafeQuery.data ?? [])}
+              onOpen={() => storePlaces(cafeQuery.data ?? [])}
             />
           ))}
         </View>

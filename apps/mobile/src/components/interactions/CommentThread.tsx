@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useComments, useInteractions, type VisitComment } from '@/api/interactions';
 import { SyncBanner } from '@/components/offline/SyncBanner';
 import { PagedList, RowsSkeleton, SectionLabel, Text } from '@/components/ui';
-import { useNow } from '@/hours/useNow';
+import { useNow } from '@/lib/useNow';
 import { createStyles } from '@/theme';
 
 import { CommentComposer } from './CommentComposer';

@@ -96,7 +96,7 @@ export function PhotoViewer<Photo extends LocalPhoto>({
 }
 
 const useStyles = createStyles(({ radius, spacing }) => {
-  // Photos are viewed on a dark ground in both themes.
+  // Photos are viewed on a dark background in both themes.
   const { colors } = themes.dark;
   return {
     viewer: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },

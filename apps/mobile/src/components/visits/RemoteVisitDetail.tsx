@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useComments, useInteractions } from '@/api/interactions';
 import type { ProfileSummary } from '@/api/types';
-import { useVisitQuery } from '@/api/visits';
+import { useVisit } from '@/api/visits';
 import { useMe } from '@/auth/useAccount';
 import {
   Avatar,
@@ -29,7 +29,7 @@ import { VisitUnavailable } from './VisitUnavailable';
 export function RemoteVisitDetail({ visitId }: { visitId: string }) {
   const me = useMe();
   const { blocks } = usePendingRelations();
-  const { data: visit, error, refetch } = useVisitQuery(visitId);
+  const { data: visit, error, refetch } = useVisit(visitId);
   // Started here, so that they share the visit's round trip.
   useInteractions(visitId);
   useComments(visitId);

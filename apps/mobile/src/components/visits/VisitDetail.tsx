@@ -8,7 +8,7 @@ import { BackHeader, Screen } from '@/components/ui';
 import type { LocalVisit } from '@/offline/types';
 import { createStyles } from '@/theme';
 
-import { JudgementCard } from './JudgementCard';
+import { RatingCard } from './RatingCard';
 import { VisitHeading, type VisitHeadingProps } from './VisitHeading';
 
 interface VisitDetailProps {
@@ -33,7 +33,7 @@ export function VisitDetail({ visit, cafe, ownerId, actions, author, status }: V
         header={
           <View style={styles.content}>
             <VisitHeading visit={visit} cafe={cafe} />
-            <JudgementCard visit={visit} header={author} />
+            <RatingCard visit={visit} header={author} />
             {status}
             <PhotoGrid photos={visit.photos} isReportable={ownerId !== me.id} />
           </View>

@@ -41,7 +41,7 @@ describe('a visit that was never sent', () => {
 });
 
 describe('a visit that was sent without an answer', () => {
-  async function sendWithoutAnswer() {
+  async function sendWithoutResponse() {
     const app = await createHeadlessApp({ responses: { '.*': NETWORK_FAILURE } });
     app.syncEngine.enqueue(buildVisitCreation({ note: 'First' }));
     await jest.advanceTimersByTimeAsync(0);
@@ -49,7 +49,7 @@ describe('a visit that was sent without an answer', () => {
   }
 
   it('is both rewritten and followed by an edit', async () => {
-    const app = await sendWithoutAnswer();
+    const app = await sendWithoutResponse();
 
     app.syncEngine.enqueue(buildVisitUpdate({ note: 'Second' }));
 
@@ -60,7 +60,7 @@ describe('a visit that was sent without an answer', () => {
   });
 
   it('is deleted on the server too, without being sent again', async () => {
-    const app = await sendWithoutAnswer();
+    const app = await sendWithoutResponse();
 
     app.syncEngine.enqueue(DELETE_VISIT);
 

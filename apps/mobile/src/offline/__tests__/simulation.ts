@@ -8,7 +8,7 @@ import { createSimulatedPhone } from './simulatedPhone';
 
 const REVISIONS_PER_PAGE = 3;
 const DATES = ['2025-03-01', '2025-03-02', '2025-03-03'];
-const CATALOGUE = [buildCafe({ id: 'cafe-a' }), buildCafe({ id: 'cafe-b' })];
+const CAFES = [buildCafe({ id: 'cafe-a' }), buildCafe({ id: 'cafe-b' })];
 
 const pickItem = (items, index) => items[index % items.length];
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
@@ -38,7 +38,7 @@ export const ACTIONS = {
 };
 
 function createServer() {
-  const ownDataApi = createFakeOwnDataApi({ cafes: CATALOGUE, rejectsUnknownCafes: true });
+  const ownDataApi = createFakeOwnDataApi({ cafes: CAFES, rejectsUnknownCafes: true });
   let { accessToken } = FAKE_TOKENS;
   const handlers = {
     ...ownDataApi.responses,
@@ -68,7 +68,7 @@ export async function createSimulation() {
     const mutation = await ACTIONS[action]({
       id: `id-${++idCount}`,
       device: phone.device,
-      cafe: pickItem([...CATALOGUE, ...cafes.values()], index),
+      cafe: pickItem([...CAFES, ...cafes.values()], index),
       savedCafe: pickItem([...savedCafes.values()], index),
       visit,
       photo: pickItem(visit?.photos ?? [], index),

@@ -5,7 +5,7 @@ import { MAX_CAFE_NAME_LENGTH, type PlaceFilters } from '@/api/places';
 import { FilterChips } from '@/components/explore/FilterChips';
 import { LocationNote } from '@/components/explore/LocationNote';
 import { NoAreaState } from '@/components/explore/NoAreaState';
-import { openAddCafe } from '@/components/explore/openAddCafe';
+import { openNewCafeForm } from '@/components/explore/openNewCafeForm';
 import { ResultList } from '@/components/explore/ResultList';
 import { ResultMap } from '@/components/explore/ResultMap';
 import { Suggestions } from '@/components/explore/Suggestions';
@@ -58,7 +58,7 @@ export default function ExploreScreen() {
 
   const actions = (
     <>
-      <IconButton icon="plus" label="New café" onPress={() => openAddCafe(area, searchText)} />
+      <IconButton icon="plus" label="New café" onPress={() => openNewCafeForm(area, searchText)} />
       {MapView && area && (
         <IconButton
           icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import {
   getPinPosition,
-  getStartRegion,
+  getPinStartRegion,
   parseCoordinates,
   validateCafeName,
   type NewCafe,
@@ -47,7 +47,7 @@ export default function NewCafeScreen() {
   // The start is set once, so that a later GPS fix never moves the member's pin.
   const area = parseCoordinates(near);
   if (!startRegion && (area || positionResult.status !== 'locating')) {
-    const region = getStartRegion(positionResult.position, area);
+    const region = getPinStartRegion(positionResult.position, area);
     setStartRegion(region);
     setPin(getPinPosition(region));
   }

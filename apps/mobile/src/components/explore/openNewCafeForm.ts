@@ -4,7 +4,7 @@ import { formatCoordinates } from '@/cafes/newCafe';
 import type { SearchArea } from '@/explore/searchArea';
 
 /** The form starts at `area`, and reads the member's position by itself. */
-export function openAddCafe(area: SearchArea | null, name = ''): void {
+export function openNewCafeForm(area: SearchArea | null, name = ''): void {
   const near = area && area.source !== 'position' ? formatCoordinates(area) : '';
   router.push({ pathname: '/cafes/new', params: { name, near } });
 }

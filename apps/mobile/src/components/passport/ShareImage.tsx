@@ -54,19 +54,19 @@ function StampSummary({ visit, cafe }: StampedVisit) {
   );
 }
 
-interface SharePictureProps {
+interface ShareImageProps {
   stamps: StampedVisit[];
   /** Shows this stamp instead of the whole passport. */
   stamp?: StampedVisit;
   ref: Ref<View>;
 }
 
-export function SharePicture({ stamps, stamp, ref }: SharePictureProps) {
+export function ShareImage({ stamps, stamp, ref }: ShareImageProps) {
   const styles = useStyles();
   const me = useMe();
   return (
     // Android can only capture a view that it has not flattened into its parent.
-    <View ref={ref} collapsable={false} style={styles.picture}>
+    <View ref={ref} collapsable={false} style={styles.image}>
       {stamp ? <StampSummary {...stamp} /> : <PassportSummary stamps={stamps} />}
       <View style={styles.signature}>
         <Text variant="titleItalic">Cupstamp</Text>
@@ -79,7 +79,7 @@ export function SharePicture({ stamps, stamp, ref }: SharePictureProps) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  picture: {
+  image: {
     gap: spacing.md,
     marginHorizontal: -spacing.screen,
     padding: spacing.screen,

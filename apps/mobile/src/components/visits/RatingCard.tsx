@@ -9,7 +9,7 @@ import { describeScore, SCORES } from '@/visits/labels';
 import { Star } from './Star';
 
 /** What the member thought of the café. `header` names them, unless the visit is the viewer's. */
-export function JudgementCard({ visit, header }: { visit: VisitFields; header?: ReactNode }) {
+export function RatingCard({ visit, header }: { visit: VisitFields; header?: ReactNode }) {
   const styles = useStyles();
   return (
     <Card>
