@@ -16,13 +16,13 @@ from aiosmtpd.handlers import Message as MessageHandler
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 LOOPBACK_HOSTS = (LOOPBACK_ADDRESS, "localhost")
-MAX_STORED_CODES = 500
+MAX_STORED_CODE_COUNT = 500
 
 
 class CodeCollector(MessageHandler):
     def __init__(self) -> None:
         super().__init__()
-        self.codes: deque[dict[str, str]] = deque(maxlen=MAX_STORED_CODES)
+        self.codes: deque[dict[str, str]] = deque(maxlen=MAX_STORED_CODE_COUNT)
 
     def handle_message(self, message: Message) -> None:
         if match := re.search(r"\b\d{6}\b", message.get("Subject", "")):
@@ -55,7 +55,7 @@ class CodeRequestHandler(BaseHTTPRequestHandler):
             self._send_json([code for code in codes if not emails or code["email"] in emails])
 
     def log_request(self, code: int | str = "-", size: int | str = "-") -> None:
-        """Log nothing: the preview polls, and its requests would bury the printed codes."""
+        """Log nothing: the preview polls, and its requests would outnumber the printed codes."""
 
     def _is_allowed(self) -> bool:
         # The Host check stops a web page that points its own domain at the loopback address.

@@ -13,7 +13,7 @@ app.autodiscover_tasks()
 
 
 @signals.setup_logging.connect
-def keep_django_logging(**kwargs: Any) -> None:
+def disable_celery_logging_setup(**kwargs: Any) -> None:
     """Celery replaces the handlers of `LOGGING` unless this signal has a receiver."""
 
 

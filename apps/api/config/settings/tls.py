@@ -1,4 +1,4 @@
-"""Refuses addresses whose connections would leave the machine without verified TLS."""
+"""Rejects addresses whose connections would leave the machine without verified TLS."""
 
 from collections.abc import Collection, Mapping
 from typing import Any

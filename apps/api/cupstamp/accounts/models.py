@@ -35,10 +35,12 @@ class Profile(models.Model):
     created_at = models.DateTimeField(auto_now_add=True)
 
     class Meta:
-        indexes = [
-            GinIndex(name="profile_search_text", fields=["search_text"], opclasses=["gin_trgm_ops"])
-        ]
-        constraints = [
+        indexes = (
+            GinIndex(
+                name="profile_search_text", fields=["search_text"], opclasses=["gin_trgm_ops"]
+            ),
+        )
+        constraints = (
             models.CheckConstraint(
                 name="profile_handle_format", condition=Q(handle__regex=HANDLE_PATTERN)
             ),
@@ -46,7 +48,7 @@ class Profile(models.Model):
                 name="profile_with_handle_has_name",
                 condition=Q(handle__isnull=True) | Q(display_name__isnull=False),
             ),
-        ]
+        )
 
     def __str__(self) -> str:
         return self.handle or str(self.id)

@@ -33,7 +33,7 @@ class RequestLogMiddleware:
 
 
 class DiscardUnreadBodyMiddleware:
-    """Reads the rest of a refused upload.
+    """Reads the rest of a rejected upload.
 
     gunicorn would otherwise close the connection while the proxy is still sending, and the app
     would see a network failure instead of the 401, 413 or 429.

@@ -42,7 +42,7 @@ class LikeView(APIView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class CommentListView(APIView):
+class CommentsView(APIView):
     @extend_schema(parameters=[PageQuerySerializer], responses=CommentPageSerializer)
     def get(self, request: Request, visit_id: UUID) -> Response:
         """Lists the visit's comments, oldest first."""

@@ -5,12 +5,12 @@ from cupstamp.moderation.views import (
     DismissReportView,
     HideReportedContentView,
     ReportedPhotoView,
-    ReportListView,
+    ReportsView,
     SuspendReportedAuthorView,
 )
 
 urlpatterns = [
-    path("reports", ReportListView.as_view()),
+    path("reports", ReportsView.as_view()),
     path("reports/<uuid:report_id>/hide", HideReportedContentView.as_view()),
     path("reports/<uuid:report_id>/dismiss", DismissReportView.as_view()),
     path("reports/<uuid:report_id>/suspend", SuspendReportedAuthorView.as_view()),

@@ -35,7 +35,7 @@ from cupstamp.moderation.services import (
 from cupstamp.visits.photos.views import build_photo_response
 
 
-class ReportListView(APIView):
+class ReportsView(APIView):
     def get_permissions(self) -> Sequence[BasePermission]:
         is_filing_report = self.request.method == "POST"
         return [IsSignedIn(), IsOnboardedOrReadOnly() if is_filing_report else IsModerator()]

@@ -2,18 +2,18 @@ from django.urls import path
 
 from cupstamp.social.activity.views import ActivityView, ReadActivityView, UnreadActivityView
 from cupstamp.social.views import (
-    BlockListView,
+    BlocksView,
     BlockView,
     FollowerView,
-    FollowRequestListView,
+    FollowRequestsView,
     FollowView,
 )
 
 urlpatterns = [
     path("follows/<uuid:profile_id>", FollowView.as_view()),
     path("followers/<uuid:profile_id>", FollowerView.as_view()),
-    path("follow-requests", FollowRequestListView.as_view()),
-    path("blocks", BlockListView.as_view()),
+    path("follow-requests", FollowRequestsView.as_view()),
+    path("blocks", BlocksView.as_view()),
     path("blocks/<uuid:profile_id>", BlockView.as_view()),
     path("activity", ActivityView.as_view()),
     path("activity/unread", UnreadActivityView.as_view()),

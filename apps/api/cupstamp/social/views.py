@@ -48,7 +48,7 @@ class FollowerView(APIView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class FollowRequestListView(APIView):
+class FollowRequestsView(APIView):
     @extend_schema(parameters=[PageQuerySerializer], responses=ProfileSummaryPageSerializer)
     def get(self, request: Request) -> Response:
         """Lists the members who wait for approval, newest request first."""
@@ -59,7 +59,7 @@ class FollowRequestListView(APIView):
         return Response(ProfileSummaryPageSerializer(page).data)
 
 
-class BlockListView(APIView):
+class BlocksView(APIView):
     @extend_schema(parameters=[PageQuerySerializer], responses=ProfileSummaryPageSerializer)
     def get(self, request: Request) -> Response:
         """Lists the members whom the caller blocked, newest block first."""

@@ -98,7 +98,7 @@ def delete_visit(profile_id: UUID, visit_id: UUID) -> None:
 
 @transaction.atomic
 def hide_visit(visit: Visit) -> None:
-    """Take the visit out of stats and other members' sight. Its owner keeps it and its stamp."""
+    """Hide the visit from other members and from stats. Its owner keeps it and its stamp."""
     profile = lock_profile(visit.profile_id)
     cafe_ids = lock_cafes([visit.cafe_id])
     Visit.objects.filter(id=visit.id).update(hidden=True, revision=advance_revision(profile))

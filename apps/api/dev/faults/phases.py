@@ -38,7 +38,7 @@ def run_steady_phase(attempts: list[Attempt], duration_seconds: int) -> list[str
 def run_fault_phase(
     fault: Fault, stack: Stack, probe: Probe, attempts: list[Attempt], outage_seconds: int
 ) -> list[str]:
-    """Kill one process and start it again, as a supervisor would. The others get no help."""
+    """Kill one process and start it again, as a supervisor would. No other is restarted."""
     first_index = len(attempts)
     name = fault.process_name
     stack.processes[name].kill()

@@ -8,8 +8,8 @@ from cupstamp.cafes.tests.factories import CafeFactory
 from cupstamp.interactions.tests.factories import CommentFactory
 from cupstamp.moderation.tests.factories import file_report
 from cupstamp.social.tests.factories import BlockFactory, FollowFactory, NotificationFactory
-from cupstamp.visits.tests.api_requests import encode_image
 from cupstamp.visits.tests.factories import PhotoFactory, SavedCafeFactory, VisitFactory
+from cupstamp.visits.tests.helpers import encode_image
 
 IMPORT_FILE = b"name,lat,lng\nKaffa,60.17,24.94\nUnknown,,\n"
 PHOTO_FILE = encode_image()

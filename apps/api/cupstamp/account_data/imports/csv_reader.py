@@ -55,7 +55,7 @@ def read_csv_rows(text: str) -> Iterator[RawRow]:
 
 
 def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
-    # Without `strict`, an unclosed quote would swallow every row after it.
+    # Without `strict`, an unclosed quote would consume every row after it.
     records = csv.reader(
         io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
     )

@@ -111,7 +111,7 @@ def test_cafe_stats_are_recomputed(api_client, profile, create_client):
     assert (stats["visitorCount"], stats["goBackPct"]) == (3, 100)
 
 
-def test_followers_are_told_to_refetch(api_client, profile, published_events):
+def test_followers_get_a_refetch_event(api_client, profile, published_events):
     follower = FollowFactory(followee=profile).follower
 
     delete_account(api_client, profile)
@@ -119,7 +119,7 @@ def test_followers_are_told_to_refetch(api_client, profile, published_events):
     assert published_events == [(follower.id, "people")]
 
 
-def test_other_devices_learn_of_the_deletion(api_client, anonymous_client, profile):
+def test_other_devices_get_account_deleted(api_client, anonymous_client, profile):
     refresh_token = issue_tokens(create_session(profile)).refresh_token
     delete_account(api_client, profile)
 

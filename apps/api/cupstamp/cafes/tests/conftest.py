@@ -6,7 +6,7 @@ from django.core.management import call_command
 
 from cupstamp.cafes.dataset import CITIES_PATH, load_cities
 from cupstamp.cafes.tests.factories import CityFactory
-from cupstamp.cafes.tests.osm_files import write_json
+from cupstamp.cafes.tests.helpers import write_json
 
 SAMPLE_CITY_NAMES = {
     "Astana", "Bandung", "Berlin", "Helsinki", "Kallio", "Łódź", "Monaco", "Montevideo", "Munich",

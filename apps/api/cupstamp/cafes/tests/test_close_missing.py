@@ -3,7 +3,7 @@ from django.core.management import CommandError
 
 from cupstamp.cafes.models import Cafe, City
 from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
-from cupstamp.cafes.tests.osm_files import build_node
+from cupstamp.cafes.tests.helpers import build_node
 
 CORNER_NODES = (build_node(1, lat=60.1, lng=24.9), build_node(2, lat=60.2, lng=25))
 INNER_NODE = build_node(3, lat=60.15, lng=24.95)

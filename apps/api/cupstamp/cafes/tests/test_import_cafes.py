@@ -4,7 +4,7 @@ from django.core.management import CommandError, call_command
 from cupstamp.cafes.models import Cafe, City
 from cupstamp.cafes.services import correct_cafe
 from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
-from cupstamp.cafes.tests.osm_files import build_node
+from cupstamp.cafes.tests.helpers import build_node
 from cupstamp.visits.models import Visit
 from cupstamp.visits.tests.factories import VisitFactory
 

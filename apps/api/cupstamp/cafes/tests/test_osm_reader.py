@@ -5,7 +5,7 @@ import pytest
 
 from cupstamp.cafes.osm.elements import OsmFileError
 from cupstamp.cafes.osm.reader import read_extract
-from cupstamp.cafes.tests.osm_files import build_node, write_json
+from cupstamp.cafes.tests.helpers import build_node, write_json
 
 XML_NODES = [
     '<node id="1" lat="60.1" lon="24.1"><tag k="amenity" v="cafe"/><tag k="name" v="A"/></node>',

@@ -3,7 +3,7 @@ import pytest
 from cupstamp.cafes.osm.addresses import format_address
 from cupstamp.cafes.osm.elements import OsmElement, Position
 from cupstamp.cafes.osm.tags import has_cafe_tags, parse_cafe
-from cupstamp.cafes.tests.osm_files import build_node
+from cupstamp.cafes.tests.helpers import build_node
 
 
 def parse_tags(**tags):

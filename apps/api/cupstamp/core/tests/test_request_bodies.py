@@ -25,7 +25,7 @@ def test_other_content_type_is_a_415(anonymous_client):
     assert (response.status_code, response.json()["code"]) == (415, "unsupported_media_type")
 
 
-def test_body_of_a_refused_request_is_read_to_its_end(anonymous_client):
+def test_body_of_a_rejected_request_is_read_to_its_end(anonymous_client):
     response = anonymous_client.generic("PUT", "/health", b"x" * 200_000)
 
     assert response.wsgi_request.read() == b""

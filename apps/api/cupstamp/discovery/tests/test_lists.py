@@ -5,7 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from cupstamp.accounts.tests.factories import ProfileFactory
-from cupstamp.discovery.tests.paging import list_all_ids
+from cupstamp.discovery.tests.helpers import list_all_ids
 from cupstamp.interactions.tests.factories import CommentFactory
 from cupstamp.moderation.tests.factories import file_report
 from cupstamp.social.tests.factories import BlockFactory, FollowFactory, NotificationFactory

@@ -174,7 +174,7 @@ def test_read_reveals_only_visible_visits(
 @pytest.mark.parametrize(
     "path_template", sorted({path for path, *_ in READS if path.startswith(("/visits", "/photos"))})
 )
-def test_invisible_visit_is_answered_like_a_missing_one(create_client, profile, path_template):
+def test_invisible_and_missing_visits_get_the_same_response(create_client, profile, path_template):
     client = create_client(ProfileFactory())
     content = create_content(profile, visibility="private")
     path = path_template.format_map(vars(content))

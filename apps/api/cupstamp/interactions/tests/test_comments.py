@@ -36,7 +36,7 @@ def test_invalid_text_is_rejected(api_client, text):
     assert list(response.json()["fields"]) == ["text"]
 
 
-def test_comment_sent_twice_has_the_effect_of_one(api_client):
+def test_comment_is_idempotent(api_client):
     visit = VisitFactory()
     comment_id = uuid4()
     post_comment(api_client, visit, comment_id=comment_id)

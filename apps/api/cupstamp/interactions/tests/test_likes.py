@@ -19,7 +19,7 @@ def test_like_is_counted_and_marked(api_client):
     }
 
 
-def test_like_sent_twice_has_the_effect_of_one(api_client):
+def test_like_is_idempotent(api_client):
     visit = VisitFactory()
     api_client.put(f"/visits/{visit.id}/like")
 

@@ -40,7 +40,7 @@ def test_action_records_who_took_it(moderator_client, moderator, action, outcome
 
 
 @pytest.mark.parametrize("action", OUTCOMES)
-def test_action_sent_twice_has_the_effect_of_one(moderator_client, action):
+def test_action_is_idempotent(moderator_client, action):
     path = f"/reports/{file_report(VisitFactory()).id}/{action}"
     moderator_client.post(path)
 

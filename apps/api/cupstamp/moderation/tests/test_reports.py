@@ -65,7 +65,7 @@ def test_report_hides_nothing_by_itself(api_client):
     assert api_client.get(f"/visits/{visit.id}").status_code == 200
 
 
-def test_report_sent_twice_has_the_effect_of_one(api_client):
+def test_report_is_idempotent(api_client):
     visit = VisitFactory()
     post_report(api_client, "visit", visit.id)
 

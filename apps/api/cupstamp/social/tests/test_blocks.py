@@ -17,7 +17,7 @@ def test_block_removes_both_follows(api_client, profile):
     assert Follow.objects.count() == 0
 
 
-def test_block_sent_twice_has_the_effect_of_one(api_client):
+def test_block_is_idempotent(api_client):
     other = ProfileFactory()
     api_client.put(f"/blocks/{other.id}")
 
@@ -55,7 +55,7 @@ def test_unknown_member_cannot_be_blocked(api_client):
     assert api_client.put(f"/blocks/{uuid4()}").status_code == 404
 
 
-def test_blocked_followers_devices_are_told_to_refetch(api_client, profile, published_events):
+def test_blocked_follower_gets_a_refetch_event(api_client, profile, published_events):
     follower = FollowFactory(followee=profile).follower
 
     api_client.put(f"/blocks/{follower.id}")

@@ -24,7 +24,7 @@ def test_follow_waits_only_if_the_member_approves_followers(
     assert get_follow_state(api_client, followee) == expected_state
 
 
-def test_follow_sent_twice_has_the_effect_of_one(api_client):
+def test_follow_is_idempotent(api_client):
     followee = ProfileFactory()
     api_client.put(f"/follows/{followee.id}")
 

@@ -60,7 +60,7 @@ def delete_photo(profile_id: UUID, visit_id: UUID, photo_id: UUID) -> None:
 
 @transaction.atomic
 def hide_photo(photo: Photo) -> None:
-    """Take the photo out of other members' sight. Its owner keeps it."""
+    """Hide the photo from other members. Its owner keeps it."""
     profile = lock_profile(photo.visit.profile_id)
     Visit.objects.filter(id=photo.visit_id).update(revision=advance_revision(profile))
     Photo.objects.filter(id=photo.id).update(hidden=True)

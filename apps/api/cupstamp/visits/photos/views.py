@@ -36,7 +36,7 @@ class VisitPhotosView(APIView):
         A repeated `id` answers 200 with the stored photo, a deleted photo or visit 410 `deleted`,
         and a fifth photo 409 `photo_limit`.
         """
-        # Checked before the body is read, so that a huge upload is refused at once.
+        # Checked before the body is read, so that an oversized upload is rejected at once.
         content_length = int(request.META.get("CONTENT_LENGTH") or 0)
         validate_upload_size(content_length - MULTIPART_OVERHEAD_BYTES)
         body = parse_body(PhotoUploadSerializer, request)

@@ -6,8 +6,8 @@ from cupstamp.visits.changes.selectors import get_changes
 from cupstamp.visits.photos.services import hide_photo
 from cupstamp.visits.saved_cafes.services import CafeToSave, save_cafes_in_bulk
 from cupstamp.visits.services import hide_visit
-from cupstamp.visits.tests.api_requests import post_photo, post_visit
 from cupstamp.visits.tests.factories import PhotoFactory
+from cupstamp.visits.tests.helpers import post_photo, post_visit
 
 
 @pytest.fixture

@@ -6,8 +6,8 @@ from cupstamp.accounts.tests.factories import ProfileFactory
 from cupstamp.cafes.tests.factories import CafeFactory
 from cupstamp.visits.models import CafeStats, Photo, Stamp, Visit
 from cupstamp.visits.services import delete_own_data
-from cupstamp.visits.tests.api_requests import post_photo, post_visit
 from cupstamp.visits.tests.factories import VisitFactory
+from cupstamp.visits.tests.helpers import post_photo, post_visit
 
 
 def count_statuses(responses):

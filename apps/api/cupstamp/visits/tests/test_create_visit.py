@@ -7,8 +7,8 @@ import pytest
 from cupstamp.accounts.tests.factories import ProfileFactory
 from cupstamp.cafes.tests.factories import CafeFactory
 from cupstamp.visits.models import SavedCafe, Stamp, Visit
-from cupstamp.visits.tests.api_requests import build_visit_body, post_visit
 from cupstamp.visits.tests.factories import SavedCafeFactory, VisitFactory
+from cupstamp.visits.tests.helpers import build_visit_body, post_visit
 
 
 def test_returns_the_stored_visit(api_client, cafe):

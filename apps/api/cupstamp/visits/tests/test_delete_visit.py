@@ -5,8 +5,8 @@ import pytest
 from cupstamp.accounts.tests.factories import ProfileFactory
 from cupstamp.visits.models import CafeStats, SavedCafe, Stamp, Visit
 from cupstamp.visits.services import delete_own_data
-from cupstamp.visits.tests.api_requests import post_photo, post_visit
 from cupstamp.visits.tests.factories import SavedCafeFactory, VisitFactory
+from cupstamp.visits.tests.helpers import post_photo, post_visit
 
 
 def test_deletes_the_visit_with_its_stamp(api_client, visit):

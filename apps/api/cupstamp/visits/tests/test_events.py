@@ -1,8 +1,8 @@
 import pytest
 
 from cupstamp.social.tests.factories import FollowFactory
-from cupstamp.visits.tests.api_requests import post_visit
 from cupstamp.visits.tests.factories import VisitFactory
+from cupstamp.visits.tests.helpers import post_visit
 
 
 @pytest.fixture

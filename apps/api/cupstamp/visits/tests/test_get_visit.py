@@ -33,7 +33,7 @@ def test_lists_photos_in_upload_order_without_hidden_ones(api_client):
     assert [photo["width"] for photo in photos] == [300, 100]
 
 
-def test_private_visit_answers_like_a_missing_one(api_client):
+def test_private_and_missing_visits_get_the_same_response(api_client):
     private_response = api_client.get(f"/visits/{VisitFactory(visibility='private').id}")
     missing_response = api_client.get(f"/visits/{uuid4()}")
 

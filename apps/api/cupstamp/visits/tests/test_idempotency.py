@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from cupstamp.visits.tests.api_requests import post_photo, post_visit
 from cupstamp.visits.tests.factories import PhotoFactory, SavedCafeFactory
+from cupstamp.visits.tests.helpers import post_photo, post_visit
 
 NEW_ID = str(uuid4())
 PHOTO_ID = uuid4()
@@ -27,7 +27,7 @@ WRITES = {
 
 
 @pytest.mark.parametrize("send_write", WRITES.values(), ids=WRITES)
-def test_write_sent_twice_has_the_effect_of_one(api_client, profile, cafe, visit, send_write):
+def test_write_is_idempotent(api_client, profile, cafe, visit, send_write):
     PhotoFactory(id=PHOTO_ID, visit=visit)
     SavedCafeFactory(profile=profile, cafe=cafe)
     first_response = send_write(api_client, visit)

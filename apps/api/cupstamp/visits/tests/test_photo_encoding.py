@@ -7,7 +7,7 @@ import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from cupstamp.visits.photos.encoding import encode_photo
-from cupstamp.visits.tests.api_requests import encode_image
+from cupstamp.visits.tests.helpers import encode_image
 
 
 def encode_upload(image=None, **options):
@@ -53,13 +53,13 @@ def test_metadata_is_stripped(size):
 
 
 @pytest.mark.parametrize("mode", ["L", "CMYK"])
-def test_other_colour_modes_become_rgb(mode):
+def test_other_color_modes_become_rgb(mode):
     encoded = encode_upload(Image.new(mode, (80, 60)))
 
     assert Image.open(BytesIO(encoded.full)).mode == "RGB"
 
 
-def test_colour_profile_is_applied_before_it_is_stripped():
+def test_color_profile_is_applied_before_it_is_stripped():
     srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     swapped_tags = {b"rXYZ": b"bXYZ", b"bXYZ": b"rXYZ"}
     bgr_profile = re.sub(b"[rb]XYZ", lambda match: swapped_tags[match[0]], srgb_profile)

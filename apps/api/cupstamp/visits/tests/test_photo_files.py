@@ -10,8 +10,8 @@ from PIL import Image
 from cupstamp.visits.models import Photo
 from cupstamp.visits.services import delete_own_data
 from cupstamp.visits.tasks import delete_orphaned_photo_files
-from cupstamp.visits.tests.api_requests import encode_image, post_photo
 from cupstamp.visits.tests.factories import PhotoFactory
+from cupstamp.visits.tests.helpers import encode_image, post_photo
 
 parametrize_sizes = pytest.mark.parametrize("suffix", ["", "/thumbnail"])
 

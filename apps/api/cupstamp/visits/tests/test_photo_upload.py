@@ -6,8 +6,8 @@ import pytest
 from PIL import Image
 
 from cupstamp.visits.models import Photo
-from cupstamp.visits.tests.api_requests import encode_image, post_photo
 from cupstamp.visits.tests.factories import PhotoFactory, VisitFactory
+from cupstamp.visits.tests.helpers import encode_image, post_photo
 
 
 def build_jpeg_declaring_size(width, height, **options):

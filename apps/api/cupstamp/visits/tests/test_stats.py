@@ -8,8 +8,8 @@ from cupstamp.cafes.tests.factories import CafeFactory
 from cupstamp.social.tests.factories import BlockFactory
 from cupstamp.visits.services import hide_visit
 from cupstamp.visits.stats.services import recompute_visited_cafe_stats
-from cupstamp.visits.tests.api_requests import post_visit
 from cupstamp.visits.tests.factories import VisitFactory
+from cupstamp.visits.tests.helpers import post_visit
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from cupstamp.discovery.tests.paging import list_all_ids
+from cupstamp.discovery.tests.helpers import list_all_ids
 from cupstamp.interactions.tests.factories import CommentFactory, LikeFactory
 from cupstamp.social.tests.factories import FollowFactory
 from cupstamp.visits.tests.factories import PhotoFactory, VisitFactory

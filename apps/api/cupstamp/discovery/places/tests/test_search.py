@@ -22,7 +22,7 @@ def test_cafes_are_listed_nearest_first_with_their_distance(api_client):
     assert [(row["name"], row["distanceMeters"]) for row in rows] == [("Near", 120), ("Far", 900)]
 
 
-def test_search_ends_at_25_kilometres(api_client):
+def test_search_ends_at_25_kilometers(api_client):
     create_cafe_north(24_900, name="Inside")
     create_cafe_north(25_100, name="Outside")
 
