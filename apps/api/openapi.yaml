@@ -213,7 +213,7 @@ paths:
           description: The server failed. A 503 is temporary.
   /blocks:
     get:
-      operationId: getBlockList
+      operationId: getBlocks
       description: Lists the members whom the caller blocked, newest block first.
       parameters:
       - in: query
@@ -724,7 +724,7 @@ paths:
           description: The server failed. A 503 is temporary.
   /follow-requests:
     get:
-      operationId: getFollowRequestList
+      operationId: getFollowRequests
       description: Lists the members who wait for approval, newest request first.
       parameters:
       - in: query
@@ -1806,7 +1806,7 @@ paths:
           description: The server failed. A 503 is temporary.
   /reports:
     get:
-      operationId: getReportList
+      operationId: getReports
       description: 'For moderators: lists the open reports, grouped by target, oldest
         first.'
       parameters:
@@ -1841,7 +1841,7 @@ paths:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
     post:
-      operationId: postReportList
+      operationId: postReports
       description: Hides nothing by itself. Reporting a target again answers 200 with
         the open report.
       tags:
@@ -2226,7 +2226,7 @@ paths:
           description: The server failed. A 503 is temporary.
   /visits/{visit_id}/comments:
     get:
-      operationId: getCommentList
+      operationId: getComments
       description: Lists the visit's comments, oldest first.
       parameters:
       - in: query
@@ -2266,7 +2266,7 @@ paths:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. A 503 is temporary.
     post:
-      operationId: postCommentList
+      operationId: postComments
       description: A repeated `id` answers 200 with the stored comment, or 410 if
         it was deleted.
       parameters:
