@@ -7,7 +7,6 @@ import { getRegionAround, WORLD_REGION } from '@/map/regions';
 const MAX_PIN_LAT_DELTA = 0.02;
 const STREET_SPAN_METERS = 300;
 const CITY_SPAN_METERS = 3500;
-const COORDINATES_PATTERN = /^\(?(-?\d+[.,]\d+)[,;\s]+(-?\d+[.,]\d+)\)?$/;
 
 export interface NewCafe extends Coordinates {
   name: string;
@@ -33,15 +32,4 @@ export function getPinStartRegion(
 /** Returns the centre of `region`, or null while the map is zoomed out too far. */
 export function getPinPosition({ lat, lng, latDelta }: MapRegion): Coordinates | null {
   return latDelta <= MAX_PIN_LAT_DELTA ? { lat, lng } : null;
-}
-
-/** Reads "60.1695, 24.9354" as maps apps copy it, with decimal commas and parentheses too. */
-export function parseCoordinates(text: string): Coordinates | null {
-  const [, ...parts] = COORDINATES_PATTERN.exec(text.trim()) ?? [];
-  const [lat = NaN, lng = NaN] = parts.map((part) => Number(part.replace(',', '.')));
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
-}
-
-export function formatCoordinates({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -1,6 +1,6 @@
 import type { CafeCorrection } from '@/api/reports';
 import type { Cafe } from '@/api/types';
-import type { Coordinates } from '@/device';
+import { parseCoordinates } from '@/map/coordinates';
 
 export interface CorrectionFields {
   name: string;
@@ -12,7 +12,6 @@ export interface CorrectionFields {
 }
 
 const TEXT_FIELD_NAMES = ['name', 'address', 'hoursText', 'website'] as const;
-const COORDINATES_PATTERN = /^\(?(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\)?$/;
 
 export function getCorrectionFields(cafe: Cafe): CorrectionFields {
   return {
@@ -23,14 +22,6 @@ export function getCorrectionFields(cafe: Cafe): CorrectionFields {
     coordinates: `${cafe.lat.toFixed(6)}, ${cafe.lng.toFixed(6)}`,
     isClosed: cafe.isClosed,
   };
-}
-
-/** Reads "latitude, longitude" in decimal degrees, as a maps app copies them. */
-export function parseCoordinates(text: string): Coordinates | null {
-  const match = COORDINATES_PATTERN.exec(text.trim());
-  if (!match) return null;
-  const [lat, lng] = [Number(match[1]), Number(match[2])];
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
 
 /** Returns only the edited fields, so that another moderator's correction of the rest stays. */

@@ -1,27 +1,7 @@
-import { getPinPosition, getPinStartRegion, parseCoordinates, validateCafeName } from '../newCafe';
+import { getPinPosition, getPinStartRegion, validateCafeName } from '../newCafe';
 
 const HELSINKI = { lat: 60.1695, lng: 24.9354 };
 const BERLIN = { lat: 52.52, lng: 13.41 };
-
-describe('parseCoordinates', () => {
-  it.each(['60.1695, 24.9354', ' 60.1695,24.9354 ', '(60.1695, 24.9354)', '60,1695, 24,9354'])(
-    'reads "%s"',
-    (text) => {
-      expect(parseCoordinates(text)).toEqual(HELSINKI);
-    },
-  );
-
-  it('reads the southern and western hemispheres', () => {
-    expect(parseCoordinates('-34.9, -56.2')).toEqual({ lat: -34.9, lng: -56.2 });
-  });
-
-  it.each(['', 'Helsinki', '60.1695', '60,16', '91.0, 24.9', '60.1, 181.0'])(
-    'rejects "%s"',
-    (text) => {
-      expect(parseCoordinates(text)).toBeNull();
-    },
-  );
-});
 
 describe('validateCafeName', () => {
   it.each([

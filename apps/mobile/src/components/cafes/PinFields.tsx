@@ -1,17 +1,13 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  formatCoordinates,
-  getPinPosition,
-  getPinStartRegion,
-  parseCoordinates,
-} from '@/cafes/newCafe';
+import { getPinPosition, getPinStartRegion } from '@/cafes/newCafe';
 import { CafeMap } from '@/components/map/CafeMap';
 import { MyPositionButton } from '@/components/map/MyPositionButton';
 import { InlineError, Text, TextField } from '@/components/ui';
 import type { Coordinates, MapRegion, MapViewHandle } from '@/device';
 import type { PositionResult } from '@/location/usePosition';
+import { formatCoordinates, parseCoordinates } from '@/map/coordinates';
 import { createStyles } from '@/theme';
 
 interface PinFieldProps {

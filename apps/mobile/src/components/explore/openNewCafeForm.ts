@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { formatCoordinates } from '@/cafes/newCafe';
 import type { SearchArea } from '@/explore/searchArea';
+import { formatCoordinates } from '@/map/coordinates';
 
 /** The form starts at `area`, and reads the member's position by itself. */
 export function openNewCafeForm(area: SearchArea | null, name = ''): void {

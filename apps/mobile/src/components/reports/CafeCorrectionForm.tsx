@@ -15,10 +15,10 @@ import {
   useDiscardConfirmation,
 } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation';
+import { parseCoordinates } from '@/map/coordinates';
 import {
   buildCorrection,
   getCorrectionFields,
-  parseCoordinates,
   type CorrectionFields,
 } from '@/reports/cafeCorrection';
 

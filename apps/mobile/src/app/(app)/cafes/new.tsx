@@ -2,13 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import {
-  getPinPosition,
-  getPinStartRegion,
-  parseCoordinates,
-  validateCafeName,
-  type NewCafe,
-} from '@/cafes/newCafe';
+import { getPinPosition, getPinStartRegion, validateCafeName, type NewCafe } from '@/cafes/newCafe';
 import { CoordinatesField, MapPinField } from '@/components/cafes/PinFields';
 import { useDuplicateCheck } from '@/components/cafes/useDuplicateCheck';
 import {
@@ -23,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useDevice, type Coordinates, type MapRegion } from '@/device';
 import { usePosition } from '@/location/usePosition';
+import { parseCoordinates } from '@/map/coordinates';
 import { useEnqueue } from '@/offline/hooks';
 
 export default function NewCafeScreen() {
