@@ -13,7 +13,7 @@ export interface FakeRequest {
   accessToken: string | undefined;
 }
 
-/** An answer other than a 200 with a JSON body. Status 0 is a network failure. */
+/** A response other than a 200 with a JSON body. Status 0 is a network failure. */
 export class FakeResponse {
   constructor(
     readonly status: number,
@@ -24,7 +24,7 @@ export class FakeResponse {
 export type FakeHandler = (request: FakeRequest) => unknown;
 
 /**
- * Answers by route: a regular expression with placeholders, such as `'GET /cafes/{id}'`. An answer
+ * Responses by route: a regular expression with placeholders, such as `'GET /cafes/{id}'`. A response
  * is a JSON body, a `FakeResponse`, or a function that returns either, possibly as a promise. A
  * function that returns nothing gives a 204.
  */
@@ -49,7 +49,7 @@ export function buildError(
 
 export interface FakeHttp {
   adapter: AxiosAdapter;
-  /** Adds answers, which take precedence over earlier ones. */
+  /** Adds responses, which take precedence over earlier ones. */
   respond: (responses: FakeResponses) => void;
   /** The requests that reached `route`, or all of them, oldest first. */
   getRequests: (route?: string) => FakeRequest[];
@@ -84,10 +84,10 @@ export function createFakeHttp(responses: FakeResponses = {}): FakeHttp {
 
   async function handleRequest(request: FakeRequest): Promise<FakeResponse> {
     requests.push(request);
-    for (const [route, answer] of routes) {
+    for (const [route, stub] of routes) {
       const match = matchRoute(route, request);
       if (!match) continue;
-      const result = await (typeof answer === 'function' ? (answer as FakeHandler)(match) : answer);
+      const result = await (typeof stub === 'function' ? (stub as FakeHandler)(match) : stub);
       if (result === undefined) return NO_CONTENT;
       return result instanceof FakeResponse ? result : new FakeResponse(200, result);
     }

@@ -62,10 +62,10 @@ describe('the list', () => {
   });
 
   it('continues past an empty page that has a successor', async () => {
-    const answerSearch = ({ query }) =>
+    const handleSearch = ({ query }) =>
       query.cursor ? buildPage([buildPlace()]) : buildPage([], 'next');
 
-    await renderExplore({ responses: { 'GET /places/search': answerSearch } });
+    await renderExplore({ responses: { 'GET /places/search': handleSearch } });
 
     expect(await screen.findByText('Café Aurora')).toBeVisible();
   });

@@ -119,14 +119,14 @@ describe('feed', () => {
   });
 
   it('finishes a refetch before it loads the next page', async () => {
-    const answerWith = (firstPage, secondPage) => ({
+    const buildResponses = (firstPage, secondPage) => ({
       'GET /feeds/following': ({ query }) => (query.cursor ? secondPage : firstPage),
     });
     const { http, emitLiveEvent } = await renderFeed({
-      responses: answerWith(buildPage([VISIT], 'cursor-2'), NO_RESPONSE),
+      responses: buildResponses(buildPage([VISIT], 'cursor-2'), NO_RESPONSE),
     });
     const slowPage = new Promise((resolve) => setTimeout(resolve, 1000, buildPage([OTHER_VISIT])));
-    http.respond(answerWith(slowPage, buildPage([])));
+    http.respond(buildResponses(slowPage, buildPage([])));
     await pressControl('radio', 'Community');
     await emitLiveEvent('people');
 
