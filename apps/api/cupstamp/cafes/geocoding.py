@@ -1,6 +1,7 @@
 """Finds cities and districts by the start of any of their names."""
 
 import re
+from itertools import combinations
 from typing import NamedTuple
 
 from django.db.models import OuterRef, Q, QuerySet
@@ -15,6 +16,7 @@ MAX_RESULT_COUNT = 8
 # One city can match under many spellings, so more names are read than cities returned.
 CANDIDATE_NAME_COUNT = 30
 MAX_AREA_WORD_COUNT = 2
+MAX_TRAILING_WORD_COUNT = 5
 MIN_ALTERNATE_NAME_PREFIX_LENGTH = 4
 MAIN_NAME_WEIGHT = 10
 EXACT_MATCH_WEIGHT = 20
@@ -50,6 +52,23 @@ def search_cities(query: str) -> list[City]:
         matches = _find_matches_of_words(query.split())
     matches.sort(key=lambda match: (-match.score, match.city.id))
     return list(dict.fromkeys(match.city for match in matches))[:MAX_RESULT_COUNT]
+
+
+def split_trailing_city(query: str) -> list[tuple[str, City]]:
+    """Return each way to read `query` as a text followed by a whole city name, the best first.
+
+    "kaph dublin" and "Kaph, Dublin, Ireland" both give ("kaph", Dublin).
+    """
+    words = fold_text(query).split()
+    indexes = range(max(1, len(words) - MAX_TRAILING_WORD_COUNT), len(words) + 1)
+    spans = {"".join(words[start:end]): (start, end) for start, end in combinations(indexes, 2)}
+    names = CityName.objects.filter(search_key__in=spans).select_related("city")
+    splits = []
+    for name in sorted(names, key=lambda name: -_build_match(name, name.search_key).score):
+        start, end = spans[name.search_key]
+        if all(f" {word}" in name.city.area_search_text for word in words[end:]):
+            splits.append((" ".join(words[:start]), name.city))
+    return splits
 
 
 def _find_matches_of_words(words: list[str]) -> list[CityMatch]:

@@ -7,6 +7,7 @@ from django.db.models.functions import Length
 from django.utils import timezone
 
 from cupstamp.cafes.circle import Circle
+from cupstamp.cafes.geocoding import split_trailing_city
 from cupstamp.cafes.hours import is_open_at
 from cupstamp.cafes.models import Cafe
 from cupstamp.core.pagination import PAGE_SIZE, Page
@@ -14,9 +15,10 @@ from cupstamp.core.text import fold_text
 from cupstamp.discovery.places.name_filters import filter_area_by_name, filter_world_by_name
 from cupstamp.discovery.places.pagination import narrow_area, paginate_by_distance
 from cupstamp.discovery.places.recommendations import select_recommended_cafe_ids
-from cupstamp.discovery.places.selectors import select_explorable_cafes
+from cupstamp.discovery.places.selectors import SEARCH_RADIUS_METERS, select_explorable_cafes
 
 MAX_CANDIDATE_COUNT = 300
+MAX_SEARCHED_CITY_COUNT = 3
 RECOMMENDATION_MARGIN_METERS = 1000
 
 
@@ -53,7 +55,11 @@ def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
     sorted_cafes = Cafe.objects.order_by(Length("name"), "name", "id")
     # The limit comes before the join, which would otherwise read the stats of every candidate.
     page_ids = sorted_cafes.filter(id__in=candidate_ids).values("id")[:PAGE_SIZE]
-    return Page(list(sorted_cafes.filter(id__in=page_ids).select_related("stats")), None)
+    rows = sorted_cafes.select_related("stats")
+    results = list(rows.filter(id__in=page_ids))
+    if not results:
+        results = list(rows.filter(id__in=_list_cafe_ids_in_named_city(viewer_id, name)))
+    return Page(results, None)
 
 
 def _fetch_area_page(
@@ -72,7 +78,11 @@ def _fetch_area_page(
     if not filters.name or filters.is_recommended or page.next:
         return page
     distant_cafes = _list_distant_cafes(viewer_id, area, filters.name)
-    return Page([*page.results, *distant_cafes][:PAGE_SIZE], None)
+    results = [*page.results, *distant_cafes][:PAGE_SIZE]
+    if not results:
+        matches = Cafe.objects.filter(id__in=_list_cafe_ids_in_named_city(viewer_id, filters.name))
+        results = list(matches.nearest(area.lat, area.lng).select_related("stats"))
+    return Page(results, None)
 
 
 def _list_distant_cafes(viewer_id: UUID, area: Circle, name: str) -> list[Cafe]:
@@ -84,3 +94,13 @@ def _list_distant_cafes(viewer_id: UUID, area: Circle, name: str) -> list[Cafe]:
         matches = Cafe.objects.filter(id__in=match_ids)
     cafes = matches.nearest(area.lat, area.lng).filter(Q(distance_meters__gt=area.radius_meters))
     return list(cafes.select_related("stats")[:PAGE_SIZE])
+
+
+def _list_cafe_ids_in_named_city(viewer_id: UUID, query: str) -> list[UUID]:
+    """Read `query` as a name and a city, and return the matches nearest to the city's centre."""
+    for name, city in split_trailing_city(query)[:MAX_SEARCHED_CITY_COUNT]:
+        area = Circle(city.lat, city.lng, SEARCH_RADIUS_METERS)
+        matches = filter_area_by_name(select_explorable_cafes(viewer_id), area, name)
+        if cafe_ids := list(matches.nearest(*area).values_list("id", flat=True)[:PAGE_SIZE]):
+            return cafe_ids
+    return []
