@@ -25,7 +25,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
+Object.assign(Error, { stackTraceLimit: 10 });
 
 // A test that expects a warning replaces the method with `jest.spyOn(console, ...)`.
 const consoleMessages: string[] = [];

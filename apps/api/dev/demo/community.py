@@ -5,6 +5,7 @@ from itertools import cycle
 from random import Random
 from uuid import uuid4
 
+from django.db.models import Model
 from django.utils import timezone
 
 from cupstamp.accounts.models import Profile
@@ -70,10 +71,10 @@ def backdate_activity() -> None:
     now = timezone.now()
     Follow.objects.update(created_at=now - ACTIVITY_DURATION)
     for model in (Notification, Comment):
-        row_ids = model.objects.order_by("-created_at").values_list("id", flat=True)
-        for index, row_id in enumerate(row_ids, start=1):
-            age = ACTIVITY_DURATION * index / len(row_ids)
-            model.objects.filter(pk=row_id).update(created_at=now - age)
+        rows: list[Model] = list(model.objects.order_by("-created_at"))
+        for index, row in enumerate(rows, start=1):
+            age = ACTIVITY_DURATION * index / len(rows)
+            model.objects.filter(pk=row.pk).update(created_at=now - age)
 
 
 def create_reports(spammer: Profile, reporter: Profile, visited_on: date, random: Random) -> None:
