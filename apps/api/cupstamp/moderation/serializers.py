@@ -40,6 +40,7 @@ class ReportGroupSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="oldest_report.id", help_text="The oldest report's id.")
     target_type = serializers.ChoiceField(TargetType.choices, source="oldest_report.target_type")
     target_id = serializers.UUIDField(source="oldest_report.target_id")
+    reason = serializers.ChoiceField(ReportReason.choices, source="oldest_report.reason")
     created_at = serializers.DateTimeField(source="oldest_report.created_at")
     author = ProfileSummarySerializer(source="oldest_report.author", allow_null=True)
     cafe = CafeSerializer(source="oldest_report.cafe", allow_null=True)

@@ -103,6 +103,16 @@ def test_reports_on_one_target_form_one_group(moderator_client):
     assert group["details"] == ["An advert"]
 
 
+def test_group_has_the_reason_of_its_oldest_report(moderator_client):
+    visit = VisitFactory()
+    file_report(visit, reason="offensive")
+    file_report(visit, reason="spam")
+
+    [group] = list_groups(moderator_client)
+
+    assert group["reason"] == "offensive"
+
+
 def test_target_that_has_waited_longest_comes_first(moderator_client):
     first, second = VisitFactory.create_batch(2)
     for visit in (first, second, first):

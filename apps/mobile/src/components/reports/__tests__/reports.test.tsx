@@ -12,6 +12,7 @@ const buildGroup = createBuilder<ReportGroup>({
   id: 'report-1',
   targetType: 'comment',
   targetId: 'comment-1',
+  reason: 'spam',
   createdAt: '2025-03-14T10:00:00Z',
   author: buildProfile(),
   cafe: null,
