@@ -4000,6 +4000,8 @@ components:
         targetId:
           type: string
           format: uuid
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
         createdAt:
           type: string
           format: date-time
@@ -4036,6 +4038,7 @@ components:
       - details
       - id
       - photos
+      - reason
       - reasons
       - reportedTexts
       - targetId
