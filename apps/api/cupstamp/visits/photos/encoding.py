@@ -3,7 +3,7 @@
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
-from math import ceil
+from math import ceil, sqrt
 from typing import IO
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
@@ -15,8 +15,8 @@ FULL_EDGE = 1600
 FULL_QUALITY = 80
 MAX_THUMBNAIL_BYTES = 60_000
 THUMBNAIL_QUALITY = 60
-# The first fills a feed card on a 3x screen. The last fits the byte limit even for pure noise.
-THUMBNAIL_EDGES = (1024, 880, 760, 640, 480, 320)
+# Fills a feed card on a 3x screen.
+THUMBNAIL_EDGE = 1024
 
 TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 50 megapixels."
 
@@ -84,13 +84,14 @@ def _convert_to_srgb(source: Image.Image) -> Image.Image:
     return image
 
 
-def _encode_thumbnail(image: Image.Image) -> bytes:
-    largest_thumbnail = _shrink_image(image, THUMBNAIL_EDGES[0])
-    for edge in THUMBNAIL_EDGES:
-        content = _encode_jpeg(_shrink_image(largest_thumbnail, edge), THUMBNAIL_QUALITY)
-        if len(content) <= MAX_THUMBNAIL_BYTES:
-            break
-    return content
+def _encode_thumbnail(image: Image.Image, max_edge: int = THUMBNAIL_EDGE) -> bytes:
+    thumbnail = _shrink_image(image, max_edge)
+    content = _encode_jpeg(thumbnail, THUMBNAIL_QUALITY)
+    if len(content) <= MAX_THUMBNAIL_BYTES:
+        return content
+    # The byte count is about proportional to the area; the margin usually saves a third attempt.
+    scale = 0.95 * sqrt(MAX_THUMBNAIL_BYTES / len(content))
+    return _encode_thumbnail(thumbnail, int(max(thumbnail.size) * scale))
 
 
 def _shrink_image(image: Image.Image, max_edge: int) -> Image.Image:
