@@ -40,6 +40,11 @@ export const goOffline: Step = (page) => page.context().setOffline(true);
 export const failRequests: Step = (page) =>
   page.route(`${STACK.apiUrl}/**`, (route) => route.fulfill({ status: 500 }));
 
+export const expireSession: Step = (page) =>
+  page.route(`${STACK.apiUrl}/**`, (route) =>
+    route.fulfill({ status: 401, json: { code: 'session_expired', message: '', fields: {} } }),
+  );
+
 /** An unsent request never times out, so the loading state lasts. */
 export const stallRequests: Step = (page) =>
   page.addInitScript(() => {

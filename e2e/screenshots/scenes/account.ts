@@ -1,6 +1,6 @@
 import { createUniqueHandle } from '../../support/members';
 import { defineRequestScenes, type Scene } from '../scene';
-import { fillField, goOffline, pressControl, type Step } from '../steps';
+import { expireSession, fillField, goOffline, pressControl, type Step } from '../steps';
 
 const SIGN_IN = { path: '/sign-in', account: 'signedOut' } as const;
 const ONBOARDING = { path: '/onboarding', account: 'notOnboarded' } as const;
@@ -12,6 +12,7 @@ export const ACCOUNT_SCENES: Scene[] = [
   { name: 'sign-in/empty', ...SIGN_IN },
   { name: 'sign-in/invalid', ...SIGN_IN, steps: [fillField('E-mail', 'mara@'), sendCode] },
   { name: 'sign-in/offline', ...SIGN_IN, steps: [goOffline, enterEmail, sendCode] },
+  { name: 'sign-in/expired', path: '/', beforeLoad: expireSession },
   { name: 'verify/empty', ...SIGN_IN, steps: [enterEmail, sendCode] },
   {
     name: 'verify/invalid',
