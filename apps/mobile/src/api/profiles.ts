@@ -1,4 +1,4 @@
-import { useApiQuery, usePagedQuery } from './queries';
+import { useApiQuery, usePagedQuery, type QueryOptions } from './queries';
 import type { Schemas } from './types';
 
 export type ProfileDetail = Schemas['ProfileDetail'];
@@ -29,8 +29,8 @@ export function useProfileSearch(searchText: string) {
   );
 }
 
-export function useSuggestedProfiles() {
-  return usePagedQuery('/profiles/suggestions', {});
+export function useSuggestedProfiles(options?: QueryOptions) {
+  return usePagedQuery('/profiles/suggestions', {}, options);
 }
 
 export function useBlockedProfiles() {

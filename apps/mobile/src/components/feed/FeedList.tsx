@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFeed, type FeedKind, type FeedVisit } from '@/api/feeds';
+import { useSuggestedProfiles } from '@/api/profiles';
 import { PagedList } from '@/components/ui';
 import { useStableRows } from '@/feed/useStableRows';
 import { usePendingRelations } from '@/offline/overlays';
@@ -11,6 +12,7 @@ import { useLiveEvent } from '@/realtime/useLiveEvent';
 
 import { EmptyFeed } from './EmptyFeed';
 import { NewVisitsPill } from './NewVisitsPill';
+import { RetainedVisitCard } from './RetainedVisitCard';
 import { VisitCard } from './VisitCard';
 import { VisitCardsSkeleton } from './VisitCardsSkeleton';
 
@@ -19,11 +21,18 @@ export function FeedList({ kind }: { kind: FeedKind }) {
   const isFocused = useIsFocused();
   const query = useFeed(kind);
   const { blocks, follows } = usePendingRelations();
-  const visits = (query.data ?? []).filter(({ profile }) => {
-    const isUnfollowed = kind === 'following' && follows.get(profile.id) === false;
-    return !isUnfollowed && !blocks.get(profile.id);
+  const { rows, newRows, retainedRows, anchorId, showNewRows } = useStableRows(query.data ?? [], {
+    hasNextPage: query.hasNextPage,
+    isVisible: ({ profile }) => {
+      const isUnfollowed = kind === 'following' && follows.get(profile.id) === false;
+      return !isUnfollowed && !blocks.get(profile.id);
+    },
   });
-  const { rows, newRows, anchorId, showNewRows } = useStableRows(visits);
+  // If every row is retained, any number of pages can lie between the fetched rows and them.
+  const showsFetchedRows = retainedRows.length === 0 || retainedRows.length < rows.length;
+
+  // The empty state shows these, and would otherwise need a second round trip.
+  useSuggestedProfiles({ enabled: kind === 'following' && query.isPending });
 
   useLiveEvent('feed', () => void query.refetch());
 
@@ -45,7 +54,14 @@ export function FeedList({ kind }: { kind: FeedKind }) {
         ref={listRef}
         query={query}
         rows={rows}
-        renderRow={(visit) => <VisitCard visit={visit} />}
+        renderRow={(visit) =>
+          retainedRows.includes(visit) ? (
+            <RetainedVisitCard visit={visit} />
+          ) : (
+            <VisitCard visit={visit} />
+          )
+        }
+        isPagingEnabled={isFocused && showsFetchedRows}
         getItemType={(visit) => visit.photos.length}
         separator="gap"
         onRefresh={() => query.refetch().then(showNewRows)}

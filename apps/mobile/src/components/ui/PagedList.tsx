@@ -22,6 +22,7 @@ interface PagedListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem'
   errorTitle: string;
   /** Shows a failure as a banner, for a list whose `header` is the screen's main content. */
   isErrorCompact?: boolean;
+  isPagingEnabled?: boolean;
 }
 
 /** By itself, `fetchNextPage` cancels a running refetch, which leaves outdated rows on screen. */
@@ -44,6 +45,7 @@ export function PagedList<Row extends { id: string | number }>({
   empty,
   errorTitle,
   isErrorCompact = false,
+  isPagingEnabled = true,
   ...props
 }: PagedListProps<Row>) {
   const styles = useStyles();
@@ -70,7 +72,7 @@ export function PagedList<Row extends { id: string | number }>({
       keyExtractor={(row) => String(row.id)}
       renderItem={({ item }) => renderRow(item)}
       onRefresh={query.refetch}
-      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReached={isPagingEnabled && !query.isFetchNextPageError ? loadNextPage : undefined}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <>

@@ -3,13 +3,18 @@ import { act, renderHook } from '@testing-library/react-native';
 import { useStableRows } from '../useStableRows';
 
 /** Each letter of `ids` is one row. */
+function buildProps(ids: string, { hasNextPage = false, hiddenIds = '' } = {}) {
+  const rows = ids.split('').map((id) => ({ id }));
+  return { rows, hasNextPage, isVisible: ({ id }) => !hiddenIds.includes(id) };
+}
+
 function renderRows(ids: string) {
-  const { result, rerender } = renderHook(
-    (fetchedIds: string) => useStableRows(fetchedIds.split('').map((id) => ({ id }))),
-    { initialProps: ids },
-  );
+  const { result, rerender } = renderHook(({ rows, ...options }) => useStableRows(rows, options), {
+    initialProps: buildProps(ids),
+  });
+  const refetchRows = (fetchedIds: string, options?) => rerender(buildProps(fetchedIds, options));
   const getShownIds = () => result.current.rows.map((row) => row.id).join('');
-  return { result, refetchRows: rerender, getShownIds };
+  return { result, refetchRows, getShownIds };
 }
 
 it.each([
@@ -25,11 +30,28 @@ it.each([
   expect(getShownIds()).toBe(expectedIds);
 });
 
-it('shows the withheld rows on request', () => {
+it.each(['BC', 'AB'])('retains the rows that the page %s pushes to the next one', (fetchedIds) => {
+  const { refetchRows, getShownIds } = renderRows('CD');
+
+  refetchRows(fetchedIds, { hasNextPage: true });
+
+  expect(getShownIds()).toBe('CD');
+});
+
+it('never shows a retained row again after it was hidden', () => {
+  const { refetchRows, getShownIds } = renderRows('CD');
+  refetchRows('AB', { hasNextPage: true, hiddenIds: 'C' });
+
+  refetchRows('AB', { hasNextPage: true });
+
+  expect(getShownIds()).toBe('D');
+});
+
+it.each(['ABCD', 'AB'])('shows the fetched rows %s on request', (fetchedIds) => {
   const { result, refetchRows, getShownIds } = renderRows('CD');
-  refetchRows('ABCD');
+  refetchRows(fetchedIds, { hasNextPage: true });
 
   act(() => result.current.showNewRows());
 
-  expect(getShownIds()).toBe('ABCD');
+  expect(getShownIds()).toBe(fetchedIds);
 });

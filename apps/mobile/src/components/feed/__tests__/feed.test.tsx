@@ -174,6 +174,12 @@ describe('feed', () => {
     expect(screen.getByText('Café Aurora')).toBeVisible();
   });
 
+  it('requests suggestions without waiting for the first page', async () => {
+    const { http } = await renderFeed({ responses: { 'GET /feeds/following': NO_RESPONSE } });
+
+    expect(http.getRequests('GET /profiles/suggestions')).toHaveLength(1);
+  });
+
   it('suggests members when Following is empty', async () => {
     const suggestions = buildPage([buildProfileDetail()]);
 
@@ -210,5 +216,42 @@ describe('feed', () => {
     await emitLiveEvent('activity');
 
     expect(screen.getByRole('button', { name: 'Activity, 2 unread' })).toBeVisible();
+  });
+});
+
+describe('after a whole page of new visits', () => {
+  async function renderOutdatedFeed(interactions: unknown = VISIT) {
+    const { http, emitLiveEvent } = await renderFeed();
+    http.respond({
+      'GET /feeds/following': buildPage([OTHER_VISIT], 'cursor-1'),
+      'GET /visits/{id}/interactions': interactions,
+    });
+    await emitLiveEvent('feed');
+    await advanceTime(1000);
+    return http;
+  }
+
+  it('keeps the shown visits, with the new ones behind the pill', async () => {
+    await renderOutdatedFeed();
+
+    expect(screen.getByText('Café Aurora')).toBeVisible();
+    expect(screen.queryByText('Regatta')).toBeNull();
+    expect(screen.getByRole('button', { name: 'New visits' })).toBeVisible();
+  });
+
+  it('counts a like on a shown visit', async () => {
+    const http = await renderOutdatedFeed();
+    http.respond({ 'GET /visits/{id}/interactions': { ...VISIT, isLiked: true, likeCount: 3 } });
+
+    await pressButton('Like, 2 likes');
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Unlike, 3 likes' })).toBeVisible();
+  });
+
+  it('removes a shown visit that was deleted', async () => {
+    await renderOutdatedFeed(buildError(404));
+
+    expect(screen.queryByText('Café Aurora')).toBeNull();
   });
 });
