@@ -23,7 +23,7 @@ export function findCafesNear(
 
 export function findCafesByName(cafes: readonly KnownCafe[], query: string): KnownCafe[] {
   const matchesQuery = createWordMatcher(query);
-  return cafes.filter(({ name }) => matchesQuery(name));
+  return cafes.filter(({ name, city }) => matchesQuery([name, city].join(' ')));
 }
 
 /** Returns the cafés that `newCafe` may duplicate: those with a similar name, then its neighbours. */

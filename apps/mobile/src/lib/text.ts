@@ -33,7 +33,7 @@ export function foldText(text: string): string {
 
 /** Returns a predicate for texts that contain every word of `query`, both folded. */
 export function createWordMatcher(query: string): (text: string) => boolean {
-  const words = foldText(query).split(' ');
+  const words = foldText(query).split(/[ ,]+/);
   return (text) => {
     const foldedText = foldText(text);
     return words.every((word) => foldedText.includes(word));

@@ -21,6 +21,15 @@ it('finds a name without case, accents or word order', () => {
   expect(getNames(findCafesByName(cafes, 'cafe bewleys'))).toEqual(['Bewley’s Café']);
 });
 
+it('finds a name followed by its city', () => {
+  const cafes = [
+    buildPlace({ name: 'Kaph', city: 'Dublin' }),
+    buildPlace({ name: 'Kaph Kallio', city: 'Helsinki' }),
+  ];
+
+  expect(getNames(findCafesByName(cafes, 'Kaph, Dublin'))).toEqual(['Kaph']);
+});
+
 it.each([
   ['a longer name at 200 m', 'Kaph Coffee Bar', 60.0018, ['Kaph Coffee']],
   ['a shorter name at 200 m', 'Kaph', 60.0018, ['Kaph Coffee']],
