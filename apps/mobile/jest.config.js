@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -36,6 +38,10 @@ module.exports = {
     createProject(iosPreset, 'ios', '*.test.{ts,tsx}'),
     createProject(androidPreset, 'android', '*.test.tsx'),
   ],
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // V8 retains about 150 MB per screen test file. A larger worker misses Jest's deadline to exit.
+  workerIdleMemoryLimit: '800MB',
   // With an empty cache, the first screen test compiles the whole app.
   testTimeout: 120_000,
 };
