@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { buildVisit } from '@/testing/builders';
 import { NO_RESPONSE } from '@/testing/fakeHttp';
 import { createFakeOwnDataApi } from '@/testing/fakeOwnDataApi';
-import { advanceTime, resolveAfter } from '@/testing/renderRoute';
+import { advanceTime, renderRoute, resolveAfter } from '@/testing/renderRoute';
 import { pressButton, typeText } from '@/testing/userActions';
 
 import { answerRequiredQuestions, renderLogVisit } from './visitFormSteps';
@@ -113,6 +113,21 @@ describe('the draft', () => {
     await restartApp('/');
 
     expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  });
+
+  it('is dropped when another device deletes its visit', async () => {
+    const ownData = { visits: [buildVisit()] };
+    const app = await renderRoute('/visits/visit-1/edit', { ownData });
+    await typeText('Note', 'Apricot and cocoa');
+    const noChanges = createFakeOwnDataApi().getChanges();
+    app.http.respond({
+      'GET /me/changes': { ...noChanges, revision: 2, deletedVisitIds: ['visit-1'] },
+    });
+    await app.emitLiveEvent('changes');
+
+    await app.restartApp('/');
+
+    expect(screen).toHavePathname('/');
   });
 
   it('stays open when the member keeps editing', async () => {
