@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useVisitDraftStore } from '@/stores/visitDrafts';
+import { useVisitDraftStore } from '@/stores/visitDraftStore';
 
 /** Reopens the visit form that was open when the app was killed, unless a link started the app. */
 export function useDraftRecovery(): void {

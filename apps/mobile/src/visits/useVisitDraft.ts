@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/auth/useAccount';
 import { useDiscardConfirmation } from '@/components/ui';
-import { useVisitDraftStore, type VisitFormPath } from '@/stores/visitDrafts';
+import { useVisitDraftStore, type VisitFormPath } from '@/stores/visitDraftStore';
 
 import { hasDraftChanges, type VisitDraft } from './visitDraft';
 import type { VisitFormValues } from './visitForm';

@@ -7,7 +7,7 @@ import { VisitForm } from '@/components/visits/VisitForm';
 import { VisitUnavailable } from '@/components/visits/VisitUnavailable';
 import { navigateBack } from '@/lib/navigation';
 import { useOwnData } from '@/offline/hooks';
-import { useVisitDraftStore } from '@/stores/visitDrafts';
+import { useVisitDraftStore } from '@/stores/visitDraftStore';
 import { useOwnVisit } from '@/visits/useOwnVisit';
 
 export default function EditVisitScreen() {
