@@ -3,6 +3,7 @@ import type { Schemas } from './types';
 type ErrorBody = Schemas['ApiError'];
 
 const OFFLINE_CODE = 'offline';
+const TIMEOUT_CODE = 'timeout';
 
 /** Every failure of an API call. `message` is written for the member. */
 export class RequestError extends Error {
@@ -20,7 +21,11 @@ export class RequestError extends Error {
   }
 
   get isOffline(): boolean {
-    return this.code === OFFLINE_CODE;
+    return this.code === OFFLINE_CODE || this.isTimeout;
+  }
+
+  get isTimeout(): boolean {
+    return this.code === TIMEOUT_CODE;
   }
 
   getFieldMessage(fieldName: string): string | undefined {
@@ -33,6 +38,14 @@ export function createOfflineError(): RequestError {
     0,
     OFFLINE_CODE,
     'Can’t reach Cupstamp. Check your connection and try again.',
+  );
+}
+
+export function createTimeoutError(): RequestError {
+  return new RequestError(
+    0,
+    TIMEOUT_CODE,
+    'That took too long. Check your connection and try again.',
   );
 }
 

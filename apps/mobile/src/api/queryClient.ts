@@ -13,7 +13,13 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     // With `networkMode: 'always'` a call made offline fails and shows Retry instead of pausing.
     defaultOptions: {
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 30_000 },
+      queries: {
+        networkMode: 'always',
+        // Any response after a timeout is a reconnect, and a refetch would hide the Retry button.
+        refetchOnReconnect: ({ state }) => state.data !== undefined || !state.error?.isTimeout,
+        retry: false,
+        staleTime: 30_000,
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -1,7 +1,7 @@
-import axios, { type AxiosAdapter } from 'axios';
+import axios, { AxiosError, type AxiosAdapter } from 'axios';
 
 import type { Connectivity } from './connectivity';
-import { createOfflineError, parseErrorResponse } from './errors';
+import { createOfflineError, createTimeoutError, parseErrorResponse, RequestError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -31,7 +31,12 @@ export function getAuthorizationHeaders(accessToken: string): Record<string, str
 }
 
 export function createTransport({ apiUrl, connectivity, adapter }: TransportOptions): SendRequest {
-  const http = axios.create({ baseURL: apiUrl, adapter, validateStatus: null });
+  const http = axios.create({
+    baseURL: apiUrl,
+    adapter,
+    validateStatus: null,
+    transitional: { clarifyTimeoutError: true },
+  });
 
   return async ({ method, url, query, body, signal, accessToken }) => {
     const isUpload = body instanceof FormData;
@@ -47,17 +52,16 @@ export function createTransport({ apiUrl, connectivity, adapter }: TransportOpti
       })
       .catch((error: unknown) => {
         if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
-        return null;
+        return error.code === AxiosError.ETIMEDOUT ? createTimeoutError() : createOfflineError();
       });
 
-    if (response && isSuccess(response.status, response.data)) {
+    const isAnswered = !(response instanceof RequestError);
+    if (isAnswered && isSuccess(response.status, response.data)) {
       connectivity.setState({ isOnline: true });
       return response.status === 204 ? undefined : response.data;
     }
 
-    const error = response
-      ? parseErrorResponse(response.status, response.data)
-      : createOfflineError();
+    const error = isAnswered ? parseErrorResponse(response.status, response.data) : response;
     // An upload can time out on a connection that still carries small requests.
     if (!isUpload) connectivity.setState({ isOnline: !error.isOffline });
     throw error;
