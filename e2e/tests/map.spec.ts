@@ -6,8 +6,7 @@ test('acceptance 1: a new account’s map is empty and leads to Explore', async 
   openApp,
 }) => {
   const page = await openApp(member);
-  await expect(page.getByText('Your map is empty.')).toBeVisible();
-  await expect(page.getByText('Find a café in Explore.')).toBeVisible();
+  await expect(page.getByText('Your map is empty. Find a café in Explore.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Explore cafés' }).click();
 

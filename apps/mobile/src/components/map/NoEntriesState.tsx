@@ -19,8 +19,8 @@ export function NoEntriesState() {
   return (
     <EmptyState
       icon="map-marker-plus-outline"
-      title="Your map is empty."
-      message="Find a café in Explore."
+      title="Start your map"
+      message={'Your map is empty.\nFind a café in Explore.'}
       action={{ label: 'Explore cafés', onPress: () => router.navigate('/explore') }}
       secondaryAction={{ label: 'Import saved places', onPress: () => router.push('/import') }}
     />

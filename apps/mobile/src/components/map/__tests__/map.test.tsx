@@ -26,8 +26,7 @@ describe('without saved cafés', () => {
   it('shows the empty state', async () => {
     await renderRoute('/');
 
-    expect(screen.getByText('Your map is empty.')).toBeVisible();
-    expect(screen.getByText('Find a café in Explore.')).toBeVisible();
+    expect(screen.getByText('Your map is empty. Find a café in Explore.')).toBeVisible();
   });
 
   it.each([
