@@ -46,8 +46,10 @@ def search_cities(query: str) -> list[City]:
     """Accept a name alone, or followed by a region or country: "Paris, France", "portland or"."""
     name, *areas = COMMA_PATTERN.split(query)
     if areas:
-        # Areas are stored in English only, so "Roma, Italia" falls back to the name alone.
-        matches = _find_matches(name, " ".join(areas)) or _find_matches(name, area="")
+        matches = _find_matches(name, " ".join(areas))
+        if not matches:
+            # Areas are stored in English only, so "Roma, Italia" falls back to the exact name.
+            matches = [match for match in _find_matches(name, area="") if match.is_exact]
     else:
         matches = _find_matches_of_words(query.split())
     matches.sort(key=lambda match: (-match.score, match.city.id))

@@ -29,6 +29,10 @@ def test_city_is_found_by_the_start_of_any_spelling(api_client, query, expected_
     assert fetch_cities(api_client, query)[0]["name"] == expected_name
 
 
+def test_start_of_a_name_before_an_unknown_area_finds_no_city(api_client):
+    assert fetch_cities(api_client, "Port, Dublin") == []
+
+
 def test_cities_with_the_same_name_are_listed_with_their_regions(api_client):
     places = fetch_cities(api_client, "Portland")
 
