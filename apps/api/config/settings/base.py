@@ -111,6 +111,8 @@ REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="cupstamp")
 
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
+    # Kombu would retry for 6 seconds inside the request. Workers reconnect by the next setting.
+    "max_retries": 0,
     "socket_connect_timeout": 1,
     "visibility_timeout": 15 * 60,
 }
