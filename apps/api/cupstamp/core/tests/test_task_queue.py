@@ -32,7 +32,12 @@ def task_without_broker(settings):
             set_as_current=False,
             fixups=[],
         )
-        yield app.task(lambda: None, name="example", shared=False)
+
+        @app.task(name="example", shared=False)
+        def do_nothing():
+            pass
+
+        yield do_nothing
 
 
 def test_broker_outage_is_logged_instead_of_raised(
