@@ -1,6 +1,7 @@
-import { getStateForAnswer } from './applyMutations';
+import { applyMutations, getStateForAnswer } from './applyMutations';
 import { findDependents, getVisitId, isUnsynced } from './queue';
-import type { Mutation, MutationOf, Queue, QueueEntry } from './types';
+import type { Snapshot } from './snapshot';
+import type { Mutation, MutationOf, OwnData, Queue, QueueEntry } from './types';
 
 /** Returns a waiting entry with a new id. */
 export type CreateEntry = (mutation: Mutation) => QueueEntry;
@@ -10,31 +11,38 @@ export type CreateEntry = (mutation: Mutation) => QueueEntry;
  * content is then never published. A rewritten entry gets a new id, so that the response to an
  * attempt still in flight no longer applies to it.
  */
-export function addMutations(queue: Queue, mutations: Mutation[], createEntry: CreateEntry): Queue {
-  return mutations.reduce((result, mutation) => addMutation(result, mutation, createEntry), queue);
-}
-
-function addMutation(queue: Queue, mutation: Mutation, createEntry: CreateEntry): Queue {
-  switch (mutation.type) {
-    case 'updateVisit':
-      return addVisitUpdate(queue, mutation, createEntry);
-    case 'deleteVisit':
-    case 'deletePhoto':
-    case 'deleteComment':
-      return addDeletion(queue, mutation, createEntry);
-    default:
-      return [...removeSuperseded(queue, mutation, createEntry), createEntry(mutation)];
-  }
+export function addMutations(
+  queue: Queue,
+  mutations: Mutation[],
+  createEntry: CreateEntry,
+  snapshot: Snapshot,
+): Queue {
+  return mutations.reduce((result, mutation) => {
+    switch (mutation.type) {
+      case 'updateVisit':
+        return addVisitUpdate(result, mutation, createEntry, snapshot);
+      case 'deleteVisit':
+      case 'deletePhoto':
+      case 'deleteComment':
+        return addDeletion(result, mutation, createEntry);
+      default:
+        return [...removeSuperseded(result, mutation, createEntry), createEntry(mutation)];
+    }
+  }, queue);
 }
 
 function addVisitUpdate(
   queue: Queue,
   update: MutationOf<'updateVisit'>,
   createEntry: CreateEntry,
+  snapshot: Snapshot,
 ): Queue {
   const visitEntries = queue.filter(
     (entry) => isUnsynced(entry) && getVisitId(entry.mutation) === update.visitId,
   );
+  const updateEntry = createEntry(update);
+  if (visitEntries.length === 0) return [...queue, updateEntry];
+
   const rewrittenQueue = queue.map((entry) => {
     const rewritten = visitEntries.includes(entry) && mergeChanges(entry.mutation, update);
     return rewritten
@@ -46,7 +54,29 @@ function addVisitUpdate(
     ({ mutation, wasSent }) =>
       mutation.type === 'updateVisit' || (mutation.type === 'createVisit' && !wasSent),
   );
-  return isCovered ? rewrittenQueue : [...rewrittenQueue, createEntry(update)];
+  if (!isCovered) rewrittenQueue.push(updateEntry);
+
+  // A rewritten entry keeps its index, so a later entry would override the save state that it sets.
+  if ('wouldGoBack' in update.changes) {
+    const save = buildSaveForAnswer(
+      applyMutations(snapshot, [...queue, updateEntry]),
+      update.visitId,
+    );
+    if (save) rewrittenQueue.push(createEntry(save));
+  }
+  return rewrittenQueue;
+}
+
+/** Returns null if the café's save state does not follow from the answer of `visitId`. */
+function buildSaveForAnswer(
+  { visits, savedCafes, cafes }: OwnData,
+  visitId: string,
+): Mutation | null {
+  const visit = visits.get(visitId);
+  const cafe = visit && cafes.get(visit.cafeId);
+  if (!cafe) return null;
+  const state = getStateForAnswer(visit);
+  return savedCafes.get(cafe.id)?.state === state ? { type: 'saveCafe', cafe, state } : null;
 }
 
 function mergeChanges(mutation: Mutation, { changes }: MutationOf<'updateVisit'>): Mutation | null {

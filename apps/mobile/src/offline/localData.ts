@@ -20,7 +20,7 @@ export interface LocalState {
   pullError: RequestError | null;
 }
 
-export type QueueTransform = (queue: Queue, createEntry: CreateEntry) => Queue;
+export type QueueTransform = (queue: Queue, createEntry: CreateEntry, snapshot: Snapshot) => Queue;
 
 /** The snapshot and the queue. Every change is stored before it is shown. */
 export interface LocalData {
@@ -68,7 +68,7 @@ export function createLocalData(
 
   function updateQueue(transform: QueueTransform) {
     const previous = store.getState();
-    const queue = transform(previous.queue, createEntry);
+    const queue = transform(previous.queue, createEntry, previous.snapshot);
     storedQueue.write(queue);
 
     // Map and Passport recompute whenever `ownData` changes identity.

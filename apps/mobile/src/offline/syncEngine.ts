@@ -61,11 +61,13 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   return {
     enqueue: (...mutations) =>
-      editQueue((queue, createEntry) => addMutations(queue, mutations, createEntry)),
+      editQueue((queue, createEntry, snapshot) =>
+        addMutations(queue, mutations, createEntry, snapshot),
+      ),
     retryEntry: (entryId) => editQueue((queue) => retryEntry(queue, entryId)),
     discardEntry: (entryId, replacements = []) =>
-      editQueue((queue, createEntry) =>
-        addMutations(discardEntry(queue, entryId), replacements, createEntry),
+      editQueue((queue, createEntry, snapshot) =>
+        addMutations(discardEntry(queue, entryId), replacements, createEntry, snapshot),
       ),
     syncNow,
     pullNow: pullTask.run,

@@ -56,5 +56,7 @@ export function storeSnapshot(device: DeviceServices, me: Me, ownData: OwnDataRo
 /** Leaves `device` as making `mutations` offline would. */
 export function storeQueue(device: DeviceServices, me: Me, mutations: Mutation[]): void {
   const localData = createLocalData(createAccountStorage(device.storage, me.id), device.photoFiles);
-  localData.updateQueue((queue, createEntry) => addMutations(queue, mutations, createEntry));
+  localData.updateQueue((queue, createEntry, snapshot) =>
+    addMutations(queue, mutations, createEntry, snapshot),
+  );
 }

@@ -20,6 +20,30 @@ describe('a visit that was never sent', () => {
     expect(listMutations(app)).toEqual([buildVisitCreation({ visibility: 'private' })]);
   });
 
+  it.each([
+    { type: 'saveCafe', cafe: buildCafe(), state: 'want_to_try' },
+    { type: 'unsaveCafe', cafeId: 'cafe-1' },
+  ])('sets the save state from an answer that changes after $type', async (stateChange) => {
+    const app = await createHeadlessApp({ isOnline: false });
+    app.syncEngine.enqueue(buildVisitCreation({ wouldGoBack: true }), stateChange);
+
+    app.syncEngine.enqueue(buildVisitUpdate({ wouldGoBack: false }));
+
+    expect(app.getOwnData().savedCafes.get('cafe-1').state).toBe('visited');
+  });
+
+  it('leaves the save state when its answer changes after a later visit', async () => {
+    const app = await createHeadlessApp({ isOnline: false });
+    app.syncEngine.enqueue(
+      buildVisitCreation({ visitedOn: '2025-03-01', wouldGoBack: true }),
+      buildVisitCreation({ visitedOn: '2025-03-02', wouldGoBack: true }, 'visit-2'),
+    );
+
+    app.syncEngine.enqueue(buildVisitUpdate({ wouldGoBack: false }));
+
+    expect(app.getOwnData().savedCafes.get('cafe-1').state).toBe('go_back');
+  });
+
   it('leaves only its save state when it is deleted', async () => {
     const app = await createHeadlessApp({ isOnline: false });
     app.syncEngine.enqueue(buildVisitCreation(), await createPhotoUpload(app.device));
