@@ -56,7 +56,7 @@ export function defineServers({ hasDemoData }: { hasDemoData: boolean }) {
     command: '.venv/bin/celery --app config --quiet worker --pool solo',
   };
   const preview = {
-    command: `expo export --platform web && sirv dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+    command: `expo export --platform web --no-minify && sirv dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
     cwd: path.join(ROOT_DIRECTORY, 'dev/preview'),
     env: { EXPO_OFFLINE: '1' },
     url: STACK.previewUrl,
