@@ -7,6 +7,8 @@ from django.db.models import Q
 
 HANDLE_PATTERN = "^[a-z0-9_]{3,20}$"
 
+IS_LISTED = Q(suspended_at=None, handle__isnull=False)
+
 
 class User(AbstractBaseUser):
     """The sign-in identity. Only this table holds e-mail addresses; see `normalize_email`."""
@@ -39,6 +41,7 @@ class Profile(models.Model):
             GinIndex(
                 name="profile_search_text", fields=["search_text"], opclasses=["gin_trgm_ops"]
             ),
+            models.Index(name="profile_unlisted", fields=["id"], condition=~IS_LISTED),
         )
         constraints = (
             models.CheckConstraint(

@@ -141,8 +141,7 @@ class Cafe(PositionedModel):
 
     class Meta:
         indexes = (
-            # Covers the search for a name in an area.
-            GistIndex(name="cafe_position", fields=["position"], include=["id", "search_text"]),
+            GistIndex(name="cafe_position", fields=["position"]),
             models.Index(CELL, name="cafe_cell"),
             # Covers the count of a city's listed cafés.
             models.Index(name="cafe_city", fields=["city", "is_closed", "private_to"]),

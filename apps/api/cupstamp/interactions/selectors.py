@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from cupstamp.core.expressions import SubqueryCount
+from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.interactions.models import Comment, Like
 from cupstamp.social.models import Block
 from cupstamp.social.selectors import build_visible_profile_condition
@@ -19,12 +20,13 @@ def list_visit_comments(viewer_id: UUID, visit_id: UUID) -> QuerySet[Comment]:
     return _filter_comments(viewer_id).filter(visit=visit).select_related("profile")
 
 
-def annotate_interactions(visits: VisitQuerySet, viewer_id: UUID) -> VisitQuerySet:
-    """Load what `InteractionsSerializer` reads. The counts cover what `viewer_id` may see."""
+@build_once_per_viewer
+def select_visits_with_interactions(viewer_id: UUID) -> VisitQuerySet:
+    """Load what `InteractionsSerializer` reads. Rows and counts cover what `viewer_id` may see."""
     likes = Like.objects.filter(visit=OuterRef("id"))
     visible_likes = likes.filter(build_visible_profile_condition(viewer_id, "profile"))
     visible_comments = _filter_comments(viewer_id).filter(visit=OuterRef("id"))
-    return visits.annotate(
+    return Visit.objects.visible_to(viewer_id).annotate(
         like_count=SubqueryCount(visible_likes.values("id")),
         comment_count=SubqueryCount(visible_comments.values("id")),
         is_liked=Exists(likes.filter(profile_id=viewer_id)),

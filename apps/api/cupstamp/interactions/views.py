@@ -10,7 +10,7 @@ from rest_framework.views import APIView
 from cupstamp.accounts.authentication import get_request_profile
 from cupstamp.core.pagination import PageQuerySerializer, paginate_queryset
 from cupstamp.core.serializers import parse_body, parse_query
-from cupstamp.interactions.selectors import annotate_interactions, list_visit_comments
+from cupstamp.interactions.selectors import list_visit_comments, select_visits_with_interactions
 from cupstamp.interactions.serializers import (
     CommentPageSerializer,
     CommentSerializer,
@@ -18,15 +18,13 @@ from cupstamp.interactions.serializers import (
     NewCommentSerializer,
 )
 from cupstamp.interactions.services import create_comment, create_like, delete_comment, delete_like
-from cupstamp.visits.models import Visit
 
 
 class InteractionsView(APIView):
     @extend_schema(responses=InteractionsSerializer)
     def get(self, request: Request, visit_id: UUID) -> Response:
         """Counts the visit's likes and comments."""
-        viewer_id = get_request_profile(request).id
-        visits = annotate_interactions(Visit.objects.visible_to(viewer_id), viewer_id)
+        visits = select_visits_with_interactions(get_request_profile(request).id)
         return Response(InteractionsSerializer(get_object_or_404(visits, id=visit_id)).data)
 
 

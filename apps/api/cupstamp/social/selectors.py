@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
-from cupstamp.accounts.models import Profile
+from cupstamp.accounts.models import IS_LISTED, Profile
+from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.social.models import Block, Follow
 
 
@@ -28,12 +29,13 @@ def get_blocked_profile_ids(profile_id: UUID) -> QuerySet[Block, UUID]:
 
 def build_visible_profile_condition(viewer_id: UUID, relation: str) -> Q:
     """Match the rows whose profile in the field `relation` is neither suspended nor blocked."""
-    return _build_visibility_condition(viewer_id, prefix=f"{relation}__")
+    is_blocked = Q((f"{relation}_id__in", get_blocked_profile_ids(viewer_id)))
+    return Q((f"{relation}__suspended_at", None)) & ~is_blocked
 
 
+@build_once_per_viewer
 def list_visible_profiles(viewer_id: UUID) -> QuerySet[Profile]:
-    is_visible = _build_visibility_condition(viewer_id, prefix="")
-    return Profile.objects.filter(is_visible, handle__isnull=False)
+    return Profile.objects.filter(IS_LISTED).exclude(id__in=get_blocked_profile_ids(viewer_id))
 
 
 def get_visible_profile(viewer_id: UUID, profile_id: UUID) -> Profile:
@@ -53,13 +55,15 @@ def list_followers(viewer_id: UUID, followee_id: UUID, *, is_pending: bool) -> Q
     return profiles.annotate(follow_id=F("outgoing_follows__id"))
 
 
+def count_followers(viewer_id: UUID, followee_id: UUID) -> int:
+    """Count the approved rows of `list_followers` without reading each follower's profile."""
+    unlisted_follower = Profile.objects.filter(~IS_LISTED, id=OuterRef("follower_id"))
+    is_blocked = Q(follower_id__in=get_blocked_profile_ids(viewer_id))
+    return get_follower_ids(followee_id).filter(~Exists(unlisted_follower), ~is_blocked).count()
+
+
 def list_followees(viewer_id: UUID, follower_id: UUID) -> QuerySet[Profile]:
     profiles = list_visible_profiles(viewer_id).filter(
         incoming_follows__follower_id=follower_id, incoming_follows__is_pending=False
     )
     return profiles.annotate(follow_id=F("incoming_follows__id"))
-
-
-def _build_visibility_condition(viewer_id: UUID, prefix: str) -> Q:
-    is_blocked = Q((f"{prefix}id__in", get_blocked_profile_ids(viewer_id)))
-    return Q((f"{prefix}suspended_at", None)) & ~is_blocked

@@ -6,7 +6,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, Subquery
 
 from cupstamp.core.pagination import PAGE_SIZE, Page, filter_after_cursor, paginate_queryset
-from cupstamp.interactions.selectors import annotate_interactions
+from cupstamp.interactions.selectors import select_visits_with_interactions
 from cupstamp.social.models import Follow
 from cupstamp.visits.models import Visit, VisitQuerySet
 from cupstamp.visits.selectors import select_visit_details
@@ -15,20 +15,23 @@ NEWEST_FIRST = ["-sequence"]
 
 
 def get_community_page(viewer_id: UUID, cursor: str | None) -> Page[Visit]:
-    return paginate_visible_visits(Visit.objects.public(), viewer_id, cursor)
+    return _paginate_visits(select_visits_with_interactions(viewer_id).public(), cursor)
 
 
 def get_following_page(viewer_id: UUID, cursor: str | None) -> Page[Visit]:
     sequences = _list_next_sequences(viewer_id, cursor, limit=PAGE_SIZE + 1)
-    return paginate_visible_visits(Visit.objects.filter(sequence__in=sequences), viewer_id, cursor)
+    visits = select_visits_with_interactions(viewer_id).filter(sequence__in=sequences)
+    return _paginate_visits(visits, cursor)
 
 
-def paginate_visible_visits(
-    visits: VisitQuerySet, viewer_id: UUID, cursor: str | None
-) -> Page[Visit]:
+def get_profile_visit_page(viewer_id: UUID, profile_id: UUID, cursor: str | None) -> Page[Visit]:
+    visits = select_visits_with_interactions(viewer_id).filter(profile_id=profile_id)
+    return _paginate_visits(visits, cursor)
+
+
+def _paginate_visits(visits: VisitQuerySet, cursor: str | None) -> Page[Visit]:
     """Load all that `FeedVisitSerializer` reads in one query."""
-    visible_visits = select_visit_details(visits.visible_to(viewer_id))
-    return paginate_queryset(annotate_interactions(visible_visits, viewer_id), NEWEST_FIRST, cursor)
+    return paginate_queryset(select_visit_details(visits), NEWEST_FIRST, cursor)
 
 
 def _list_next_sequences(viewer_id: UUID, cursor: str | None, limit: int) -> list[int]:

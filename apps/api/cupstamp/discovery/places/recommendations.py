@@ -10,6 +10,7 @@ from django.db.models import F, Max, Q, QuerySet
 
 from cupstamp.cafes.circle import Circle
 from cupstamp.core.expressions import IsInArray
+from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.social.selectors import get_followee_ids
 from cupstamp.visits.models import Visit
 
@@ -34,7 +35,8 @@ def get_recommendations(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Rec
     if not cafe_ids:
         return {}
     rows = (
-        _select_recommendations(viewer_id, Q(cafe_id__in=cafe_ids))
+        _select_recommendations(viewer_id)
+        .filter(cafe_id__in=cafe_ids)
         .order_by(F("last_visited_on").desc(), "profile_id")
         .values_list("cafe_id", "profile_id", "profile__display_name", "profile__handle")
     )
@@ -50,17 +52,18 @@ def get_recommendations(viewer_id: UUID, cafe_ids: list[UUID]) -> dict[UUID, Rec
 def select_recommended_cafe_ids(viewer_id: UUID, area: Circle) -> QuerySet[Visit, UUID]:
     """Return a subquery of the recommended cafés in the bounding box of `area`."""
     is_in_area = Q(cafe_lat__range=area.lat_range, cafe_lng__range=area.lng_range)
-    return _select_recommendations(viewer_id, is_in_area).values_list("cafe_id", flat=True)
+    return _select_recommendations(viewer_id).filter(is_in_area).values_list("cafe_id", flat=True)
 
 
-def _select_recommendations(viewer_id: UUID, cafe_filter: Q) -> QuerySet[Visit, Any]:
+@build_once_per_viewer
+def _select_recommendations(viewer_id: UUID) -> QuerySet[Visit, Any]:
     """Return one row for each pair of a café and a followee who recommends it."""
     # With `IN (subquery)`, PostgreSQL may read every visit in a busy city and then join the
     # followees. With `= ANY(array)`, it searches the index once for each followee.
     followee_ids = ArraySubquery(get_followee_ids(viewer_id))
     return (
         Visit.objects.visible_to(viewer_id)
-        .filter(cafe_filter, IsInArray("profile_id", followee_ids))
+        .filter(IsInArray("profile_id", followee_ids))
         .values("cafe_id", "profile_id")
         .annotate(last_visited_on=Max("visited_on"))
         .filter(last_visited_on=Max("visited_on", filter=Q(would_go_back=True)))

@@ -12,9 +12,11 @@ from django.utils import timezone
 
 from cupstamp.accounts.models import Profile
 from cupstamp.core.pagination import PAGE_SIZE, Page, paginate_queryset
+from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.core.text import fold_text
+from cupstamp.core.trigrams import build_trigram_filter
 from cupstamp.social.models import Follow
-from cupstamp.social.selectors import get_followee_ids, get_follower_ids, list_visible_profiles
+from cupstamp.social.selectors import count_followers, get_followee_ids, list_visible_profiles
 from cupstamp.visits.models import Visit
 
 SUGGESTION_VISIT_COUNT = 200
@@ -30,19 +32,17 @@ class FollowState(TextChoices):
 
 def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> dict[str, Any]:
     """Load all that `ProfileDetailSerializer` reads. The counts cover what `viewer_id` may see."""
-    profiles = list_visible_profiles(viewer_id)
-    row = _annotate_follow_state(profiles, viewer_id).filter(id=profile_id).values().first()
+    row = _select_profile_rows(viewer_id).filter(id=profile_id).values().first()
     if row is None:
         raise Http404
-    followers = profiles.filter(id__in=get_follower_ids(profile_id))
-    followees = profiles.filter(id__in=get_followee_ids(profile_id))
+    followees = list_visible_profiles(viewer_id).filter(id__in=get_followee_ids(profile_id))
     # The ORM builds separate queries faster than one query with a subquery for each count.
     return {
         **row,
         **followees.aggregate(
             following_count=Count("id"), follows_viewer=BoolOr(Q(id=viewer_id), default=False)
         ),
-        "follower_count": followers.count(),
+        "follower_count": count_followers(viewer_id, profile_id),
         "passport": _count_passport(viewer_id, profile_id),
     }
 
@@ -58,7 +58,9 @@ def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Pro
         When(Q(handle__startswith=handle) | Q(search_text__startswith=folded_query), then=1),
         default=2,
     )
-    has_words = [Q(search_text__contains=word) for word in folded_query.split()]
+    has_words = [
+        build_trigram_filter(word) & Q(search_text__contains=word) for word in folded_query.split()
+    ]
     profiles = list_visible_profiles(viewer_id).filter(*has_words).annotate(rank=rank)
     return paginate_profiles(profiles, viewer_id, ["rank", "handle"], cursor)
 
@@ -71,7 +73,7 @@ def list_suggested_profiles(viewer_id: UUID) -> list[Profile]:
         follower_id=viewer_id, created_at__lt=timezone.now() - SUGGESTION_RETENTION
     )
     profiles = (
-        _annotate_follow_state(list_visible_profiles(viewer_id), viewer_id)
+        _select_profile_rows(viewer_id)
         .filter(id__in=visit_counts.keys() - {viewer_id})
         .exclude(id__in=earlier_follows.values("followee_id"))
         .order_by("handle")
@@ -84,6 +86,11 @@ def paginate_profiles(
 ) -> Page[Profile]:
     """Load all that `ProfileRowSerializer` reads in one query."""
     return paginate_queryset(_annotate_follow_state(profiles, viewer_id), ordering, cursor)
+
+
+@build_once_per_viewer
+def _select_profile_rows(viewer_id: UUID) -> QuerySet[Profile]:
+    return _annotate_follow_state(list_visible_profiles(viewer_id), viewer_id)
 
 
 def _annotate_follow_state(profiles: QuerySet[Profile], viewer_id: UUID) -> QuerySet[Profile]:

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from cupstamp.accounts.authentication import get_request_profile
 from cupstamp.core.pagination import Page, PageQuerySerializer
 from cupstamp.core.serializers import parse_query
-from cupstamp.discovery.feeds.selectors import paginate_visible_visits
+from cupstamp.discovery.feeds.selectors import get_profile_visit_page
 from cupstamp.discovery.feeds.serializers import FeedVisitPageSerializer
 from cupstamp.discovery.profiles.selectors import (
     get_profile_detail,
@@ -22,7 +22,6 @@ from cupstamp.discovery.profiles.serializers import (
     ProfileSearchQuerySerializer,
 )
 from cupstamp.social.selectors import get_visible_profile, list_followees, list_followers
-from cupstamp.visits.models import Visit
 
 
 class ProfileSearchView(APIView):
@@ -56,7 +55,7 @@ class ProfileVisitsView(APIView):
         cursor = parse_query(PageQuerySerializer, request)["cursor"]
         viewer_id = get_request_profile(request).id
         profile = get_visible_profile(viewer_id, profile_id)
-        page = paginate_visible_visits(Visit.objects.filter(profile=profile), viewer_id, cursor)
+        page = get_profile_visit_page(viewer_id, profile.id, cursor)
         return Response(FeedVisitPageSerializer(page).data)
 
 

@@ -20,6 +20,7 @@ from cupstamp.discovery.places.tests.helpers import (
         ("regatta café", "Café Regatta"),
         ("kofe", "Кофе Хауз"),
         ("珈琲", "猿田彦珈琲 本店"),
+        ("木", "六本木珈琲"),
     ],
 )
 def test_name_matches_without_case_accents_or_word_order(api_client, query, name):
@@ -45,19 +46,26 @@ def test_rare_and_common_names_are_listed_nearest_first(api_client, names):
     assert get_names(search_places(api_client, q="kaph")) == names
 
 
-def test_short_word_matches_inside_a_nearby_name(api_client):
-    create_cafe_north(200, name="Kaph Coffee")
-    create_cafe_north(100, name="Naples Coffee")
+def test_short_word_matches_the_start_of_any_word(api_client):
+    create_cafe_north(200, name="Apex Coffee")
+    create_cafe_north(100, name="Coffee April")
     create_cafe_north(0, name="Other Coffee")
 
-    assert get_names(search_places(api_client, q="coffee ap")) == ["Naples Coffee", "Kaph Coffee"]
+    assert get_names(search_places(api_client, q="coffee ap")) == ["Coffee April", "Apex Coffee"]
+
+
+@pytest.mark.parametrize("cafe_count", [1, 3])
+def test_short_word_does_not_match_inside_a_word(api_client, cafe_count):
+    CafeFactory.create_batch(cafe_count, name="Kaph")
+
+    assert get_names(search_places(api_client, q="ap")) == []
 
 
 def test_short_word_does_not_match_private_or_closed_cafes(api_client):
     CafeFactory(name="Kaph", private_to=ProfileFactory())
     CafeFactory(name="Kaph", is_closed=True)
 
-    assert get_names(search_places(api_client, q="ap")) == []
+    assert get_names(search_places(api_client, q="ka")) == []
 
 
 def test_matches_in_other_cities_follow_the_nearby_ones(api_client):

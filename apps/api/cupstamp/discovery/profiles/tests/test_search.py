@@ -36,6 +36,14 @@ def test_search_ranks_the_exact_handle_then_prefixes(api_client):
     assert list_handles(api_client, "/profiles", q="Mara") == ["mara", "b_prefix", "a_contains"]
 
 
+def test_two_letters_match_the_start_of_any_word(api_client):
+    ProfileFactory(display_name="Zoe", handle="first_word")
+    ProfileFactory(display_name="Emile Zola", handle="last_word")
+    ProfileFactory(display_name="Enzo", handle="inside")
+
+    assert list_handles(api_client, "/profiles", q="zo") == ["first_word", "last_word"]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "@"])
 def test_search_for_punctuation_finds_nobody(api_client, query):
     assert list_handles(api_client, "/profiles", q=query) == []
