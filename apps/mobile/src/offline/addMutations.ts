@@ -1,7 +1,7 @@
 import { applyMutations, getStateForAnswer } from './applyMutations';
 import { findDependents, getVisitId, isUnsynced } from './queue';
 import type { Snapshot } from './snapshot';
-import type { Mutation, MutationOf, OwnData, Queue, QueueEntry } from './types';
+import type { Mutation, MutationOf, Queue, QueueEntry } from './types';
 
 /** Returns a waiting entry with a new id. */
 export type CreateEntry = (mutation: Mutation) => QueueEntry;
@@ -20,7 +20,9 @@ export function addMutations(
   return mutations.reduce((result, mutation) => {
     switch (mutation.type) {
       case 'updateVisit':
-        return addVisitUpdate(result, mutation, createEntry, snapshot);
+        return 'wouldGoBack' in mutation.changes
+          ? addAnswerUpdate(result, mutation, createEntry, snapshot)
+          : addVisitUpdate(result, mutation, createEntry);
       case 'deleteVisit':
       case 'deletePhoto':
       case 'deleteComment':
@@ -35,14 +37,10 @@ function addVisitUpdate(
   queue: Queue,
   update: MutationOf<'updateVisit'>,
   createEntry: CreateEntry,
-  snapshot: Snapshot,
 ): Queue {
   const visitEntries = queue.filter(
     (entry) => isUnsynced(entry) && getVisitId(entry.mutation) === update.visitId,
   );
-  const updateEntry = createEntry(update);
-  if (visitEntries.length === 0) return [...queue, updateEntry];
-
   const rewrittenQueue = queue.map((entry) => {
     const rewritten = visitEntries.includes(entry) && mergeChanges(entry.mutation, update);
     return rewritten
@@ -54,29 +52,31 @@ function addVisitUpdate(
     ({ mutation, wasSent }) =>
       mutation.type === 'updateVisit' || (mutation.type === 'createVisit' && !wasSent),
   );
-  if (!isCovered) rewrittenQueue.push(updateEntry);
-
-  // A rewritten entry keeps its index, so a later entry would override the save state that it sets.
-  if ('wouldGoBack' in update.changes) {
-    const save = buildSaveForAnswer(
-      applyMutations(snapshot, [...queue, updateEntry]),
-      update.visitId,
-    );
-    if (save) rewrittenQueue.push(createEntry(save));
-  }
-  return rewrittenQueue;
+  return isCovered ? rewrittenQueue : [...rewrittenQueue, createEntry(update)];
 }
 
-/** Returns null if the café's save state does not follow from the answer of `visitId`. */
-function buildSaveForAnswer(
-  { visits, savedCafes, cafes }: OwnData,
-  visitId: string,
-): Mutation | null {
-  const visit = visits.get(visitId);
-  const cafe = visit && cafes.get(visit.cafeId);
-  if (!cafe) return null;
-  const state = getStateForAnswer(visit);
-  return savedCafes.get(cafe.id)?.state === state ? { type: 'saveCafe', cafe, state } : null;
+/**
+ * An answer that is merged into an earlier entry sets the save state out of order. If that gives
+ * another state than applying it last would, a save of the right state is appended.
+ */
+function addAnswerUpdate(
+  queue: Queue,
+  update: MutationOf<'updateVisit'>,
+  createEntry: CreateEntry,
+  snapshot: Snapshot,
+): Queue {
+  const mergedQueue = addVisitUpdate(queue, update, createEntry);
+  const expected = applyMutations(snapshot, [...queue, createEntry(update)]);
+  const visit = expected.visits.get(update.visitId);
+  const cafe = visit && expected.cafes.get(visit.cafeId);
+  if (!cafe) return mergedQueue;
+
+  const state = expected.savedCafes.get(cafe.id)?.state;
+  const mergedState = applyMutations(snapshot, mergedQueue).savedCafes.get(cafe.id)?.state;
+  // The server sets no state for an answer that is changed back to the one it holds.
+  const isReverted = snapshot.visits.get(visit.id)?.wouldGoBack === visit.wouldGoBack;
+  if (!state || (state === mergedState && !isReverted)) return mergedQueue;
+  return [...mergedQueue, createEntry({ type: 'saveCafe', cafe, state })];
 }
 
 function mergeChanges(mutation: Mutation, { changes }: MutationOf<'updateVisit'>): Mutation | null {

@@ -223,7 +223,7 @@ class Migration(migrations.Migration):
             options={
                 "indexes": [
                     django.contrib.postgres.indexes.GistIndex(
-                        fields=["position"], name="cafe_position"
+                        fields=["position"], include=("id", "search_text"), name="cafe_position"
                     ),
                     models.Index(
                         django.db.models.functions.comparison.Cast(

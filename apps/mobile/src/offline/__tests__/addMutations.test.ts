@@ -32,12 +32,19 @@ describe('a visit that was never sent', () => {
     expect(app.getOwnData().savedCafes.get('cafe-1').state).toBe('visited');
   });
 
-  it('leaves the save state when its answer changes after a later visit', async () => {
+  it('stays one entry when its answer changes', async () => {
     const app = await createHeadlessApp({ isOnline: false });
-    app.syncEngine.enqueue(
-      buildVisitCreation({ visitedOn: '2025-03-01', wouldGoBack: true }),
-      buildVisitCreation({ visitedOn: '2025-03-02', wouldGoBack: true }, 'visit-2'),
-    );
+    app.syncEngine.enqueue(buildVisitCreation({ wouldGoBack: true }));
+
+    app.syncEngine.enqueue(buildVisitUpdate({ wouldGoBack: false }));
+
+    expect(listMutations(app)).toEqual([buildVisitCreation({ wouldGoBack: false })]);
+  });
+
+  it('leaves the save state when its answer changes and it is not the latest', async () => {
+    const visits = [buildVisit({ id: 'latest', visitedOn: '2025-03-02' })];
+    const app = await createHeadlessApp({ isOnline: false, ownData: { visits } });
+    app.syncEngine.enqueue(buildVisitCreation({ visitedOn: '2025-03-01', wouldGoBack: true }));
 
     app.syncEngine.enqueue(buildVisitUpdate({ wouldGoBack: false }));
 
@@ -90,6 +97,16 @@ describe('a visit that was sent without an answer', () => {
 
     expect(listMutations(app)).toMatchObject([{ type: 'saveCafe' }, DELETE_VISIT]);
   });
+});
+
+it('saves the state of an answer that is changed and changed back', async () => {
+  const visits = [buildVisit({ wouldGoBack: true })];
+  const app = await createHeadlessApp({ isOnline: false, ownData: { visits, savedCafes: [] } });
+  app.syncEngine.enqueue(buildVisitUpdate({ wouldGoBack: false }));
+
+  app.syncEngine.enqueue(buildVisitUpdate({ wouldGoBack: true }));
+
+  expect(listMutations(app).at(-1)).toMatchObject({ type: 'saveCafe', state: 'go_back' });
 });
 
 it('repairs and sends a rejected visit when it is edited', async () => {
