@@ -14,8 +14,9 @@ def build_once_per_viewer(build: Callable[[UUID], QuerySetT]) -> Callable[[UUID]
     """Cache the queryset that `build` returns for a viewer id, but never its rows.
 
     The ORM takes longer to build a visibility rule than PostgreSQL takes to run it. `build` must
-    read neither the database nor the clock. Threads share its subqueries, so none may have an
-    ordering: Django modifies such a query while it compiles it.
+    read neither the database nor the clock. The copies share their nested subqueries and their
+    list of joins, so a nested subquery must have no ordering, which Django resolves in place, and
+    a caller must not join a table that the queryset already has a second time.
     """
     get_cached_queryset = lru_cache(maxsize=CACHED_VIEWER_COUNT)(build)
 

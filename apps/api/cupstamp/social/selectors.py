@@ -4,7 +4,6 @@ from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from cupstamp.accounts.models import IS_LISTED, Profile
-from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.social.models import Block, Follow
 
 
@@ -33,7 +32,6 @@ def build_visible_profile_condition(viewer_id: UUID, relation: str) -> Q:
     return Q((f"{relation}__suspended_at", None)) & ~is_blocked
 
 
-@build_once_per_viewer
 def list_visible_profiles(viewer_id: UUID) -> QuerySet[Profile]:
     return Profile.objects.filter(IS_LISTED).exclude(id__in=get_blocked_profile_ids(viewer_id))
 

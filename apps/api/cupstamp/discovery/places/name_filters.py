@@ -7,7 +7,7 @@ from django.db.models.lookups import GreaterThan
 from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.text import fold_text
-from cupstamp.core.trigrams import TRIGRAM_LENGTH, build_trigram_filter, find_trigram_spelling
+from cupstamp.core.trigrams import build_trigram_filter, is_fully_indexed, is_word_start_only
 
 NAME_SAMPLE_SIZE = 200
 MIN_COMMON_NAME_MATCH_COUNT = 3
@@ -16,11 +16,10 @@ MIN_COMMON_NAME_MATCH_COUNT = 3
 def filter_area_by_name(cafes: CafeQuerySet, area: Circle, name: str) -> CafeQuerySet:
     """Scanning outwards soon fills a page with a common name, but reads the city for a rare one."""
     words = fold_text(name).split()
-    # Chinese and Japanese names have no spaces, so the index would miss "木" in "六本木".
-    needs_scan = any(not word.isascii() and not find_trigram_spelling(word) for word in words)
-    if needs_scan or _is_common_name(area, words):
+    if _is_common_name(area, words):
         return _scan_for_words(cafes, words)
-    return filter_world_by_name(cafes, name)
+    index_filters = [build_trigram_filter(word) for word in words if is_fully_indexed(word)]
+    return _scan_for_words(cafes.filter(*index_filters), words)
 
 
 def filter_world_by_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
@@ -48,5 +47,4 @@ def _scan_for_words(cafes: CafeQuerySet, words: list[str]) -> CafeQuerySet:
 
 
 def _build_substring(word: str) -> str:
-    """One or two Latin letters match only the start of a word, as they do in the index."""
-    return f" {word}" if len(word) < TRIGRAM_LENGTH and word.isascii() else word
+    return f" {word}" if is_word_start_only(word) else word

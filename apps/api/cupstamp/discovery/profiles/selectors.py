@@ -14,7 +14,7 @@ from cupstamp.accounts.models import Profile
 from cupstamp.core.pagination import PAGE_SIZE, Page, paginate_queryset
 from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.core.text import fold_text
-from cupstamp.core.trigrams import build_trigram_filter
+from cupstamp.core.trigrams import build_trigram_filter, is_word_start_only
 from cupstamp.social.models import Follow
 from cupstamp.social.selectors import count_followers, get_followee_ids, list_visible_profiles
 from cupstamp.visits.models import Visit
@@ -59,7 +59,8 @@ def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Pro
         default=2,
     )
     has_words = [
-        build_trigram_filter(word) & Q(search_text__contains=word) for word in folded_query.split()
+        build_trigram_filter(word) if is_word_start_only(word) else Q(search_text__contains=word)
+        for word in folded_query.split()
     ]
     profiles = list_visible_profiles(viewer_id).filter(*has_words).annotate(rank=rank)
     return paginate_profiles(profiles, viewer_id, ["rank", "handle"], cursor)

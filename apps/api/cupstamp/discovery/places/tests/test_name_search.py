@@ -21,6 +21,7 @@ from cupstamp.discovery.places.tests.helpers import (
         ("kofe", "Кофе Хауз"),
         ("珈琲", "猿田彦珈琲 本店"),
         ("木", "六本木珈琲"),
+        ("bar no 9", "Cafe Bar No9"),
     ],
 )
 def test_name_matches_without_case_accents_or_word_order(api_client, query, name):

@@ -36,6 +36,13 @@ def test_search_ranks_the_exact_handle_then_prefixes(api_client):
     assert list_handles(api_client, "/profiles", q="Mara") == ["mara", "b_prefix", "a_contains"]
 
 
+@pytest.mark.parametrize(("display_name", "query"), [("李娜", "娜"), ("Mara92", "mara 92")])
+def test_other_short_words_match_inside_a_word(api_client, display_name, query):
+    ProfileFactory(display_name=display_name, handle="flat_white")
+
+    assert list_handles(api_client, "/profiles", q=query) == ["flat_white"]
+
+
 def test_two_letters_match_the_start_of_any_word(api_client):
     ProfileFactory(display_name="Zoe", handle="first_word")
     ProfileFactory(display_name="Emile Zola", handle="last_word")
