@@ -30,10 +30,16 @@ OPERATOR_NAME = "Example Ltd"
 SUPPORT_EMAIL = "hello@cupstamp.example"
 DEFAULT_FROM_EMAIL = f"Cupstamp <{SUPPORT_EMAIL}>"
 
+# The demo data alone would log the success of over a hundred tasks.
+LOGGING = {
+    **base.LOGGING,
+    "loggers": {**base.LOGGING["loggers"], "celery.app.trace": {"level": "WARNING"}},
+}
+
 if REDIS_URL := env.str("REDIS_URL", default=""):
     CHANNEL_LAYERS = build_channel_layers(REDIS_URL, base.REDIS_KEY_PREFIX)
     CELERY_BROKER_URL = REDIS_URL
 else:
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-    CELERY_BROKER_URL = "memory://"
+    CELERY_BROKER_URL = "memory://localhost"
     CELERY_TASK_ALWAYS_EAGER = True

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from pathlib import Path
+from typing import Any
 
 import django_stubs_ext
 import environ
@@ -62,7 +63,7 @@ EMAIL_TIMEOUT = 10
 # A café's Wi-Fi or a mobile carrier puts many members behind one address.
 HOURLY_SIGN_INS_PER_IP = env.int("HOURLY_SIGN_INS_PER_IP", default=60)
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"redacting": {"class": "cupstamp.core.logs.RedactingFormatter"}},
