@@ -2,6 +2,7 @@
 
 import cmath
 import math
+from functools import cache
 from io import BytesIO
 from random import Random
 
@@ -15,6 +16,8 @@ SAUCER_COLORS = ("#F1ECE4", "#2F6678", "#C9613A", "#E7D7BB", "#7C9473", "#D9A441
 CREMA_COLORS = ("#A8622A", "#96551F", "#7E4420")
 FOAM_COLOR = "#FBF0DC"
 CHINA_COLOR = "#FFFAF0"
+SHADOW_OFFSET = 30 + 44j
+SHADOW_BLUR_RADIUS = 34
 
 Canvas = ImageDraw.ImageDraw
 
@@ -45,10 +48,18 @@ def _to_xy(point: complex) -> tuple[float, float]:
 
 
 def _draw_raised_disc(image: Image.Image, center: complex, radius: int, color: str) -> None:
-    shadow = Image.new("L", image.size)
-    ImageDraw.Draw(shadow).circle(_to_xy(center + 30 + 44j), radius, 80)
-    image.paste("#1A0E06", mask=shadow.filter(ImageFilter.BoxBlur(34)))
+    shadow = _draw_shadow_mask(radius)
+    corner = center + SHADOW_OFFSET - complex(*shadow.size) / 2
+    image.paste("#1A0E06", (round(corner.real), round(corner.imag)), shadow)
     ImageDraw.Draw(image).circle(_to_xy(center), radius, color)
+
+
+@cache
+def _draw_shadow_mask(radius: int) -> Image.Image:
+    outer_radius = radius + SHADOW_BLUR_RADIUS
+    mask = Image.new("L", (2 * outer_radius, 2 * outer_radius))
+    ImageDraw.Draw(mask).circle((outer_radius, outer_radius), radius, 80)
+    return mask.filter(ImageFilter.BoxBlur(SHADOW_BLUR_RADIUS))
 
 
 def _draw_bun(image: Image.Image, center: complex) -> None:
