@@ -6,13 +6,19 @@ from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import NotFound
 
+from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.visits.changes.tombstones import reject_deleted_id
 from cupstamp.visits.models import Photo, Tombstone, Visit, VisitQuerySet
 
 
+@build_once_per_viewer
+def select_visible_visits(viewer_id: UUID) -> VisitQuerySet:
+    return Visit.objects.visible_to(viewer_id)
+
+
 def get_visible_visit(viewer_id: UUID, visit_id: UUID) -> Visit:
     """Raise the same 404 whether the visit is missing or not visible to `viewer_id`."""
-    return get_object_or_404(Visit.objects.visible_to(viewer_id), id=visit_id)
+    return get_object_or_404(select_visible_visits(viewer_id), id=visit_id)
 
 
 def find_own_visit(profile_id: UUID, visit_id: UUID) -> Visit | None:

@@ -9,8 +9,7 @@ from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
 from cupstamp.core.serializers import parse_body
-from cupstamp.visits.models import Visit
-from cupstamp.visits.selectors import get_own_visit, select_visit_details
+from cupstamp.visits.selectors import get_own_visit, select_visible_visits, select_visit_details
 from cupstamp.visits.serializers import (
     NewVisitSerializer,
     OwnVisitSerializer,
@@ -42,7 +41,7 @@ class VisitsView(APIView):
 class VisitView(APIView):
     @extend_schema(responses=VisitSerializer)
     def get(self, request: Request, visit_id: UUID) -> Response:
-        visits = Visit.objects.visible_to(get_request_profile(request).id)
+        visits = select_visible_visits(get_request_profile(request).id)
         visit = get_object_or_404(select_visit_details(visits), id=visit_id)
         return Response(VisitSerializer(visit).data)
 

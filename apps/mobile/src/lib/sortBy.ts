@@ -1,6 +1,6 @@
 type SortKey = number | string;
 
-function compareKeys(first: SortKey, second: SortKey): number {
+export function compareKeys(first: SortKey, second: SortKey): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }

@@ -1,4 +1,4 @@
-import { sortBy } from '@/lib/sortBy';
+import { compareKeys } from '@/lib/sortBy';
 import type { LocalCafe, LocalVisit } from '@/offline/types';
 
 /** Every visit is one stamp. */
@@ -17,16 +17,26 @@ export interface PassportTotals {
 /** The café fields whose distinct values are the passport's cafés, cities and countries. */
 export type CountedField = 'id' | 'cityId' | 'countryCode';
 
+function compareOldestFirst(
+  { visit: first }: StampedVisit,
+  { visit: second }: StampedVisit,
+): number {
+  return (
+    compareKeys(first.visitedOn, second.visitedOn) || compareKeys(first.createdAt, second.createdAt)
+  );
+}
+
 /** Returns the member's stamps, newest first. */
 export function listStamps(
   visits: ReadonlyMap<string, LocalVisit>,
   cafes: ReadonlyMap<string, LocalCafe>,
 ): StampedVisit[] {
-  const stamps = Array.from(visits.values()).flatMap((visit) => {
+  const stamps: StampedVisit[] = [];
+  for (const visit of visits.values()) {
     const cafe = cafes.get(visit.cafeId);
-    return cafe ? [{ visit, cafe }] : [];
-  });
-  return sortBy(stamps, ({ visit }) => `${visit.visitedOn} ${visit.createdAt}`).reverse();
+    if (cafe) stamps.push({ visit, cafe });
+  }
+  return stamps.sort(compareOldestFirst).reverse();
 }
 
 /** A café that was added offline has no city or country until it has synced. */

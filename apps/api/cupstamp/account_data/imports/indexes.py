@@ -11,6 +11,7 @@ from uuid import UUID
 from django.db.models import Q
 
 from cupstamp.account_data.imports.names import Name, parse_name
+from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.geometry import (
     EARTH_RADIUS_METERS,
     EnlargedCube,
@@ -18,7 +19,6 @@ from cupstamp.cafes.geometry import (
     Vector,
     build_point,
     build_radius_filter,
-    convert_to_degrees,
     measure_meters,
     to_vector,
 )
@@ -92,14 +92,16 @@ class PositionIndex:
 
     def measure_nearby(self, lat: float, lng: float) -> dict[Candidate, float]:
         """Return the distance in metres to each café within the radius, nearest first."""
-        radius_degrees = convert_to_degrees(self._radius_meters)
-        start = bisect_left(self._candidates, lat - radius_degrees, key=attrgetter("lat"))
-        end = bisect_right(self._candidates, lat + radius_degrees, key=attrgetter("lat"))
+        area = Circle(lat, lng, self._radius_meters)
+        (south, north), (west, east) = area.lat_range, area.lng_range
+        start = bisect_left(self._candidates, south, key=attrgetter("lat"))
+        end = bisect_right(self._candidates, north, key=attrgetter("lat"))
         origin = to_vector(lat, lng)
         distances = [
             (candidate, meters)
             for candidate in self._candidates[start:end]
-            if (meters := measure_meters(origin, candidate.vector)) <= self._radius_meters
+            if west <= candidate.lng <= east
+            and (meters := measure_meters(origin, candidate.vector)) <= self._radius_meters
         ]
         return dict(sorted(distances, key=lambda entry: entry[1]))
 

@@ -26,11 +26,14 @@ def match_rows(
     report_progress: Callable[[int, int], None],
 ) -> list[Match]:
     name_index = NameIndex(profile_id, City.objects.filter(id__in=city_ids)) if city_ids else None
+    # Nearby rows share a batch, which then loads the cafés around them once.
+    sorted_rows = sorted(rows, key=lambda row: row.position or ())
     matches: list[Match] = []
     for start in range(0, len(rows), BATCH_SIZE):
-        matches += _match_batch(profile_id, rows[start : start + BATCH_SIZE], name_index)
+        matches += _match_batch(profile_id, sorted_rows[start : start + BATCH_SIZE], name_index)
         report_progress(len(matches), len(rows))
-    return list(skip_duplicates(profile_id, list(zip(rows, matches, strict=True))))
+    matched_rows = sorted(zip(sorted_rows, matches, strict=True), key=lambda pair: pair[0].number)
+    return list(skip_duplicates(profile_id, matched_rows))
 
 
 def _match_batch(

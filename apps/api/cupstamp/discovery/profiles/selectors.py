@@ -18,6 +18,7 @@ from cupstamp.core.trigrams import build_trigram_filter, is_word_start_only
 from cupstamp.social.models import Follow
 from cupstamp.social.selectors import count_followers, get_followee_ids, list_visible_profiles
 from cupstamp.visits.models import Visit
+from cupstamp.visits.selectors import select_visible_visits
 
 SUGGESTION_VISIT_COUNT = 200
 # A new followee stays listed this long, so that the rows do not move between two taps on Follow.
@@ -106,7 +107,7 @@ def _annotate_follow_state(profiles: QuerySet[Profile], viewer_id: UUID) -> Quer
 
 
 def _count_passport(viewer_id: UUID, profile_id: UUID) -> dict[str, int]:
-    visits = Visit.objects.visible_to(viewer_id).filter(profile_id=profile_id)
+    visits = select_visible_visits(viewer_id).filter(profile_id=profile_id)
     return visits.aggregate(
         stamp_count=Count("id"),
         cafe_count=Count("cafe_id", distinct=True),
