@@ -17,9 +17,11 @@ export default function SignInScreen() {
           <Text role="heading" variant="wordmark">
             Cupstamp
           </Text>
-          <Text color="textSecondary">
-            Your own map of cafés, and a stamp for every cup along the way.
-          </Text>
+          {!isSessionExpired && (
+            <Text color="textSecondary">
+              Your own map of cafés, and a stamp for every cup along the way.
+            </Text>
+          )}
         </View>
         {isSessionExpired && (
           <Banner
