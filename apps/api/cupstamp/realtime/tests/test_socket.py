@@ -6,6 +6,7 @@ import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
+from django.db import connections
 from redis.exceptions import RedisError
 
 from cupstamp.accounts.services import revoke_all_sessions, suspend_profile, update_profile
@@ -23,6 +24,13 @@ async def attempt_connection(url):
     is_connected, _ = await communicator.connect(TIMEOUT_SECONDS)
     await communicator.disconnect()
     return is_connected
+
+
+@pytest.fixture(autouse=True)
+async def close_consumer_connections():
+    """The test communicator leaves them open, and the test database could then not be dropped."""
+    yield
+    await database_sync_to_async(connections.close_all)()
 
 
 @pytest.fixture
