@@ -11,7 +11,7 @@ from cupstamp.cafes.models import Cafe, CafeQuerySet, City
 from cupstamp.core.pagination import Page, paginate_queryset
 from cupstamp.core.text import fold_text
 from cupstamp.visits.models import Visit
-from cupstamp.visits.selectors import select_visit_details
+from cupstamp.visits.selectors import select_visible_visits, select_visit_details
 
 SEARCH_RADIUS_METERS = 25_000
 SUGGESTION_COUNT = 3
@@ -34,7 +34,7 @@ def list_cafes_by_id(viewer_id: UUID, cafe_ids: list[UUID]) -> list[Cafe]:
 
 
 def list_cafe_visits(viewer_id: UUID, cafe_id: UUID, cursor: str | None) -> Page[Visit]:
-    visits = Visit.objects.visible_to(viewer_id).filter(cafe_id=cafe_id, hidden=False)
+    visits = select_visible_visits(viewer_id).filter(cafe_id=cafe_id, hidden=False)
     return paginate_queryset(select_visit_details(visits), ["-sequence"], cursor)
 
 

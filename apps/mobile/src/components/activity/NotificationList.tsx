@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useActivity, useMarkActivityRead } from '@/api/activity';
 import { EmptyState, PagedList, RowsSkeleton } from '@/components/ui';
 import { useNow } from '@/lib/useNow';
-import { useSyncStatus } from '@/offline/hooks';
+import { useIsOffline } from '@/offline/hooks';
 import { usePendingRelations } from '@/offline/overlays';
 
 import { NotificationRow } from './NotificationRow';
@@ -13,7 +13,7 @@ import { NotificationRow } from './NotificationRow';
 export function NotificationList() {
   const now = useNow();
   const isFocused = useIsFocused();
-  const { isOffline } = useSyncStatus();
+  const isOffline = useIsOffline();
   const { blocks } = usePendingRelations();
   const { mutate: markRead } = useMarkActivityRead();
   const query = useActivity();

@@ -2,15 +2,8 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { Visit } from '@/api/visits';
-import {
-  Avatar,
-  GoBackTag,
-  IconButton,
-  Scores,
-  showActionMenu,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Avatar, IconButton, showActionMenu, Text, Touchable } from '@/components/ui';
+import { VisitScores } from '@/components/visits/VisitScores';
 import { formatRelativeDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
 import { useToday } from '@/lib/useToday';
@@ -65,11 +58,7 @@ export function VisitNote({ visit }: { visit: Visit }) {
             {note}
           </Text>
         )}
-        <Scores
-          cup={visit.cupScore}
-          room={visit.roomScore}
-          tag={<GoBackTag wouldGoBack={visit.wouldGoBack} />}
-        />
+        <VisitScores visit={visit} />
       </Touchable>
     </View>
   );

@@ -6,7 +6,8 @@ import { useMe } from '@/auth/useAccount';
 import { SaveCafeButton } from '@/components/cafes/SaveCafeButton';
 import { InteractionBar } from '@/components/interactions/InteractionBar';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { Card, GoBackTag, Scores, Tag, Text, Touchable } from '@/components/ui';
+import { Card, Tag, Text, Touchable } from '@/components/ui';
+import { VisitScores } from '@/components/visits/VisitScores';
 import { useCommentCount } from '@/offline/overlays';
 import { createStyles } from '@/theme';
 import { VISIBILITY_OPTIONS } from '@/visits/labels';
@@ -40,11 +41,7 @@ export function VisitCard({ visit }: { visit: FeedVisit }) {
               {cafe.city}, {cafe.countryName}
             </Text>
           </View>
-          <Scores
-            cup={visit.cupScore}
-            room={visit.roomScore}
-            tag={<GoBackTag wouldGoBack={visit.wouldGoBack} />}
-          />
+          <VisitScores visit={visit} />
           {visit.note !== null && (
             <Text variant="callout" color="textSecondary">
               {visit.note}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useMe } from '@/auth/useAccount';
 import { PassportStamp } from '@/components/stamps/PassportStamp';
-import { Card, GoBackTag, Scores, Text } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
+import { VisitScores } from '@/components/visits/VisitScores';
 import { groupBy } from '@/lib/groupBy';
 import { STAMPS_PER_ROW } from '@/passport/passportRows';
 import { countPassport, type StampedVisit } from '@/passport/stamps';
@@ -45,11 +46,7 @@ function StampSummary({ visit, cafe }: StampedVisit) {
           {[cafe.city, cafe.countryName].filter(Boolean).join(', ')}
         </Text>
       </View>
-      <Scores
-        cup={visit.cupScore}
-        room={visit.roomScore}
-        tag={<GoBackTag wouldGoBack={visit.wouldGoBack} />}
-      />
+      <VisitScores visit={visit} />
     </Card>
   );
 }

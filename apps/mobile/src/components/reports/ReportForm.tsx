@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { navigateBack } from '@/lib/navigation';
 import { countCharacters } from '@/lib/text';
-import { useEnqueue, useSyncStatus } from '@/offline/hooks';
+import { useEnqueue, useIsOffline } from '@/offline/hooks';
 import { REASON_TEXTS, REASONS_BY_TARGET_TYPE, TARGET_NOUNS } from '@/reports/reasons';
 
 const MAX_DETAILS_LENGTH = 500;
@@ -28,7 +28,7 @@ export function ReportForm({
   targetId: string;
 }) {
   const enqueue = useEnqueue();
-  const { isOffline } = useSyncStatus();
+  const isOffline = useIsOffline();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [draft, setDraft] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);

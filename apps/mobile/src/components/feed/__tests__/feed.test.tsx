@@ -8,7 +8,12 @@ import {
   buildSavedCafe,
 } from '@/testing/builders';
 import { buildError, buildPage, NO_RESPONSE } from '@/testing/fakeHttp';
-import { advanceTime, renderRoute, type RenderRouteOptions } from '@/testing/renderRoute';
+import {
+  advanceTime,
+  renderRoute,
+  type RenderRouteOptions,
+  resolveAfter,
+} from '@/testing/renderRoute';
 import { pressButton, pressControl } from '@/testing/userActions';
 
 const VISIT = buildFeedVisit({
@@ -125,7 +130,7 @@ describe('feed', () => {
     const { http, emitLiveEvent } = await renderFeed({
       responses: buildResponses(buildPage([VISIT], 'cursor-2'), NO_RESPONSE),
     });
-    const slowPage = new Promise((resolve) => setTimeout(resolve, 1000, buildPage([OTHER_VISIT])));
+    const slowPage = resolveAfter(1000, buildPage([OTHER_VISIT]));
     http.respond(buildResponses(slowPage, buildPage([])));
     await pressControl('radio', 'Community');
     await emitLiveEvent('people');
