@@ -10,7 +10,9 @@ const MAX_DOUBLED_DEGREES = 20;
 const PIN_OFFSET = 0.1;
 
 export function listCandidates({ candidates }: CafeImport, row: ImportRow): Cafe[] {
-  return row.candidateIds.flatMap((cafeId) => candidates.find(({ id }) => id === cafeId) ?? []);
+  const candidateIds = new Set(row.candidateIds);
+  const rowCandidates = candidates.filter(({ id }) => candidateIds.has(id));
+  return row.candidateIds.flatMap((cafeId) => rowCandidates.find(({ id }) => id === cafeId) ?? []);
 }
 
 /** Doubles the usual region, because a pin with its name fills half the height of a small map. */

@@ -6,22 +6,21 @@ import { Icon, Scores, Tag, Text } from '@/components/ui';
 import { getOpenStatus } from '@/hours/openStatus';
 import { formatRelativeDate, toCalendarDate } from '@/lib/calendarDate';
 import { capitalizeText } from '@/lib/text';
-import { useNow } from '@/lib/useNow';
 import type { MapEntry } from '@/map/mapEntries';
 import { SAVE_STATE_LABELS } from '@/map/saveStates';
 import { createStyles, type TextVariant } from '@/theme';
 
 interface EntrySummaryProps {
   entry: MapEntry;
+  now: Date;
   /** Starts the second line, such as the city or the distance. */
   locationText: string | null;
   nameVariant: TextVariant;
 }
 
-/** A saved café's picture, name, state, last ratings and private note. */
-export function EntrySummary({ entry, locationText, nameVariant }: EntrySummaryProps) {
+/** A saved café's thumbnail, name, open status, save state, last ratings and private note. */
+export function EntrySummary({ entry, now, locationText, nameVariant }: EntrySummaryProps) {
   const styles = useStyles();
-  const now = useNow();
   const today = toCalendarDate(now);
   const openStatus = getOpenStatus(entry, now);
   const { name, state, note, lastVisit, isClosed } = entry;

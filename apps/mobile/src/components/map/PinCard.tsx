@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 
 import { Button, Card, Touchable, useAnnouncement } from '@/components/ui';
+import { useNow } from '@/lib/useNow';
 import type { MapEntry } from '@/map/mapEntries';
 import { createStyles } from '@/theme';
 
@@ -9,13 +10,14 @@ import { EntrySummary } from './EntrySummary';
 
 export function PinCard({ entry }: { entry: MapEntry }) {
   const styles = useStyles();
+  const now = useNow();
   const openCafe = () => router.push(`/cafes/${entry.id}`);
   useAnnouncement(entry.name);
   return (
     <Card isFloating style={styles.card}>
       <ScrollView alwaysBounceVertical={false}>
         <Touchable role="link" onPress={openCafe}>
-          <EntrySummary entry={entry} locationText={entry.city} nameVariant="subtitle" />
+          <EntrySummary entry={entry} now={now} locationText={entry.city} nameVariant="subtitle" />
         </Touchable>
       </ScrollView>
       <View style={styles.actions}>

@@ -16,6 +16,7 @@ import {
 import { useDevice, type Coordinates } from '@/device';
 import { formatDistance } from '@/explore/distance';
 import { formatCount } from '@/lib/plural';
+import { useNow } from '@/lib/useNow';
 import { groupEntriesByCity, searchEntries, type CityGroup, type MapEntry } from '@/map/mapEntries';
 import { getDistanceMeters, sortByDistance } from '@/map/regions';
 import type { StateFilter } from '@/map/useStateFilter';
@@ -37,6 +38,7 @@ interface SavedCafeListProps {
 export function SavedCafeList({ hasEntries, filter, position, onShowMap }: SavedCafeListProps) {
   const styles = useStyles();
   const syncNow = useSyncNow();
+  const now = useNow();
   const [query, setQuery] = useState('');
   const entries = position ? sortByDistance(filter.shownEntries, position) : filter.shownEntries;
   const groups = groupEntriesByCity(searchEntries(entries, useDeferredValue(query)));
@@ -80,7 +82,7 @@ export function SavedCafeList({ hasEntries, filter, position, onShowMap }: Saved
           isCityGroup(item) ? (
             <CityRow group={item} />
           ) : (
-            <EntryRow entry={item} position={position} />
+            <EntryRow entry={item} position={position} now={now} />
           )
         }
         ListEmptyComponent={hasEntries ? noMatches : <NoEntriesState />}
@@ -106,7 +108,13 @@ function CityRow({ group }: { group: CityGroup }) {
   );
 }
 
-function EntryRow({ entry, position }: { entry: MapEntry; position: Coordinates | null }) {
+interface EntryRowProps {
+  entry: MapEntry;
+  position: Coordinates | null;
+  now: Date;
+}
+
+function EntryRow({ entry, position, now }: EntryRowProps) {
   const styles = useStyles();
   const { measurementSystem } = useDevice();
   const distance =
@@ -117,7 +125,7 @@ function EntryRow({ entry, position }: { entry: MapEntry; position: Coordinates 
       onPress={() => router.push(`/cafes/${entry.id}`)}
       style={styles.entryRow}
     >
-      <EntrySummary entry={entry} locationText={distance} nameVariant="bodyStrong" />
+      <EntrySummary entry={entry} now={now} locationText={distance} nameVariant="bodyStrong" />
     </Touchable>
   );
 }
