@@ -18,7 +18,7 @@ export function waitForText(text: string | RegExp): Step {
   return (page) => page.getByText(text).first().waitFor();
 }
 
-/** Adds `fields` to the API's answers to GET `path`, to hold a state that passes quickly. */
+/** Adds `fields` to the API's responses to GET `path`, to hold a state that passes quickly. */
 export function overrideResponse(path: string, fields: object): Step {
   return (page) =>
     page.route(STACK.apiUrl + path, async (route) => {

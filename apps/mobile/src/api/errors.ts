@@ -7,7 +7,7 @@ const TIMEOUT_CODE = 'timeout';
 
 /** Every failure of an API call. `message` is written for the member. */
 export class RequestError extends Error {
-  /** The HTTP status, or 0 if the API did not answer. */
+  /** The HTTP status, or 0 if the API did not respond. */
   readonly status: number;
   readonly code: string;
   readonly fields: ErrorBody['fields'];

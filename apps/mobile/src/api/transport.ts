@@ -55,13 +55,13 @@ export function createTransport({ apiUrl, connectivity, adapter }: TransportOpti
         return error.code === AxiosError.ETIMEDOUT ? createTimeoutError() : createOfflineError();
       });
 
-    const isAnswered = !(response instanceof RequestError);
-    if (isAnswered && isSuccess(response.status, response.data)) {
+    const hasResponse = !(response instanceof RequestError);
+    if (hasResponse && isSuccess(response.status, response.data)) {
       connectivity.setState({ isOnline: true });
       return response.status === 204 ? undefined : response.data;
     }
 
-    const error = isAnswered ? parseErrorResponse(response.status, response.data) : response;
+    const error = hasResponse ? parseErrorResponse(response.status, response.data) : response;
     // An upload can time out on a connection that still carries small requests.
     if (!isUpload) connectivity.setState({ isOnline: !error.isOffline });
     throw error;

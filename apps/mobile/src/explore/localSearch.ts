@@ -1,4 +1,4 @@
-/** Searches the cafés on the phone, for when the server has not answered. */
+/** Searches the cafés on the phone, for when the server has not responded. */
 import type { PlaceFilters } from '@/api/places';
 import type { KnownCafe } from '@/cafes/knownCafes';
 import type { NewCafe } from '@/cafes/newCafe';

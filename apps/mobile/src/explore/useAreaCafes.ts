@@ -8,7 +8,7 @@ import { useExploreStore } from '@/stores/exploreStore';
 import { applyFilters, findCafesNear } from './localSearch';
 import { SEARCH_RADIUS_METERS, type SearchArea } from './searchArea';
 
-/** Returns the server's cafés around `area`, and until it answers, those on the phone. */
+/** Returns the server's cafés around `area`, and until it responds, those on the phone. */
 export function useAreaCafes(area: SearchArea, filters: PlaceFilters, now: Date) {
   const query = usePlaces(area, filters);
   const knownCafes = useKnownCafes();

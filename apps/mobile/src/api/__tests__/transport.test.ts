@@ -40,7 +40,7 @@ it('exposes the API’s field messages', async () => {
 });
 
 it.each([
-  ['no answer', true, NETWORK_FAILURE],
+  ['no response', true, NETWORK_FAILURE],
   ['a 200 with HTML', true, new FakeResponse(200, '<html></html>')],
   ['a 403 with foreign JSON', true, new FakeResponse(403, { error: 'Log in' })],
   ['a proxy’s 502', true, new FakeResponse(502, '')],

@@ -18,11 +18,11 @@ interface VisitInteractionsProps {
 export function VisitInteractions({ visitId, ownerId, header }: VisitInteractionsProps) {
   const isOwnVisit = useMe().id === ownerId;
   const isPrivate = useOwnData().visits.get(visitId)?.visibility === 'private';
-  const isSynced = useIsVisitOnServer(visitId);
+  const isOnServer = useIsVisitOnServer(visitId);
   // A private visit keeps the comments from when it was shared, and its owner may delete them.
-  const hasComments = Boolean(useInteractions(visitId, { enabled: isSynced }).data?.commentCount);
+  const hasComments = Boolean(useInteractions(visitId, { enabled: isOnServer }).data?.commentCount);
 
-  if (!isSynced || (isPrivate && !hasComments)) {
+  if (!isOnServer || (isPrivate && !hasComments)) {
     return <List data={[]} renderItem={null} ListHeaderComponent={header} />;
   }
   return <CommentThread visitId={visitId} isOwnVisit={isOwnVisit} header={header} />;

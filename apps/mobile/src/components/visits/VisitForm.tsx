@@ -46,7 +46,7 @@ export function VisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
       }
     >
       {form.isRestored && <Banner icon="history" message="Your unsaved draft is back." />}
-      <Card style={styles.judgement}>
+      <Card style={styles.ratings}>
         <StarRating
           label="The cup"
           value={values.cupScore}
@@ -111,7 +111,7 @@ export function VisitForm({ cafe, visit, onSaved }: VisitFormOptions) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  judgement: { gap: 10 },
+  ratings: { gap: 10 },
   dateAndDrink: {
     flexDirection: 'row',
     flexWrap: 'wrap',

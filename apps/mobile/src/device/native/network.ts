@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 import type { NetworkMonitor } from '../types';
 
-/** A Wi-Fi login page also answers with status 200, but in HTML. */
+/** A Wi-Fi login page also responds with status 200, but in HTML. */
 function isApiResponse(response: Response): boolean {
   return response.headers.get('Content-Type')?.startsWith('application/json') ?? false;
 }

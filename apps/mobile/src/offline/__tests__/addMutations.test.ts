@@ -71,7 +71,7 @@ describe('a visit that was never sent', () => {
   });
 });
 
-describe('a visit that was sent without an answer', () => {
+describe('a visit that was sent without a response', () => {
   async function sendWithoutResponse() {
     const app = await createHeadlessApp({ responses: { '.*': NETWORK_FAILURE } });
     app.syncEngine.enqueue(buildVisitCreation({ note: 'First' }));

@@ -58,7 +58,7 @@ describe('import', () => {
     expect(screen.getByText('You’re offline. Importing needs a connection.')).toBeVisible();
   });
 
-  it('refuses a file over 10 MB without uploading it', async () => {
+  it('rejects a file over 10 MB without uploading it', async () => {
     const { http } = await chooseFile(REVIEW, { document: { ...DOCUMENT, sizeBytes: 10_000_001 } });
 
     expect(screen.getByText(/larger than 10 MB/)).toBeVisible();

@@ -124,7 +124,7 @@ describe('sharing', () => {
   it.each([
     ['/share', 'cupstamp-passport'],
     ['/share?visitId=visit-2', 'cupstamp-stamp'],
-  ])('shares the picture of %s as %s', async (path, expected) => {
+  ])('shares the image of %s as %s', async (path, expected) => {
     const { device } = await renderRoute(path, { ownData });
 
     await pressButton('Share picture');
