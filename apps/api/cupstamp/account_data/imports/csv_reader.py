@@ -1,20 +1,22 @@
-"""Reads Google Takeout's lists and spreadsheets."""
+"""Reads Google Takeout's lists, spreadsheets, and the layers of My Maps and GIS tools."""
 
 import csv
 import io
-import re
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
 
+from cupstamp.account_data.imports.csv_positions import POSITION_FIELDS, extract_coordinates
 from cupstamp.account_data.imports.rows import InvalidFileError, RawRow, SkipReason
 from cupstamp.core.text import fold_text
 
 DELIMITERS = ",;\t|"
 HEADER_SEARCH_ROW_COUNT = 50
 HEADER_SEARCH_LENGTH = 20_000
+MAX_CELL_LENGTH = 10_000_000
 MAX_TAKEOUT_COLUMN_COUNT = 5
+MY_MAPS_FIELDS = ["wkt", "name", "note"]
 
 TITLE_HEADINGS = ("title", "titel", "titre", "titulo", "titolo")
 # These may also head a column of cities, or be the name of a café.
@@ -22,6 +24,8 @@ GENERIC_HEADINGS = ("cafe", "coffee shop", "place")
 NOTE_WORDS = frozenset(
     {"note", "notes", "nota", "notas", "notiz", "notizen", "memo", "remarks", "bemerkung"}
     | {"comment", "comments", "comentario", "commentaire", "kommentar", "description"}
+    | {"beschreibung", "beschrijving", "beskrivelse", "beskrivning", "kuvaus", "opis", "popis"}
+    | {"descricao", "descripcion", "descrizione", "описание", "説明", "说明", "說明", "설명"}
 )
 HEADINGS_BY_FIELD = {
     "name": (*TITLE_HEADINGS, "name", "cafe name", "place name", "navn", "nom", "nombre", "nome"),
@@ -31,12 +35,17 @@ HEADINGS_BY_FIELD = {
     "lat": ("lat", "latitude", "latitud", "breitengrad"),
     "lng": ("lng", "lon", "long", "longitude", "longitud", "langengrad"),
     "position": ("coordinates", "lat lng", "lat lon", "lat long"),
+    "wkt": ("wkt", "wkt geom", "geometry", "geom", "the geom"),
+    "x": ("x", "point x", "xcoord", "x coord", "x coordinate"),
+    "y": ("y", "point y", "ycoord", "y coord", "y coordinate"),
     "url": ("url", "link", "google maps url", "google maps link"),
 }
 FIELDS_BY_HEADING = {
     heading: field for field, headings in HEADINGS_BY_FIELD.items() for heading in headings
 }
-POSITION_SEPARATOR = re.compile(r";\s*|,\s+|,(?=-?\d+\.)|\s(?=-?\d)")
+
+# The WKT of one route can exceed the default of 131,072 characters. The limit is process-wide.
+csv.field_size_limit(MAX_CELL_LENGTH)
 
 
 @dataclass(frozen=True)
@@ -65,8 +74,7 @@ def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
             yield number, [cell.strip() for cell in cells]
     except csv.Error as error:
         raise InvalidFileError(
-            f"Row {number + 1} has a stray quotation mark or a very long cell. "
-            "Fix it and try again."
+            f"Row {number + 1} has a stray quotation mark. Fix it and try again."
         ) from error
 
 
@@ -106,6 +114,9 @@ def _get_fields(cells: list[str]) -> list[str | None]:
     # A heading may end in a unit, as in "Latitude (deg)".
     headings = [fold_text(cell.partition("(")[0]) for cell in cells]
     fields = [_get_field(heading) for heading in headings]
+    # Without its counterpart, "X" or "Y" is no coordinate, but a check mark or a social network.
+    if not {"x", "y"} <= set(fields):
+        fields = [None if field in {"x", "y"} else field for field in fields]
     for heading in GENERIC_HEADINGS:
         if heading in headings and "name" not in fields:
             fields[headings.index(heading)] = "name"
@@ -114,6 +125,9 @@ def _get_fields(cells: list[str]) -> list[str | None]:
         fields[:2] = [fields[0] or "name", fields[1] or "note"]
         if len(fields) <= MAX_TAKEOUT_COLUMN_COUNT and headings[-1] != "tags":
             fields[-1] = fields[-1] or "note"
+    # My Maps writes "WKT", then name and description in the account's language.
+    if fields[:3] == ["wkt", None, "note"] and "name" not in fields:
+        fields[1] = "name"
     return fields
 
 
@@ -122,14 +136,19 @@ def _get_field(heading: str) -> str | None:
 
 
 def _build_row(number: int, cells: list[str], header: Header) -> RawRow:
+    if header.fields == MY_MAPS_FIELDS:
+        # My Maps may leave a description's commas unquoted. The WKT before it cannot shift.
+        cells = [*cells[:2], f"{header.delimiter} ".join(filter(None, cells[2:]))]
     filled_cells = [
         (field, cell) for field, cell in zip(header.fields, cells, strict=False) if field and cell
     ]
-    values = dict(reversed(filled_cells))
+    cells_by_field = dict(reversed(filled_cells))
+    values = {field: cell for field, cell in cells_by_field.items() if field not in POSITION_FIELDS}
     values["note"] = "\n".join(cell for field, cell in filled_cells if field == "note")
-    if position := values.pop("position", None):
-        lat, *lng = POSITION_SEPARATOR.split(position, maxsplit=1)
-        values = {"lat": lat, "lng": "".join(lng), **values}
     # An unquoted delimiter, such as a decimal comma, shifts values into the wrong columns.
-    skip_reason = SkipReason.EXTRA_CELLS if any(cells[len(header.cells) :]) else None
-    return RawRow(number=number, skip_reason=skip_reason, **values)
+    if any(cells[len(header.cells) :]):
+        return RawRow(number=number, skip_reason=SkipReason.EXTRA_CELLS, **values)
+    coordinates = extract_coordinates(cells_by_field)
+    lat, lng = coordinates or ("", "")
+    skip_reason = None if coordinates else SkipReason.INVALID_POSITION
+    return RawRow(number=number, lat=lat, lng=lng, skip_reason=skip_reason, **values)

@@ -63,6 +63,8 @@ def _get_coordinates(feature: object) -> tuple[str, str] | None:
             return "", ""
         case [int() | float() | str() as lng, int() | float() | str() as lat, *_]:
             return str(lat), str(lng)
+        case [[int() | float() as lng, int() | float() as lat, *_]]:  # A MultiPoint of one point.
+            return str(lat), str(lng)
         case _:
             return None
 

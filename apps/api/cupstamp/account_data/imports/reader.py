@@ -1,15 +1,18 @@
 import re
+from collections.abc import Sequence
 from itertools import islice
 
 from cupstamp.account_data.imports.csv_reader import read_csv_rows
 from cupstamp.account_data.imports.geojson_reader import read_geojson_rows
-from cupstamp.account_data.imports.rows import InvalidFileError, SourceRow, parse_row
+from cupstamp.account_data.imports.rows import InvalidFileError, RawRow, SourceRow, parse_row
 from cupstamp.core.errors import PayloadTooLargeError
 
 MAX_FILE_BYTES = 10_000_000
 MAX_ROW_COUNT = 5000
 ZIP_SIGNATURE = b"PK\x03\x04"
-JSON_START = re.compile(r"[\s\[]*\{")
+# JSON below a comment or a Markdown fence is invalid, but must get a JSON error, not a CSV error.
+JSON_START = re.compile(r"(?:(?://|```).*\n)?[\s\[]*\{")
+PROJECTED_COORDINATE = re.compile(r"-?\d{4,}(?:[.,]\d+)?")
 
 
 def validate_file_size(byte_count: int) -> None:
@@ -30,7 +33,24 @@ def read_rows(content: bytes) -> list[SourceRow]:
         raise InvalidFileError(
             f"This file has more than {MAX_ROW_COUNT:,} rows. Split it and import each part."
         )
-    return [parse_row(raw_row) for raw_row in raw_rows]
+    rows = [parse_row(raw_row) for raw_row in raw_rows]
+    _validate_coordinate_system(raw_rows, rows)
+    return rows
+
+
+def _validate_coordinate_system(raw_rows: Sequence[RawRow], rows: Sequence[SourceRow]) -> None:
+    """Reject a file in projected coordinates: a point near its origin would parse as degrees."""
+    projected_row_numbers = [
+        row.number
+        for row in raw_rows
+        if PROJECTED_COORDINATE.fullmatch(row.lat) and PROJECTED_COORDINATE.fullmatch(row.lng)
+    ]
+    valid_position_count = sum(row.position is not None for row in rows)
+    if projected_row_numbers and len(projected_row_numbers) >= valid_position_count:
+        raise InvalidFileError(
+            f"The position in row {projected_row_numbers[0]} looks like metres, not degrees. "
+            "Export the file again with latitude and longitude (WGS 84, EPSG:4326)."
+        )
 
 
 def _decode_text(content: bytes) -> str:

@@ -72,6 +72,8 @@ def test_unusable_row_is_kept_with_its_reason(text, expected_reason):
         ("name\nCafé".encode("cp1252"), "isn’t UTF-8"),
         (b"PK\x03\x04", "ZIP archive or an Excel workbook"),
         (b'{\n"features": [', "cut short at line 2"),
+        (b'// My list\n{"features": []}', "damaged or cut short at line 1"),
+        (b'```json\n{"features": []}\n```', "damaged or cut short at line 1"),
         (b'{"visits": []}', "isn’t a list of places"),
         (b'{"formatVersion": 2, "features": []}', "newer version"),
         pytest.param(b'{"a": ' * 100_000, "too large", id="deep nesting"),
