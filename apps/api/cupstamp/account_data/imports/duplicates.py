@@ -12,29 +12,33 @@ from cupstamp.visits.models import SavedCafe
 # About 20 m of latitude.
 CELL_DEGREES = 0.0002
 
+# A café's id or, for a new café, the number of its first row.
+CafeKey = str | int
+
 
 def skip_duplicates(
     profile_id: UUID, matched_rows: Sequence[tuple[SourceRow, Match]]
 ) -> Iterator[Match]:
-    """Skip a row whose café is saved or in an earlier row, unless it gives it a first note."""
-    saved_notes = SavedCafe.objects.filter(profile_id=profile_id).values_list("cafe_id", "note")
-    # A key is a café's id or, for a new café, the number of its first row.
-    notes_by_key: dict[str | int, str | None] = {
-        str(cafe_id): note for cafe_id, note in saved_notes
-    }
-    saved_cafe_ids = set(notes_by_key)
+    """Skip a row whose café is saved or in an earlier row, unless the row adds a note to it."""
+    saved_cafes = SavedCafe.objects.filter(profile_id=profile_id).values_list("cafe_id", "note")
+    saved_notes: dict[CafeKey, str | None] = {str(cafe_id): note for cafe_id, note in saved_cafes}
     first_numbers = find_first_row_numbers(
         row for row, match in matched_rows if match.outcome == Outcome.NEW
     )
+    seen_keys = set(saved_notes)
+    seen_notes: set[tuple[CafeKey, str | None]] = set()
 
     for row, match in matched_rows:
         key = match.cafe_id or first_numbers.get(row.number)
         if key is None:
             yield match
-        elif key not in notes_by_key or (row.note and not notes_by_key[key]):
-            notes_by_key[key] = row.note
+            continue
+        adds_note = row.note and (key, row.note) not in seen_notes and not saved_notes.get(key)
+        if key not in seen_keys or adds_note:
+            seen_keys.add(key)
+            seen_notes.add((key, row.note))
             yield match
-        elif key in saved_cafe_ids:
+        elif key in saved_notes:
             yield build_skip(SkipReason.ALREADY_SAVED, match.cafe_id)
         else:
             yield build_skip(SkipReason.DUPLICATE, match.cafe_id)

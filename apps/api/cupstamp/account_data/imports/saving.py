@@ -1,11 +1,13 @@
 """Stores the rows that the member confirmed."""
 
+from collections import defaultdict
 from collections.abc import Callable, Sequence
 from typing import TypedDict
 from uuid import UUID, uuid5
 
 from django.db import transaction
 from django.utils import timezone
+from rest_framework.exceptions import ValidationError
 
 from cupstamp.account_data.imports.duplicates import find_first_row_numbers
 from cupstamp.account_data.imports.rows import SourceRow
@@ -16,6 +18,7 @@ from cupstamp.discovery.places.request_serializers import MAX_NAME_LENGTH
 from cupstamp.visits.changes.revisions import advance_revision
 from cupstamp.visits.locks import lock_profile
 from cupstamp.visits.models import SavedCafe
+from cupstamp.visits.models.saved_cafes import MAX_CAFE_NOTE_LENGTH
 from cupstamp.visits.saved_cafes.services import CafeToSave, save_cafes_in_bulk
 
 BATCH_SIZE = 250
@@ -28,25 +31,30 @@ class Choice(TypedDict):
     cafe_id: str | None
 
 
+def validate_note_lengths(job: ImportJob, choices: Sequence[Choice]) -> None:
+    """Reject `choices` that would give a café a joined note over `MAX_CAFE_NOTE_LENGTH`."""
+    cafes_with_note = SavedCafe.objects.filter(profile_id=job.profile_id, note__isnull=False)
+    cafe_ids_with_note = set(cafes_with_note.values_list("cafe_id", flat=True))
+    for cafe_id, rows in _group_rows_by_cafe(job, choices).items():
+        if cafe_id not in cafe_ids_with_note and len(_join_notes(rows)) > MAX_CAFE_NOTE_LENGTH:
+            label = f"“{rows[0].name}”" if rows[0].name else f"The café in row {rows[0].number}"
+            message = (
+                f"{label} is selected {len(rows)} times, and its notes come to more than "
+                f"{MAX_CAFE_NOTE_LENGTH} characters. Leave one out, or shorten them in your file."
+            )
+            raise ValidationError({"choices": message})
+
+
 def resolve_choices(
     job: ImportJob, report_progress: Callable[[int, int], None]
 ) -> list[CafeToSave]:
-    """Return what to save for each choice, after adding the new cafés. Safe to repeat."""
-    rows_by_number = {row.number: row for row in list_source_rows(job)}
-    choices: list[Choice] = job.choices
-    first_numbers = find_first_row_numbers(
-        rows_by_number[choice["row_number"]] for choice in choices if choice["cafe_id"] is None
-    )
+    """Return what to save for each chosen café, after adding the new ones. Safe to repeat."""
+    existing_ids = {UUID(choice["cafe_id"]) for choice in job.choices if choice["cafe_id"]}
     entries, new_cafes = [], []
-    for choice in choices:
-        row = rows_by_number[choice["row_number"]]
-        if choice["cafe_id"]:
-            cafe_id = UUID(choice["cafe_id"])
-        else:
-            # A repeated row or a repeated task derives the same id, and so adds the café once.
-            cafe_id = uuid5(job.id, str(first_numbers[row.number]))
-            new_cafes.append(_build_new_cafe(cafe_id, row))
-        entries.append(CafeToSave(cafe_id, row.state, row.note))
+    for cafe_id, rows in _group_rows_by_cafe(job, job.choices).items():
+        if cafe_id not in existing_ids:
+            new_cafes.append(_build_new_cafe(cafe_id, rows[0]))
+        entries.append(CafeToSave(cafe_id, rows[0].state, _join_notes(rows) or None))
 
     for start in range(0, len(new_cafes), BATCH_SIZE):
         report_progress(start, len(new_cafes))
@@ -60,6 +68,30 @@ def save_entries(profile_id: UUID, entries: Sequence[CafeToSave]) -> int:
     return len(save_cafes_in_bulk(profile_id, entries) | _add_missing_notes(profile_id, entries))
 
 
+def _group_rows_by_cafe(job: ImportJob, choices: Sequence[Choice]) -> dict[UUID, list[SourceRow]]:
+    """Map the id of each chosen café, existing or new, to its rows in file order."""
+    rows_by_number = {row.number: row for row in list_source_rows(job)}
+    sorted_choices = sorted(choices, key=lambda choice: choice["row_number"])
+    first_numbers = find_first_row_numbers(
+        rows_by_number[choice["row_number"]] for choice in sorted_choices if not choice["cafe_id"]
+    )
+    rows_by_cafe_id = defaultdict(list)
+    for choice in sorted_choices:
+        row = rows_by_number[choice["row_number"]]
+        if choice["cafe_id"]:
+            cafe_id = UUID(choice["cafe_id"])
+        else:
+            # A repeated row or a repeated task derives the same id, and so adds the café once.
+            cafe_id = uuid5(job.id, str(first_numbers[row.number]))
+        rows_by_cafe_id[cafe_id].append(row)
+    return rows_by_cafe_id
+
+
+def _join_notes(rows: Sequence[SourceRow]) -> str:
+    distinct_notes = dict.fromkeys(row.note for row in rows if row.note)
+    return "\n".join(distinct_notes)
+
+
 def _build_new_cafe(cafe_id: UUID, row: SourceRow) -> NewCafe:
     if row.name is None or row.position is None:
         raise ValueError(f"Row {row.number} has no name or no position.")
@@ -68,7 +100,7 @@ def _build_new_cafe(cafe_id: UUID, row: SourceRow) -> NewCafe:
 
 def _add_missing_notes(profile_id: UUID, entries: Sequence[CafeToSave]) -> set[UUID]:
     profile = lock_profile(profile_id)
-    notes_by_cafe_id = {entry.cafe_id: entry.note for entry in reversed(entries) if entry.note}
+    notes_by_cafe_id = {entry.cafe_id: entry.note for entry in entries if entry.note}
     saved_cafes = list(profile.saved_cafes.filter(cafe_id__in=notes_by_cafe_id, note=None))
     if not saved_cafes:
         return set()

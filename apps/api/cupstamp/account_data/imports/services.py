@@ -7,7 +7,7 @@ from rest_framework.exceptions import ValidationError
 
 from cupstamp.account_data.imports.coordinate_order import validate_coordinate_order
 from cupstamp.account_data.imports.reader import read_rows
-from cupstamp.account_data.imports.saving import Choice
+from cupstamp.account_data.imports.saving import Choice, validate_note_lengths
 from cupstamp.account_data.imports.selectors import list_matched_rows
 from cupstamp.account_data.imports.tasks import match_import, save_import
 from cupstamp.account_data.models import ImportJob, ImportStatus
@@ -54,6 +54,7 @@ def confirm_import(profile_id: UUID, import_id: UUID, choices: list[Choice]) -> 
     if job.status != ImportStatus.READY:
         raise ConflictError("This import can’t be confirmed now.", code="import_not_ready")
     _validate_choices(job, choices)
+    validate_note_lengths(job, choices)
     job.choices = choices
     _start_step(job, ImportStatus.SAVING)
     enqueue_task(save_import, job.id)
