@@ -251,6 +251,11 @@ paths:
       operationId: putBlock
       description: Removes both follows and hides each member from the other.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: profile_id
         schema:
@@ -280,6 +285,11 @@ paths:
       operationId: deleteBlock
       description: Unblocks the member. The follows are not restored.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: profile_id
         schema:
@@ -538,6 +548,11 @@ paths:
       operationId: deleteComment
       description: For the comment's author and the visit's owner.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: comment_id
         schema:
@@ -762,6 +777,11 @@ paths:
       operationId: putFollower
       description: Approves the member's request. Changes nothing if there is none.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: profile_id
         schema:
@@ -791,6 +811,11 @@ paths:
       operationId: deleteFollower
       description: Removes the follower, or declines the request.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: profile_id
         schema:
@@ -821,6 +846,11 @@ paths:
       operationId: putFollow
       description: Follows the member, or asks to if they approve new followers.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: profile_id
         schema:
@@ -850,6 +880,11 @@ paths:
       operationId: deleteFollow
       description: Unfollows the member, or withdraws the request.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: profile_id
         schema:
@@ -1844,6 +1879,12 @@ paths:
       operationId: postReports
       description: Hides nothing by itself. Reporting a target again answers 200 with
         the open report.
+      parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       tags:
       - reports
       requestBody:
@@ -1976,6 +2017,11 @@ paths:
       operationId: putSavedCafe
       description: Saves the café or changes its state. An existing note stays.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: cafe_id
         schema:
@@ -2016,6 +2062,11 @@ paths:
       description: Sets the private note. Answers 410 `deleted` if the café is no
         longer saved.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: cafe_id
         schema:
@@ -2054,6 +2105,11 @@ paths:
       operationId: deleteSavedCafe
       description: Removes the café and its note from the member's map. Visits stay.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: cafe_id
         schema:
@@ -2087,6 +2143,12 @@ paths:
 
         A repeated `id` answers 200 with the stored visit, and a deleted one 410 `deleted`.
         A second visit to one café on one date answers 409 `duplicate_visit`.
+      parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       tags:
       - visits
       requestBody:
@@ -2160,6 +2222,11 @@ paths:
       description: Changes only the fields sent. Answers 409 `duplicate_visit` or
         410 `deleted`.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: visit_id
         schema:
@@ -2199,6 +2266,11 @@ paths:
       description: Deletes the visit with its stamp and photos. The café's save state
         stays.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: visit_id
         schema:
@@ -2270,6 +2342,11 @@ paths:
       description: A repeated `id` answers 200 with the stored comment, or 410 if
         it was deleted.
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: visit_id
         schema:
@@ -2349,6 +2426,11 @@ paths:
     put:
       operationId: putLike
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: visit_id
         schema:
@@ -2377,6 +2459,11 @@ paths:
     delete:
       operationId: deleteLike
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: visit_id
         schema:
@@ -2456,6 +2543,11 @@ paths:
     delete:
       operationId: deleteVisitPhoto
       parameters:
+      - in: header
+        name: X-Write-Sequence
+        schema:
+          type: integer
+        description: A number below the session's highest answers 409 `stale_write`.
       - in: path
         name: photo_id
         schema:

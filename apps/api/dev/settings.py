@@ -1,5 +1,7 @@
 """Settings for development: nothing but PostgreSQL is required."""
 
+from corsheaders.defaults import default_headers
+
 from config.settings import base
 from config.settings.base import *  # noqa: F403 (a settings module extends another this way)
 from config.settings.base import env
@@ -15,6 +17,7 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *base.MIDDLEWARE]
 
 PREVIEW_PORT = env.int("PREVIEW_PORT", default=8082)
 CORS_ALLOWED_ORIGINS = [f"http://localhost:{PREVIEW_PORT}", f"http://127.0.0.1:{PREVIEW_PORT}"]
+CORS_ALLOW_HEADERS = [*default_headers, "x-write-sequence"]
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 DATABASES = {"default": build_database(env.str("DATABASE_URL", default="postgres:///cupstamp"))}

@@ -70,6 +70,13 @@ class Session(models.Model):
     expires_at = models.DateTimeField()
 
 
+class WriteSequence(models.Model):
+    """The highest sequence number that a session has sent; see `reject_stale_writes`."""
+
+    session = models.OneToOneField(Session, models.CASCADE, primary_key=True)
+    number = models.PositiveBigIntegerField()
+
+
 class SocketTicket(models.Model):
     """Opens one socket. It replaces the access token in the URL, which a proxy may log."""
 

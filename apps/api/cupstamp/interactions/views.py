@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
+from cupstamp.accounts.write_order import reject_stale_writes
 from cupstamp.core.pagination import PageQuerySerializer, paginate_queryset
 from cupstamp.core.serializers import parse_body, parse_query
 from cupstamp.interactions.selectors import list_visit_comments, select_visits_with_interactions
@@ -30,11 +31,13 @@ class InteractionsView(APIView):
 
 class LikeView(APIView):
     @extend_schema(request=None, responses={204: None})
+    @reject_stale_writes
     def put(self, request: Request, visit_id: UUID) -> Response:
         create_like(get_request_profile(request).id, visit_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, visit_id: UUID) -> Response:
         delete_like(get_request_profile(request).id, visit_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
@@ -52,6 +55,7 @@ class CommentsView(APIView):
     @extend_schema(
         request=NewCommentSerializer, responses={200: CommentSerializer, 201: CommentSerializer}
     )
+    @reject_stale_writes
     def post(self, request: Request, visit_id: UUID) -> Response:
         """A repeated `id` answers 200 with the stored comment, or 410 if it was deleted."""
         comment, is_created = create_comment(
@@ -65,6 +69,7 @@ class CommentsView(APIView):
 
 class CommentView(APIView):
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, comment_id: UUID) -> Response:
         """For the comment's author and the visit's owner."""
         delete_comment(get_request_profile(request).id, comment_id)

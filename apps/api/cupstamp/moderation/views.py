@@ -12,6 +12,7 @@ from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
 from cupstamp.accounts.permissions import IsModerator, IsOnboardedOrReadOnly, IsSignedIn
+from cupstamp.accounts.write_order import reject_stale_writes
 from cupstamp.cafes.serializers import CafeCorrectionSerializer, CafeSerializer
 from cupstamp.core.pagination import PageQuerySerializer
 from cupstamp.core.serializers import parse_body, parse_query
@@ -49,6 +50,7 @@ class ReportsView(APIView):
     @extend_schema(
         request=NewReportSerializer, responses={200: ReportSerializer, 201: ReportSerializer}
     )
+    @reject_stale_writes
     def post(self, request: Request) -> Response:
         """Hides nothing by itself. Reporting a target again answers 200 with the open report."""
         report, is_created = create_report(

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
+from cupstamp.accounts.write_order import reject_stale_writes
 from cupstamp.core.pagination import PageQuerySerializer, paginate_queryset
 from cupstamp.core.serializers import parse_query
 from cupstamp.social.selectors import list_blocked_profiles, list_followers
@@ -22,12 +23,14 @@ from cupstamp.social.services import (
 
 class FollowView(APIView):
     @extend_schema(request=None, responses={204: None})
+    @reject_stale_writes
     def put(self, request: Request, profile_id: UUID) -> Response:
         """Follows the member, or asks to if they approve new followers."""
         create_follow(follower_id=get_request_profile(request).id, followee_id=profile_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, profile_id: UUID) -> Response:
         """Unfollows the member, or withdraws the request."""
         delete_follow(follower_id=get_request_profile(request).id, followee_id=profile_id)
@@ -36,12 +39,14 @@ class FollowView(APIView):
 
 class FollowerView(APIView):
     @extend_schema(request=None, responses={204: None})
+    @reject_stale_writes
     def put(self, request: Request, profile_id: UUID) -> Response:
         """Approves the member's request. Changes nothing if there is none."""
         approve_follow(follower_id=profile_id, followee_id=get_request_profile(request).id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, profile_id: UUID) -> Response:
         """Removes the follower, or declines the request."""
         delete_follow(follower_id=profile_id, followee_id=get_request_profile(request).id)
@@ -71,12 +76,14 @@ class BlocksView(APIView):
 
 class BlockView(APIView):
     @extend_schema(request=None, responses={204: None})
+    @reject_stale_writes
     def put(self, request: Request, profile_id: UUID) -> Response:
         """Removes both follows and hides each member from the other."""
         create_block(blocker_id=get_request_profile(request).id, blocked_id=profile_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, profile_id: UUID) -> Response:
         """Unblocks the member. The follows are not restored."""
         delete_block(blocker_id=get_request_profile(request).id, blocked_id=profile_id)

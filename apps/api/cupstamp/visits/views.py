@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
+from cupstamp.accounts.write_order import reject_stale_writes
 from cupstamp.core.serializers import parse_body
 from cupstamp.visits.selectors import get_own_visit, select_visible_visits, select_visit_details
 from cupstamp.visits.serializers import (
@@ -23,6 +24,7 @@ class VisitsView(APIView):
     @extend_schema(
         request=NewVisitSerializer, responses={200: OwnVisitSerializer, 201: OwnVisitSerializer}
     )
+    @reject_stale_writes
     def post(self, request: Request) -> Response:
         """Logs a visit with its stamp, and sets the café's save state from `wouldGoBack`.
 
@@ -46,6 +48,7 @@ class VisitView(APIView):
         return Response(VisitSerializer(visit).data)
 
     @extend_schema(request=VisitFieldsSerializer, responses=OwnVisitSerializer)
+    @reject_stale_writes
     def patch(self, request: Request, visit_id: UUID) -> Response:
         """Changes only the fields sent. Answers 409 `duplicate_visit` or 410 `deleted`."""
         profile_id = get_request_profile(request).id
@@ -54,6 +57,7 @@ class VisitView(APIView):
         return Response(OwnVisitSerializer(get_own_visit(profile_id, visit_id)).data)
 
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, visit_id: UUID) -> Response:
         """Deletes the visit with its stamp and photos. The café's save state stays."""
         delete_visit(get_request_profile(request).id, visit_id)

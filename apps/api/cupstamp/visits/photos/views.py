@@ -11,6 +11,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_profile
+from cupstamp.accounts.write_order import reject_stale_writes
 from cupstamp.core.serializers import parse_body
 from cupstamp.visits.models import Photo
 from cupstamp.visits.photos.serializers import (
@@ -50,6 +51,7 @@ class VisitPhotosView(APIView):
 
 class VisitPhotoView(APIView):
     @extend_schema(responses={204: None})
+    @reject_stale_writes
     def delete(self, request: Request, visit_id: UUID, photo_id: UUID) -> Response:
         delete_photo(get_request_profile(request).id, visit_id, photo_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
