@@ -15,6 +15,7 @@ interface HttpRequest {
   body?: unknown;
   signal?: AbortSignal;
   accessToken?: string;
+  sequenceNumber?: number;
 }
 
 /** Resolves to the response's JSON body, or rejects with a `RequestError`. */
@@ -38,7 +39,7 @@ export function createTransport({ apiUrl, connectivity, adapter }: TransportOpti
     transitional: { clarifyTimeoutError: true },
   });
 
-  return async ({ method, url, query, body, signal, accessToken }) => {
+  return async ({ method, url, query, body, signal, accessToken, sequenceNumber }) => {
     const isUpload = body instanceof FormData;
     const response = await http
       .request<unknown>({
@@ -47,7 +48,10 @@ export function createTransport({ apiUrl, connectivity, adapter }: TransportOpti
         params: query,
         data: body,
         signal,
-        headers: accessToken ? getAuthorizationHeaders(accessToken) : {},
+        headers: {
+          ...(accessToken ? getAuthorizationHeaders(accessToken) : {}),
+          'X-Write-Sequence': sequenceNumber,
+        },
         timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       })
       .catch((error: unknown) => {

@@ -7,6 +7,7 @@ import type { DeviceServices } from '@/device';
 import { createLocalData, type LocalData } from '@/offline/localData';
 import { createQueryUpdater } from '@/offline/queryUpdater';
 import { createSyncEngine, type SyncEngine } from '@/offline/syncEngine';
+import { addSequenceNumbers } from '@/offline/writeSequence';
 import { createLiveConnection, type LiveConnection } from '@/realtime/liveConnection';
 import { createAccountStorage, type AccountStorage } from '@/stores/accountStorage';
 
@@ -37,10 +38,18 @@ export function createAccount(options: AccountOptions): Account {
   const { apiUrl, photoFiles } = device;
   const api = createApiClient(credentials.sendRequest);
   const storage = createAccountStorage(device.storage, profileId);
+  const sequencedApi = createApiClient(addSequenceNumbers(credentials.sendRequest, storage));
   const localData = createLocalData(storage, photoFiles);
   const queryClient = createQueryClient();
   const observer = createQueryUpdater(queryClient);
-  const syncEngine = createSyncEngine({ api, connectivity, localData, photoFiles, observer });
+  const syncEngine = createSyncEngine({
+    api,
+    sequencedApi,
+    connectivity,
+    localData,
+    photoFiles,
+    observer,
+  });
   const liveConnection = createLiveConnection(api, apiUrl);
 
   function close() {

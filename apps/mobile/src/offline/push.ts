@@ -30,7 +30,9 @@ function recordFailure(queue: Queue, entry: QueueEntry, error: RequestError): Qu
 
 /** Records the server's response in the queue. Returns the error if the entry needs another try. */
 async function pushEntry(context: SyncContext, entry: QueueEntry): Promise<RequestError | null> {
-  const { api, localData, photoFiles, observer } = context;
+  const { localData, photoFiles, observer } = context;
+  // Uploads run concurrently with the other writes, and overwrite nothing.
+  const api = isUpload(entry) ? context.api : context.sequencedApi;
   if (!entry.wasSent) {
     localData.updateQueue((queue) => updateEntry(queue, entry.id, { wasSent: true }));
   }

@@ -15,6 +15,8 @@ export interface SyncObserver {
 
 export interface SyncContext {
   api: ApiClient;
+  /** Numbers its requests; see `addSequenceNumbers`. */
+  sequencedApi: ApiClient;
   connectivity: Connectivity;
   localData: LocalData;
   photoFiles: PhotoFileStore;

@@ -22,6 +22,8 @@ function failRequest(config, failure) {
 export async function createSimulatedPhone(server) {
   const device = createFakeDevice();
   await storeSignIn(device, buildMe());
+  // Requests that timed out but are still in transit. They outlive a restart.
+  const lateRequests = [];
   let instance;
 
   function launchApp() {
@@ -43,9 +45,8 @@ export async function createSimulatedPhone(server) {
     async function adapter(config) {
       const fault = await waitForDelivery();
       if (fault in FAILURES) return failRequest(config, fault);
-      // Only a creation carries an id by which the server can tell that it was overtaken.
-      if (fault === 'lateRequest' && config.method === 'post') {
-        void waitForDelivery().then(() => server.adapter(config));
+      if (fault === 'lateRequest') {
+        lateRequests.push(config);
         return failRequest(config, 'droppedRequest');
       }
       const response = await server.adapter(config);
@@ -75,6 +76,9 @@ export async function createSimulatedPhone(server) {
       const { pendingMessages } = instance.state;
       if (pendingMessages.length > 0)
         pendingMessages.splice(index % pendingMessages.length, 1)[0](fault);
+    },
+    async deliverLateRequests() {
+      for (const config of lateRequests.splice(0).reverse()) await server.adapter(config);
     },
   };
 }

@@ -55,10 +55,27 @@ function createServer() {
   return { ...http, getChanges: ownDataApi.getChanges, expireToken: () => (accessToken += '+') };
 }
 
+/** `server` as one session sees it: a sequence number below the session's highest is rejected. */
+function createServerSession(server) {
+  const staleWriteHttp = createFakeHttp({ '.*': buildError(409, 'stale_write') });
+  let highestNumber = 0;
+
+  function adapter(config) {
+    if (!config.headers.has('X-Write-Sequence')) return server.adapter(config);
+    const sequenceNumber = Number(config.headers.get('X-Write-Sequence'));
+    if (sequenceNumber < highestNumber) return staleWriteHttp.adapter(config);
+    highestNumber = sequenceNumber;
+    return server.adapter(config);
+  }
+
+  return { ...server, adapter };
+}
+
 /** One member's two phones and their server. `history` lists every mutation that was stored. */
 export async function createSimulation() {
   const server = createServer();
-  const phones = [await createSimulatedPhone(server), await createSimulatedPhone(server)];
+  const createPhone = () => createSimulatedPhone(createServerSession(server));
+  const phones = [await createPhone(), await createPhone()];
   const history = [];
   let idCount = 0;
 
@@ -87,11 +104,13 @@ export async function createSimulation() {
     act: performAction,
     deliver: (phone, { index, fault }) => phone.deliverMessage(index, fault),
     drain: deliverAllMessages,
+    deliverLate: (phone) => phone.deliverLateRequests(),
     sync: (phone) => void phone.getApp().syncEngine.syncNow(),
     disconnect: (phone) => phone.getApp().connectivity.setState({ isOnline: false }),
     restart: (phone) => phone.launchApp(),
     crash: (phone, { index }) => phone.crashAfterWrites(index),
     expireToken: server.expireToken,
+    rewindClock: () => jest.setSystemTime(Date.now() - 3_600_000),
     wait: () => jest.advanceTimersByTime(30_000),
   };
 

@@ -18,7 +18,9 @@ const stepArbitrary = fc.oneof(
   buildWeightedStep(8, 'deliver', { fault: fc.constantFrom(...FAULTS) }),
   buildWeightedStep(4, 'drain'),
   buildWeightedStep(2, 'drain', { fault: fc.constantFrom('serverError', 'lostResponse') }),
-  ...['sync', 'disconnect', 'restart', 'crash', 'expireToken', 'wait'].map((kind) =>
+  buildWeightedStep(2, 'drain', { fault: fc.constant('lateRequest') }),
+  buildWeightedStep(2, 'deliverLate'),
+  ...['sync', 'disconnect', 'restart', 'crash', 'expireToken', 'rewindClock', 'wait'].map((kind) =>
     buildWeightedStep(1, kind),
   ),
 );
@@ -58,6 +60,8 @@ async function checkSequence(steps) {
   const simulation = await createSimulation();
   for (const step of steps) await simulation.runStep(step);
   await simulation.syncUntilIdle();
+  // The phones do not sync again, so any effect of these requests fails the comparisons below.
+  for (const phone of simulation.phones) await phone.deliverLateRequests();
 
   const freshFetch = simulation.server.getChanges();
   expect(sortRows(freshFetch.visits.map(summarizeVisit))).toEqual(
