@@ -45,18 +45,18 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return _build_response(ParseError())
+    return build_error_response(ParseError())
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return _build_response(NotFound())
+    return build_error_response(NotFound())
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
-    return _build_response(ServerError())
+    return build_error_response(ServerError())
 
 
-def _build_response(error: APIException) -> JsonResponse:
+def build_error_response(error: APIException) -> JsonResponse:
     return JsonResponse(_serialize_error(error), status=error.status_code)
 
 
