@@ -6,8 +6,8 @@ by population / (km + 1)² instead. docs/cafe-data.md has the whole rule.
 
 import math
 from collections import defaultdict
-from collections.abc import Iterable
-from typing import NamedTuple, Self, TypedDict
+from collections.abc import Iterable, Sequence
+from typing import NamedTuple, TypedDict
 
 from tzfpy import get_tz
 
@@ -52,9 +52,8 @@ class CityRow(NamedTuple):
     time_zone: str
 
 
-class Candidate(NamedTuple):
-    distance_meters: float
-    city: CityRow
+# The distance in metres, and the city.
+Candidate = tuple[float, CityRow]
 
 
 class CityLocator:
@@ -62,15 +61,11 @@ class CityLocator:
 
     def __init__(self, cities: Iterable[CityRow]) -> None:
         self._cities_by_cell: dict[int, list[tuple[Vector, CityRow]]] = defaultdict(list)
-        for city in sorted(cities, key=lambda city: -city.population):
+        for city in cities:
             cell = get_cell(city.lat, city.lng)
             self._cities_by_cell[cell].append((to_vector(city.lat, city.lng), city))
-
-    @classmethod
-    def load_around(cls, positions: Iterable[tuple[float, float]]) -> Self:
-        circles = (Circle(lat, lng, SEARCH_RADIUS_METERS) for lat, lng in positions)
-        rows = City.objects.filter(build_cell_filter(circles)).values_list(*CityRow._fields)
-        return cls(map(CityRow._make, rows))
+        for entries in self._cities_by_cell.values():
+            entries.sort(key=lambda entry: (-entry[1].population, entry[1].id))
 
     def find_locality(self, lat: float, lng: float) -> Locality:
         time_zone = get_tz(lng, lat)
@@ -101,31 +96,41 @@ class CityLocator:
         self, circle: Circle, time_zone: str | None, min_population: float = 0
     ) -> list[Candidate]:
         origin = to_vector(circle.lat, circle.lng)
+        # Over 60 km, a chord is under a metre shorter than its arc.
+        max_chord_length = circle.radius_meters / EARTH_RADIUS_METERS
         candidates = []
         for cell in list_cells(circle):
             for vector, city in self._cities_by_cell.get(cell, ()):
                 if city.population < min_population:
                     break
-                # Over 60 km, a chord is under a metre shorter than its arc.
-                distance_meters = math.dist(origin, vector) * EARTH_RADIUS_METERS
-                if distance_meters <= circle.radius_meters and time_zone in (city.time_zone, None):
-                    candidates.append(Candidate(distance_meters, city))
+                chord_length = math.dist(origin, vector)
+                if chord_length <= max_chord_length and time_zone in (city.time_zone, None):
+                    candidates.append((chord_length * EARTH_RADIUS_METERS, city))
         return candidates
 
 
 def find_locality(lat: float, lng: float) -> Locality:
-    return CityLocator.load_around([(lat, lng)]).find_locality(lat, lng)
+    return find_localities([(lat, lng)])[0]
+
+
+def find_localities(positions: Sequence[tuple[float, float]]) -> list[Locality]:
+    circles = (Circle(lat, lng, SEARCH_RADIUS_METERS) for lat, lng in positions)
+    rows = City.objects.filter(build_cell_filter(circles)).values_list(*CityRow._fields)
+    locator = CityLocator(map(CityRow._make, rows))
+    return [locator.find_locality(lat, lng) for lat, lng in positions]
 
 
 def _find_highest_score(candidates: list[Candidate]) -> tuple[float, CityRow | None]:
+    if not candidates:
+        return 0, None
+    _, nearest_city = min(candidates)
     best_score, best_city = 0.0, None
-    nearest_first = sorted(candidates)
-    for distance_meters, city in nearest_first:
+    for distance_meters, city in candidates:
+        if city.is_district:
+            continue
         # GeoNames gives an unknown population as 0.
         score = (city.population + 1) / _compute_distance_divisor(distance_meters)
-        if city.is_district or score <= best_score:
-            continue
-        if not _share_admin_area(city, nearest_first[0].city):
+        if score > best_score and not _share_admin_area(city, nearest_city):
             score /= OTHER_ADMIN_AREA_DIVISOR
         if score > best_score:
             best_score, best_city = score, city

@@ -6,7 +6,7 @@ from django.db import transaction
 from rest_framework.exceptions import NotFound
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts
-from cupstamp.cafes.city_locator import CityLocator, Locality, find_locality
+from cupstamp.cafes.city_locator import Locality, find_localities, find_locality
 from cupstamp.cafes.models import Cafe, build_cafe_search_text
 from cupstamp.core.fields import round_coordinate
 
@@ -30,10 +30,10 @@ def add_cafe(profile_id: UUID, new_cafe: NewCafe) -> tuple[Cafe, bool]:
 
 def add_cafes_in_bulk(profile_id: UUID, new_cafes: Sequence[NewCafe]) -> None:
     """Add cafés as `add_cafe` does, ignoring the ids that are already stored."""
-    locator = CityLocator.load_around((row.lat, row.lng) for row in new_cafes)
+    localities = find_localities([(row.lat, row.lng) for row in new_cafes])
     cafes = [
-        Cafe(**_build_field_values(profile_id, row, locator.find_locality(row.lat, row.lng)))
-        for row in new_cafes
+        Cafe(**_build_field_values(profile_id, row, locality))
+        for row, locality in zip(new_cafes, localities, strict=True)
     ]
     Cafe.objects.bulk_create(cafes, ignore_conflicts=True)
 

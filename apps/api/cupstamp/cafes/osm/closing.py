@@ -54,9 +54,9 @@ def close_missing_cafes(extract: CafeExtract) -> int:
 
 def _measure_coverage(extract: CafeExtract) -> list[CityCoverage]:
     bounds = extract.metadata.bounds or compute_bounds(
-        Position(record.lat, record.lng) for record in extract.records
+        Position(record.lat, record.lng) for record in extract.records.values()
     )
-    place_ids = {record.place_id for record in extract.records} | extract.place_ids_without_position
+    place_ids = extract.records.keys() | extract.place_ids_without_position
     coverage_by_city: dict[int, CityCoverage] = defaultdict(CityCoverage)
     rows = _list_closable_cafes(extract).values_list(
         "id", "city_id", "provider_place_id", "lat", "lng"

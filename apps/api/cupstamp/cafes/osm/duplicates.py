@@ -1,7 +1,8 @@
 """One café is often mapped twice: as a point, and as its building."""
 
-from collections.abc import Iterable
+from collections.abc import MutableMapping
 from itertools import groupby
+from operator import itemgetter
 
 from cupstamp.cafes.geometry import convert_to_degrees, measure_meters, to_vector
 from cupstamp.cafes.osm.tags import CafeRecord
@@ -20,28 +21,30 @@ def is_same_site(record: CafeRecord, lat: float, lng: float) -> bool:
     return distance_meters <= DUPLICATE_RADIUS_METERS
 
 
-def merge_duplicates(records: Iterable[CafeRecord]) -> list[CafeRecord]:
-    """Merge records with the same name and site. The order of `records` has no effect."""
-    keyed_records = sorted((build_name_key(record.name), record.lat, record) for record in records)
-    merged_records = []
-    for _name_key, rows in groupby(keyed_records, key=lambda row: row[0]):
+def merge_duplicates(records: MutableMapping[str, CafeRecord]) -> None:
+    """Merge, in place, the `records` with the same name and site. Their order has no effect."""
+    keys = sorted(
+        (build_name_key(row.name), row.lat, place_id) for place_id, row in records.items()
+    )
+    for _name_key, branch_keys in groupby(keys, key=itemgetter(0)):
         branches: list[CafeRecord] = []
-        for *_, record in rows:
-            _add_branch(branches, record)
-        merged_records += branches
-    return merged_records
+        for *_, place_id in branch_keys:
+            record = records[place_id]
+            if kept_id := _find_duplicate_id(branches, record):
+                records[kept_id] = _fill_missing_details(records[kept_id], record)
+                del records[place_id]
+            else:
+                branches.append(record)
 
 
-def _add_branch(branches: list[CafeRecord], record: CafeRecord) -> None:
-    """Append `record` to `branches`, which run south to north, or merge it into its duplicate."""
-    for index in reversed(range(len(branches))):
-        branch = branches[index]
+def _find_duplicate_id(branches: list[CafeRecord], record: CafeRecord) -> str | None:
+    """`branches` run south to north, and `record` is north of them all."""
+    for branch in reversed(branches):
         if record.lat - branch.lat > DUPLICATE_RADIUS_DEGREES:
             break
         if is_same_site(record, branch.lat, branch.lng):
-            branches[index] = _fill_missing_details(branch, record)
-            return
-    branches.append(record)
+            return branch.place_id
+    return None
 
 
 def _fill_missing_details(record: CafeRecord, duplicate: CafeRecord) -> CafeRecord:

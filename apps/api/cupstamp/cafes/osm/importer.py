@@ -9,7 +9,7 @@ from django.db import transaction
 
 from cupstamp.cafes.cafe_counts import refresh_cafe_counts
 from cupstamp.cafes.circle import Circle
-from cupstamp.cafes.city_locator import CityLocator, Locality
+from cupstamp.cafes.city_locator import Locality, find_localities
 from cupstamp.cafes.grid import build_cell_filter, get_cell
 from cupstamp.cafes.models import Cafe
 from cupstamp.cafes.osm.addresses import format_address
@@ -17,7 +17,7 @@ from cupstamp.cafes.osm.duplicates import DUPLICATE_RADIUS_METERS, build_name_ke
 from cupstamp.cafes.osm.reader import CafeExtract
 from cupstamp.cafes.osm.tags import CafeRecord, SkipReason
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 2000
 
 
 @dataclass
@@ -31,7 +31,6 @@ class ImportCounts:
 class CafeImporter:
     def __init__(self, extract: CafeExtract, *, update_existing: bool = True) -> None:
         self._records = extract.records
-        self._place_ids = {record.place_id for record in extract.records}
         self._metadata = extract.metadata
         self._update_existing = update_existing
         self._counts = ImportCounts(skipped=extract.skip_counts.copy())
@@ -39,23 +38,25 @@ class CafeImporter:
     def import_cafes(self, on_progress: Callable[[int], None] | None = None) -> ImportCounts:
         """`on_progress` receives the number of records processed so far."""
         # Cafés that are near each other need the same cities, so they go into the same batch.
-        records = sorted(self._records, key=lambda record: get_cell(record.lat, record.lng))
-        for start in range(0, len(records), BATCH_SIZE):
-            batch = records[start : start + BATCH_SIZE]
-            self._import_batch(batch)
+        keys = sorted(
+            (get_cell(record.lat, record.lng), record.lat, place_id)
+            for place_id, record in self._records.items()
+        )
+        for start in range(0, len(keys), BATCH_SIZE):
+            batch = [self._records[place_id] for *_, place_id in keys[start : start + BATCH_SIZE]]
+            self._store_batch(batch, find_localities([(row.lat, row.lng) for row in batch]))
             if on_progress:
                 on_progress(start + len(batch))
         return self._counts
 
     @transaction.atomic
-    def _import_batch(self, records: list[CafeRecord]) -> None:
-        locator = CityLocator.load_around((record.lat, record.lng) for record in records)
+    def _store_batch(self, records: list[CafeRecord], localities: list[Locality]) -> None:
         stored_cafes = self._lock_stored_cafes(records)
         previous_city_ids = {cafe.city_id for cafe in stored_cafes.values()}
         created, updated, unchanged = [], [], []
         updated_fields: set[str] = set()
-        for record in records:
-            values = _build_field_values(record, locator.find_locality(record.lat, record.lng))
+        for record, locality in zip(records, localities, strict=True):
+            values = _build_field_values(record, locality)
             cafe = stored_cafes.get(record.place_id)
             if cafe is None:
                 created.append(Cafe(**values, last_fetched_at=self._metadata.snapshot_at))
@@ -90,11 +91,17 @@ class CafeImporter:
 
     def _match_remapped_cafes(self, records: list[CafeRecord]) -> dict[UUID, str]:
         """Find records stored under another id: redrawn by a mapper, or first added by a member."""
-        circles = (Circle(record.lat, record.lng, DUPLICATE_RADIUS_METERS) for record in records)
-        cafes = Cafe.objects.filter(build_cell_filter(circles), private_to=None)
+        if not records:
+            return {}
+        circles = [Circle(record.lat, record.lng, DUPLICATE_RADIUS_METERS) for record in records]
+        # One cell can hold many batches, each of which would otherwise read all the earlier ones.
+        lats = [lat for circle in circles for lat in circle.lat_range]
+        cafes = Cafe.objects.filter(
+            build_cell_filter(circles), lat__range=(min(lats), max(lats)), private_to=None
+        )
         rows_by_name = defaultdict(list)
         for row in cafes.values_list("id", "provider_place_id", "name", "lat", "lng", named=True):
-            if row.provider_place_id not in self._place_ids:
+            if row.provider_place_id not in self._records:
                 rows_by_name[build_name_key(row.name)].append(row)
         return {
             row.id: record.place_id

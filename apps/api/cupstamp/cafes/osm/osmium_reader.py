@@ -1,8 +1,8 @@
 """Reads PBF and XML in up to three passes: the cafés, their member ways, then their nodes."""
 
 from collections import deque
-from collections.abc import Iterable, Iterator
-from itertools import chain, groupby
+from collections.abc import Collection, Iterable, Iterator
+from itertools import chain, groupby, islice
 from typing import NamedTuple, cast
 
 import osmium
@@ -15,11 +15,13 @@ from cupstamp.cafes.osm.elements import (
     OsmElement,
     OsmFileError,
     Position,
+    Tags,
     compute_bounds,
     compute_center,
     parse_timestamp,
 )
-from cupstamp.cafes.osm.tags import CAFE_TAGS, has_cafe_tags
+from cupstamp.cafes.osm.packed_rows import PackedRows
+from cupstamp.cafes.osm.tags import CAFE_TAGS, build_place_id, has_cafe_tags
 
 # An id filter is a bitmap over the id range: 1.7 GB for all of today's nodes, 125 MB for a batch.
 NODE_ID_BATCH_RANGE = 1_000_000_000
@@ -31,6 +33,10 @@ class Outline(NamedTuple):
     element: OsmElement
     node_ids: list[int]
     way_ids: list[int]
+
+    def list_node_ids(self, node_ids_by_way: dict[int, list[int]]) -> list[int]:
+        """Return its own nodes and those of its member ways."""
+        return list(chain(self.node_ids, *filter(None, map(node_ids_by_way.get, self.way_ids))))
 
 
 def read_osmium_file(file: osmium.io.File) -> tuple[FileMetadata, Iterator[OsmElement]]:
@@ -48,20 +54,25 @@ def read_osmium_file(file: osmium.io.File) -> tuple[FileMetadata, Iterator[OsmEl
 
 
 def _read_elements(file: osmium.io.File) -> Iterator[OsmElement]:
-    outlines = []
+    outlines = PackedRows(Outline)
     for entity in _read_cafe_entities(file):
-        tags = dict(entity.tags)
+        # Iterating past the last tag throws a C++ exception, which costs as much as all the tags.
+        tags = dict(islice(entity.tags, len(entity.tags)))
         if isinstance(entity, Node):
             yield OsmElement("node", entity.id, tags, _to_position(entity.location))
-        elif isinstance(entity, Way):
-            node_ids = [node.ref for node in entity.nodes]
-            outlines.append(Outline(OsmElement("way", entity.id, tags, None), node_ids, []))
         else:
-            node_ids = [member.ref for member in entity.members if member.type == "n"]
-            way_ids = [member.ref for member in entity.members if member.type == "w"]
-            element = OsmElement("relation", entity.id, tags, None)
-            outlines.append(Outline(element, node_ids, way_ids))
-    yield from _locate_outlines(file, outlines)
+            outline = _build_outline(entity, tags)
+            outlines[build_place_id(outline.element)] = outline
+    yield from _locate_outlines(file, outlines.values())
+
+
+def _build_outline(entity: Way | Relation, tags: Tags) -> Outline:
+    if isinstance(entity, Way):
+        node_ids = [node.ref for node in entity.nodes]
+        return Outline(OsmElement("way", entity.id, tags, None), node_ids, [])
+    node_ids = [member.ref for member in entity.members if member.type == "n"]
+    way_ids = [member.ref for member in entity.members if member.type == "w"]
+    return Outline(OsmElement("relation", entity.id, tags, None), node_ids, way_ids)
 
 
 def _read_cafe_entities(file: osmium.io.File) -> Iterator[Node | Way | Relation]:
@@ -80,14 +91,13 @@ def _read_cafe_entities(file: osmium.io.File) -> Iterator[Node | Way | Relation]
             yield entity
 
 
-def _locate_outlines(file: osmium.io.File, outlines: list[Outline]) -> Iterator[OsmElement]:
-    way_node_ids = _read_way_node_ids(file, _collect_ids(row.way_ids for row in outlines))
+def _locate_outlines(file: osmium.io.File, outlines: Collection[Outline]) -> Iterator[OsmElement]:
+    node_ids_by_way = _read_way_node_ids(file, _collect_ids(row.way_ids for row in outlines))
+    node_ids = _collect_ids(row.list_node_ids(node_ids_by_way) for row in outlines)
+    positions = _read_node_positions(file, node_ids)
     for outline in outlines:
-        for way_id in outline.way_ids:
-            outline.node_ids.extend(way_node_ids.get(way_id, ()))
-    positions = _read_node_positions(file, _collect_ids(row.node_ids for row in outlines))
-    for element, node_ids, _way_ids in outlines:
-        yield element._replace(position=compute_center(filter(None, map(positions.get, node_ids))))
+        corners = filter(None, map(positions.get, outline.list_node_ids(node_ids_by_way)))
+        yield outline.element._replace(position=compute_center(corners))
 
 
 def _collect_ids(id_lists: Iterator[list[int]]) -> list[int]:

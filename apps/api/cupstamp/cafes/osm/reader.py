@@ -13,6 +13,7 @@ from cupstamp.cafes.osm.duplicates import merge_duplicates
 from cupstamp.cafes.osm.elements import FileMetadata, OsmElement, OsmFileError
 from cupstamp.cafes.osm.json_reader import read_json_document
 from cupstamp.cafes.osm.osmium_reader import read_osmium_file
+from cupstamp.cafes.osm.packed_rows import PackedRows
 from cupstamp.cafes.osm.tags import CafeRecord, SkipReason, build_place_id, parse_cafe
 
 DECOMPRESSORS: dict[str, Callable[[bytes], bytes]] = {
@@ -26,10 +27,10 @@ DECODING_ERRORS = (EOFError, RuntimeError, ValueError, osmium.InvalidLocationErr
 
 @dataclass
 class CafeExtract:
-    """The cafés of one file."""
+    """The cafés of one file. The keys of `records` are place ids."""
 
     metadata: FileMetadata
-    records: list[CafeRecord] = field(default_factory=list)
+    records: PackedRows[CafeRecord]
     skip_counts: Counter[SkipReason] = field(default_factory=Counter)
     place_ids_without_position: set[str] = field(default_factory=set)
 
@@ -69,18 +70,17 @@ def read_elements(path: Path) -> tuple[FileMetadata, Iterable[OsmElement]]:
 
 
 def _parse_elements(metadata: FileMetadata, elements: Iterable[OsmElement]) -> CafeExtract:
-    extract = CafeExtract(metadata)
-    records_by_place_id = {}
+    extract = CafeExtract(metadata, PackedRows(CafeRecord))
     record_count = 0
     for element in elements:
         result = parse_cafe(element)
         if isinstance(result, CafeRecord):
-            records_by_place_id[result.place_id] = result
+            extract.records[result.place_id] = result
             record_count += 1
         else:
             extract.skip_counts[result] += 1
         if result is SkipReason.NO_POSITION:
             extract.place_ids_without_position.add(build_place_id(element))
-    extract.records = merge_duplicates(records_by_place_id.values())
+    merge_duplicates(extract.records)
     extract.skip_counts += Counter({SkipReason.DUPLICATE: record_count - len(extract.records)})
     return extract

@@ -42,8 +42,9 @@ class CafeRecord(NamedTuple):
 
 
 def has_cafe_tags(tags: Tags | TagList) -> bool:
-    cuisines = _split_values(tags.get("cuisine") or "")
-    return "coffee_shop" in cuisines or any(tags.get(key) == value for key, value in CAFE_TAGS)
+    if any(tags.get(key) == value for key, value in CAFE_TAGS):
+        return True
+    return "coffee_shop" in _split_values(tags.get("cuisine") or "")
 
 
 def build_place_id(element: OsmElement) -> str:

@@ -48,7 +48,8 @@ def build_feature(feature_id, name, geometry_type, coordinates):
 
 
 def read_cafes(path):
-    return [(row.place_id, row.name, row.lat, row.lng) for row in read_extract(path).records]
+    records = read_extract(path).records.values()
+    return [(row.place_id, row.name, row.lat, row.lng) for row in records]
 
 
 @pytest.mark.parametrize("suffix", [".osm", ".osm.gz", ".osm.bz2", ".osm.pbf"])
@@ -132,11 +133,13 @@ def test_element_of_an_unknown_type_is_skipped(tmp_path):
 
 def test_duplicates_within_30_meters_merge_their_details(tmp_path):
     elements = [
-        build_node(1, lat=60.17, name="Bewley's", opening_hours="24/7"),
-        build_node(2, lat=60.1702, name="BEWLEYS", website="https://example.com"),
+        build_node(1, lat=60.17, name="Bewley's"),
+        build_node(2, lat=60.1701, name="Bewleys", opening_hours="24/7"),
+        build_node(3, lat=60.1702, name="BEWLEYS", website="https://example.com"),
     ]
+    path = write_json(tmp_path / "city.json", {"elements": elements})
 
-    [record] = read_extract(write_json(tmp_path / "city.json", {"elements": elements})).records
+    [record] = read_extract(path).records.values()
 
     assert (record.hours_text, record.website) == ("24/7", "https://example.com")
 
