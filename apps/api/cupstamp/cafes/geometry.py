@@ -1,6 +1,7 @@
 """Positions as points on the unit sphere, which has no seam at the antimeridian or the poles."""
 
 import math
+from collections.abc import Iterable
 from typing import Self, TypeVar
 
 from django.db import models
@@ -51,6 +52,12 @@ class EnlargedCube(models.Func):
 class IsInsideCube(models.Func):
     template = "(%(expressions)s)"
     arg_joiner = " <@ "
+    output_field = models.BooleanField()
+
+
+class IsInsideAnyCube(models.Func):
+    template = "(%(expressions)s::cube[]))"
+    arg_joiner = " <@ ANY("
     output_field = models.BooleanField()
 
 
@@ -109,3 +116,15 @@ def build_radius_filter(origin: models.Value | models.F, radius_meters: float) -
         IsInsideCube("position", EnlargedCube(origin, max_chord_length)),
         LessThanOrEqual(ChordLength("position", origin), max_chord_length),
     )
+
+
+def build_boxes_filter(groups: Iterable[list[Vector]], margin_meters: float) -> models.Func:
+    """Return a filter on `position`: inside the bounding box of any group, plus the margin."""
+    margin = margin_meters / EARTH_RADIUS_METERS
+    boxes = []
+    for vectors in groups:
+        axes = list(zip(*vectors, strict=True))
+        lower_corner = tuple(min(axis) - margin for axis in axes)
+        upper_corner = tuple(max(axis) + margin for axis in axes)
+        boxes.append(f"{lower_corner}, {upper_corner}")
+    return IsInsideAnyCube("position", models.Value(boxes))

@@ -4,8 +4,8 @@ from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from functools import cached_property
-from operator import attrgetter
+from functools import cached_property, reduce
+from operator import attrgetter, or_
 from uuid import UUID
 
 from django.db.models import Q
@@ -13,10 +13,8 @@ from django.db.models import Q
 from cupstamp.account_data.imports.names import Name, parse_name
 from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.geometry import (
-    EARTH_RADIUS_METERS,
-    EnlargedCube,
-    IsInsideCube,
     Vector,
+    build_boxes_filter,
     build_point,
     build_radius_filter,
     measure_meters,
@@ -27,6 +25,8 @@ from cupstamp.core.text import fold_text
 
 # A list for a city includes its suburbs, which GeoNames counts as cities of their own.
 SUBURB_RADIUS_METERS = 20_000
+# About 1 km of latitude.
+TILE_DEGREES = 0.01
 # Addresses often abbreviate these.
 STREET_TYPES = frozenset({"avenue", "lane", "place", "road", "square", "street"})
 
@@ -81,12 +81,12 @@ class PositionIndex:
     def __init__(
         self, profile_id: UUID, positions: Iterable[tuple[float, float]], radius_meters: float
     ) -> None:
-        radius = radius_meters / EARTH_RADIUS_METERS
-        boxes = [
-            Q(IsInsideCube("position", EnlargedCube(build_point(to_vector(*position)), radius)))
-            for position in positions
-        ]
-        candidates = _load_candidates(Cafe.objects.visible_to(profile_id), boxes)
+        # In a city centre, a box for each position would read the same index pages many times.
+        vectors_by_tile = defaultdict(list)
+        for position in positions:
+            vectors_by_tile[get_tile(*position)].append(to_vector(*position))
+        boxes_filter = build_boxes_filter(vectors_by_tile.values(), radius_meters)
+        candidates = _load_candidates(Cafe.objects.visible_to(profile_id).filter(boxes_filter))
         self._candidates = sorted(candidates, key=attrgetter("lat"))
         self._radius_meters = radius_meters
 
@@ -107,7 +107,7 @@ class PositionIndex:
 
 
 class NameIndex:
-    """The open cafés in and around `cities`."""
+    """The open cafés in and around `cities`, of which there is at least one."""
 
     def __init__(self, profile_id: UUID, cities: Iterable[City]) -> None:
         self._centers = {city.id: to_vector(city.lat, city.lng) for city in cities}
@@ -115,10 +115,10 @@ class NameIndex:
             Q(city_id=city_id) | build_radius_filter(build_point(center), SUBURB_RADIUS_METERS)
             for city_id, center in self._centers.items()
         ]
-        open_cafes = Cafe.objects.visible_to(profile_id).filter(is_closed=False)
+        cafes = Cafe.objects.visible_to(profile_id).filter(reduce(or_, areas), is_closed=False)
         self._candidates_by_key: dict[str, set[Candidate]] = defaultdict(set)
         self._candidates_by_word: dict[str, set[Candidate]] = defaultdict(set)
-        for candidate in _load_candidates(open_cafes, areas):
+        for candidate in _load_candidates(cafes):
             self._candidates_by_key[candidate.name.key].add(candidate)
             for word in candidate.search_words:
                 self._candidates_by_word[word].add(candidate)
@@ -136,11 +136,12 @@ class NameIndex:
         return min(measure_meters(center, cafe.vector) for center in self._centers.values())
 
 
-def _load_candidates(cafes: CafeQuerySet, areas: list[Q]) -> list[Candidate]:
-    if not areas:
-        return []
-    cafes_in_areas = cafes.filter(Q(*areas, _connector=Q.OR))
-    rows = cafes_in_areas.values_list(
+def get_tile(lat: float, lng: float) -> tuple[float, float]:
+    return lat // TILE_DEGREES, lng // TILE_DEGREES
+
+
+def _load_candidates(cafes: CafeQuerySet) -> list[Candidate]:
+    rows = cafes.values_list(
         "id", "name", "search_text", "lat", "lng", "address", "city_name", "is_closed"
     )
     return [Candidate(*row) for row in rows]

@@ -4,7 +4,7 @@ from collections.abc import Callable, Iterator, Sequence
 from uuid import UUID
 
 from cupstamp.account_data.imports.duplicates import skip_duplicates
-from cupstamp.account_data.imports.indexes import NameIndex, PositionIndex
+from cupstamp.account_data.imports.indexes import NameIndex, PositionIndex, get_tile
 from cupstamp.account_data.imports.match_rules import (
     SEARCH_RADIUS_METERS,
     Match,
@@ -16,7 +16,7 @@ from cupstamp.account_data.imports.match_rules import (
 from cupstamp.account_data.imports.rows import SkipReason, SourceRow
 from cupstamp.cafes.models import Cafe, City
 
-BATCH_SIZE = 100
+BATCH_SIZE = 250
 
 
 def match_rows(
@@ -25,9 +25,10 @@ def match_rows(
     city_ids: Sequence[int],
     report_progress: Callable[[int, int], None],
 ) -> list[Match]:
-    name_index = NameIndex(profile_id, City.objects.filter(id__in=city_ids)) if city_ids else None
+    cities = City.objects.filter(id__in=city_ids)
+    name_index = NameIndex(profile_id, cities) if cities else None
     # Nearby rows share a batch, which then loads the cafés around them once.
-    sorted_rows = sorted(rows, key=lambda row: row.position or ())
+    sorted_rows = sorted(rows, key=lambda row: get_tile(*row.position) if row.position else ())
     matches: list[Match] = []
     for start in range(0, len(rows), BATCH_SIZE):
         matches += _match_batch(profile_id, sorted_rows[start : start + BATCH_SIZE], name_index)

@@ -1,7 +1,7 @@
 """Compares the name in a file with a café's name."""
 
-from dataclasses import dataclass
 from difflib import SequenceMatcher
+from typing import NamedTuple
 
 from cupstamp.core.text import fold_text
 
@@ -14,8 +14,7 @@ GENERIC_WORDS = frozenset(
 MIN_SPELLING_SIMILARITY = 0.8
 
 
-@dataclass(frozen=True)
-class Name:
+class Name(NamedTuple):
     words: frozenset[str]
     distinctive_words: tuple[str, ...]
     key: str

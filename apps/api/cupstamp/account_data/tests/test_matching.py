@@ -69,6 +69,30 @@ def test_row_without_a_position(api_client, name, cafe_names, expected):
     assert describe_first_row(review, cafes) == expected
 
 
+@pytest.mark.parametrize(
+    "positions",
+    [
+        pytest.param([(60.1701, 24.9401), (60.1799, 24.9499)], id="corners of one tile"),
+        pytest.param([(60.17, 24.94), (-34.9, -56.16)], id="two continents"),
+    ],
+)
+def test_each_row_matches_the_branch_at_its_own_position(api_client, positions):
+    cafes = [CafeFactory(name="Norr", lat=lat, lng=lng) for lat, lng in positions]
+    lines = ["name,lat,lng", *(f"Norr,{lat},{lng}" for lat, lng in positions)]
+
+    review = start_import(api_client, "\n".join(lines))
+
+    assert [row["cafe"]["id"] for row in review["rows"]] == [str(cafe.id) for cafe in cafes]
+
+
+def test_cafe_across_the_antimeridian_is_matched(api_client):
+    cafes = [CafeFactory(name="Norr", lat=-16.8, lng=-179.9999)]
+
+    review = start_import(api_client, "name,lat,lng\nNorr,-16.8,179.9999")
+
+    assert describe_first_row(review, cafes) == ("matched", [0])
+
+
 def test_closed_cafe_is_offered_instead_of_matched(api_client):
     cafes = [create_cafe("Norr", is_closed=True), create_cafe("Norr", 30)]
 
@@ -175,6 +199,6 @@ def test_new_row_is_skipped_next_to_an_earlier_one(api_client, lat, expected_rea
 
 
 def test_progress_counts_every_row(api_client):
-    review = start_import(api_client, build_csv(*["Norr"] * 150))
+    review = start_import(api_client, build_csv(*["Norr"] * 300))
 
-    assert (review["status"], review["processedCount"], review["totalCount"]) == ("ready", 150, 150)
+    assert (review["status"], review["processedCount"], review["totalCount"]) == ("ready", 300, 300)
