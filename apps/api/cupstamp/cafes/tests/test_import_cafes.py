@@ -25,6 +25,19 @@ def test_import_updates_the_citys_cafe_count(import_elements):
     assert City.objects.get().cafe_count == 2
 
 
+def test_each_cafe_gets_its_own_city_across_batches(import_elements, monkeypatch):
+    monkeypatch.setattr("cupstamp.cafes.osm.importer.BATCH_SIZE", 2)
+    CityFactory(name="Oulu", lat=65.01)
+
+    import_elements(build_node(1, lat=65.01), build_node(2, lat=60.17), build_node(3, lat=65.02))
+
+    assert dict(Cafe.objects.values_list("name", "city_name")) == {
+        "Café 1": "Oulu",
+        "Café 2": "Helsinki",
+        "Café 3": "Oulu",
+    }
+
+
 @pytest.mark.parametrize("city_count", [1, 8])
 def test_query_count_does_not_grow_with_the_cities(
     import_elements, django_assert_num_queries, city_count
