@@ -8,7 +8,9 @@ from django.db.models import OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce, NullIf
 
 from cupstamp.cafes.cafe_counts import count_listed_cafes
-from cupstamp.cafes.geometry import build_radius_filter
+from cupstamp.cafes.circle import Circle
+from cupstamp.cafes.geometry import build_radius_filter, measure_meters, to_vector
+from cupstamp.cafes.grid import build_cell_filter
 from cupstamp.cafes.models import City, CityName
 from cupstamp.core.text import fold_text
 
@@ -52,8 +54,7 @@ def search_cities(query: str) -> list[City]:
             matches = [match for match in _find_matches(name, area="") if match.is_exact]
     else:
         matches = _find_matches_of_words(query.split())
-    matches.sort(key=lambda match: (-match.score, match.city.id))
-    return list(dict.fromkeys(match.city for match in matches))[:MAX_RESULT_COUNT]
+    return _rank_cities(matches)[:MAX_RESULT_COUNT]
 
 
 def split_trailing_city(query: str) -> list[tuple[str, City]]:
@@ -71,6 +72,34 @@ def split_trailing_city(query: str) -> list[tuple[str, City]]:
         if all(f" {word}" in name.city.area_search_text for word in words[end:]):
             splits.append((" ".join(words[:start]), name.city))
     return splits
+
+
+def complete_city_name(prefix: str) -> list[City]:
+    """Return the best cities and districts that have a name starting with `prefix`."""
+    return _complete_name(CityName.objects.all(), prefix)
+
+
+def complete_city_name_within(prefix: str, areas: list[Circle]) -> list[City]:
+    """Like `complete_city_name`, among those whose centre is in one of `areas`."""
+    names = CityName.objects.filter(city__in=City.objects.filter(build_cell_filter(areas)))
+    cities = _complete_name(names, prefix)
+    return [city for city in cities if any(_is_within(city, area) for area in areas)]
+
+
+def _complete_name(names: QuerySet[CityName], prefix: str) -> list[City]:
+    key = build_search_key(prefix)
+    rows = names.filter(search_key__startswith=key).select_related("city").order_by("-rank", "pk")
+    return _rank_cities([_build_match(row, key) for row in rows[:CANDIDATE_NAME_COUNT]])
+
+
+def _is_within(city: City, area: Circle) -> bool:
+    distance_meters = measure_meters(to_vector(city.lat, city.lng), to_vector(area.lat, area.lng))
+    return distance_meters <= area.radius_meters
+
+
+def _rank_cities(matches: list[CityMatch]) -> list[City]:
+    sorted_matches = sorted(matches, key=lambda match: (-match.score, match.city.id))
+    return list(dict.fromkeys(match.city for match in sorted_matches))
 
 
 def _find_matches_of_words(words: list[str]) -> list[CityMatch]:
