@@ -1,6 +1,10 @@
 """Matches café names in the forms that keep PostgreSQL on the right index."""
 
-from django.db.models import TextField, Value
+import math
+from functools import cached_property
+from uuid import UUID
+
+from django.db.models import Q, TextField, Value
 from django.db.models.functions import Concat, StrIndex
 from django.db.models.lookups import GreaterThan
 
@@ -9,41 +13,70 @@ from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.text import fold_text
 from cupstamp.core.trigrams import build_trigram_filter, is_fully_indexed, is_word_start_only
 
-NAME_SAMPLE_SIZE = 200
-MIN_COMMON_NAME_MATCH_COUNT = 3
+NAME_SAMPLE_SIZE = 300
+# At this frequency, a scan reads about 3,000 cafés for a page, which takes as long as the index.
+MIN_COMMON_NAME_FREQUENCY = 0.007
+MAX_RARE_MATCH_COUNT = 300
 
 
-def filter_area_by_name(cafes: CafeQuerySet, area: Circle, name: str) -> CafeQuerySet:
-    """Scanning outwards soon fills a page with a common name, but reads the city for a rare one."""
-    words = fold_text(name).split()
-    if _is_common_name(area, words):
-        return _scan_for_words(cafes, words)
-    index_filters = [build_trigram_filter(word) for word in words if is_fully_indexed(word)]
-    return _scan_for_words(cafes.filter(*index_filters), words)
+class NameMatcher:
+    """Selects those of `cafes` whose names contain every word of `name`."""
+
+    def __init__(self, cafes: CafeQuerySet, name: str) -> None:
+        self.cafes = cafes
+        self.words = fold_text(name).split()
+
+    @cached_property
+    def rare_match_ids(self) -> list[UUID] | None:
+        """The ids of all the matches in the world, or None if they exceed MAX_RARE_MATCH_COUNT."""
+        ids = list(self.select_by_index().values_list("id", flat=True)[: MAX_RARE_MATCH_COUNT + 1])
+        return ids if len(ids) <= MAX_RARE_MATCH_COUNT else None
+
+    def select_by_scan(self) -> CafeQuerySet:
+        """Match by conditions that no index can answer, so that other filters choose the index."""
+        text = Concat(Value(" "), "search_text", output_field=TextField())
+        substrings = map(_build_substring, self.words)
+        conditions = [GreaterThan(StrIndex(text, Value(substring)), 0) for substring in substrings]
+        return self.cafes.filter(*conditions) if conditions else self.cafes.none()
+
+    def select_by_index(self) -> CafeQuerySet:
+        # The scan's conditions lower PostgreSQL's estimate. It would otherwise expect two common
+        # words to fill a limit at once, and read the whole table when no name has both.
+        return self.select_by_scan().filter(*map(_build_index_filter, self.words))
+
+    def select_for_area(self, area: Circle) -> CafeQuerySet:
+        """Return the matches in the form that is fastest once the caller limits them to `area`.
+
+        Scanning outwards soon fills a page with a common name, but reads the city for a rare one.
+        """
+        texts = Cafe.objects.within(*area).values_list("search_text", flat=True)
+        sample = list(texts[:NAME_SAMPLE_SIZE])
+        indexed_words = [word for word in self.words if is_fully_indexed(word)]
+        if len(sample) < NAME_SAMPLE_SIZE or not indexed_words:
+            return self.select_by_scan()
+        frequencies = {word: _compute_frequency(word, sample) for word in self.words}
+        if math.prod(frequencies.values()) >= MIN_COMMON_NAME_FREQUENCY:
+            return self.select_by_scan()
+
+        # A list of ids saves reading the position index's entry for every café in the area.
+        may_be_rare = 0 in frequencies.values() and indexed_words == self.words
+        if may_be_rare and self.rare_match_ids is not None:
+            return Cafe.objects.filter(id__in=self.rare_match_ids)
+        # For each word, the trigram index reads an entry for every café in the world that has it.
+        rarest_word = min(indexed_words, key=lambda word: (frequencies[word], -len(word)))
+        return self.select_by_scan().filter(_build_index_filter(rarest_word))
 
 
-def filter_world_by_name(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
-    words = fold_text(name).split()
-    # The repeated conditions also lower PostgreSQL's estimate. It would otherwise expect two common
-    # words to fill a limit at once, and read the whole table when no name has both.
-    return _scan_for_words(cafes.filter(*map(build_trigram_filter, words)), words)
+def _build_index_filter(word: str) -> Q:
+    if is_word_start_only(word):
+        # One index scan, where the two LIKE patterns of `build_trigram_filter` take one each.
+        return Q(search_text__regex=f"(^| ){word}")
+    return build_trigram_filter(word)
 
 
-def _is_common_name(area: Circle, words: list[str]) -> bool:
-    substrings = [_build_substring(word) for word in words]
-    texts = Cafe.objects.nearest(area.lat, area.lng).values_list("search_text", flat=True)
-    match_count = sum(
-        all(substring in f" {text}" for substring in substrings)
-        for text in texts[:NAME_SAMPLE_SIZE]
-    )
-    return match_count >= MIN_COMMON_NAME_MATCH_COUNT
-
-
-def _scan_for_words(cafes: CafeQuerySet, words: list[str]) -> CafeQuerySet:
-    """Keep the names that contain every word, by a condition that no index can answer."""
-    text = Concat(Value(" "), "search_text", output_field=TextField())
-    conditions = [GreaterThan(StrIndex(text, Value(_build_substring(word))), 0) for word in words]
-    return cafes.filter(*conditions) if words else cafes.none()
+def _compute_frequency(word: str, search_texts: list[str]) -> float:
+    substring = _build_substring(word)
+    return sum(substring in f" {text}" for text in search_texts) / len(search_texts)
 
 
 def _build_substring(word: str) -> str:

@@ -7,19 +7,19 @@ from django.db.models.functions import Length
 from django.utils import timezone
 
 from cupstamp.cafes.circle import Circle
-from cupstamp.cafes.geocoding import split_trailing_city
 from cupstamp.cafes.hours import is_open_at
-from cupstamp.cafes.models import Cafe
+from cupstamp.cafes.models import Cafe, CafeQuerySet, build_cafe_search_text
 from cupstamp.core.pagination import PAGE_SIZE, Page
-from cupstamp.core.text import fold_text
-from cupstamp.discovery.places.name_filters import filter_area_by_name, filter_world_by_name
+from cupstamp.discovery.places.city_search import list_cafe_ids_in_named_city
+from cupstamp.discovery.places.name_filters import NameMatcher
 from cupstamp.discovery.places.pagination import narrow_area, paginate_by_distance
 from cupstamp.discovery.places.recommendations import select_recommended_cafe_ids
-from cupstamp.discovery.places.selectors import SEARCH_RADIUS_METERS, select_explorable_cafes
+from cupstamp.discovery.places.selectors import select_explorable_cafes
 
-MAX_CANDIDATE_COUNT = 300
-MAX_SEARCHED_CITY_COUNT = 3
+NAME_ORDERING = (Length("name"), "name", "id")
 RECOMMENDATION_MARGIN_METERS = 1000
+# Ids are random, so those below this one are a fixed sample of 1 in 512 cafés.
+SAMPLE_END_ID = UUID(int=2**128 // 512)
 
 
 @dataclass(frozen=True)
@@ -33,6 +33,8 @@ def search_area(
     viewer_id: UUID, area: Circle, filters: SearchFilters, cursor: str | None
 ) -> Page[Cafe]:
     """Return the cafés in `area`. A search by name alone fills its last page from elsewhere."""
+    if filters.name and not filters.is_open_now and not filters.is_recommended:
+        return _fetch_name_page(viewer_id, area, filters.name, cursor)
     if filters.is_recommended:
         # The filter reads all the followees' visits in the area. Where they are many, a small
         # area fills the page.
@@ -44,63 +46,62 @@ def search_area(
 
 
 def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
-    """Return one page of the cafés that match `name`, the closest matches first."""
-    if not fold_text(name):
-        return Page([], None)
+    """Return one page of the cafés that match `name`, the shortest names first."""
     cafes = select_explorable_cafes(viewer_id)
-    # A word such as "cafe" matches too many rows to sort, so each index gives limited candidates.
-    matches = filter_world_by_name(cafes, name).values("id")
-    prefix_matches = cafes.filter(search_text__startswith=fold_text(name)).values("id")
-    candidate_ids = prefix_matches[:MAX_CANDIDATE_COUNT].union(matches[:MAX_CANDIDATE_COUNT])
-    sorted_cafes = Cafe.objects.order_by(Length("name"), "name", "id")
-    # The limit comes before the join, which would otherwise read the stats of every candidate.
-    page_ids = sorted_cafes.filter(id__in=candidate_ids).values("id")[:PAGE_SIZE]
-    rows = sorted_cafes.select_related("stats")
-    results = list(rows.filter(id__in=page_ids))
-    if not results:
-        results = list(rows.filter(id__in=_list_cafe_ids_in_named_city(viewer_id, name)))
-    return Page(results, None)
+    matcher = NameMatcher(cafes, name)
+    # A word such as "cafe" has too many matches to sort. Its exact and sampled ones fill the page.
+    is_candidate = Q(search_text=build_cafe_search_text(name)) | Q(id__lt=SAMPLE_END_ID)
+    cafe_ids = _list_best_ids(matcher.select_by_scan().filter(is_candidate))
+    if len(cafe_ids) < PAGE_SIZE:
+        cafe_ids = _list_best_ids(matcher.select_by_index())
+    if not cafe_ids:
+        cafe_ids = list_cafe_ids_in_named_city(cafes, name)
+    results = Cafe.objects.filter(id__in=cafe_ids).select_related("stats").order_by(*NAME_ORDERING)
+    return Page(list(results), None)
+
+
+def _list_best_ids(matches: CafeQuerySet) -> list[UUID]:
+    return list(matches.order_by(*NAME_ORDERING).values_list("id", flat=True)[:PAGE_SIZE])
 
 
 def _fetch_area_page(
     viewer_id: UUID, area: Circle, filters: SearchFilters, cursor: str | None
 ) -> Page[Cafe]:
-    cafes = select_explorable_cafes(viewer_id).select_related("stats")
+    cafes = select_explorable_cafes(viewer_id)
     if filters.name:
-        cafes = filter_area_by_name(cafes, area, filters.name)
+        cafes = NameMatcher(cafes, filters.name).select_for_area(area)
+    cafes = cafes.select_related("stats")
     if filters.is_recommended:
         cafes = cafes.filter(id__in=select_recommended_cafe_ids(viewer_id, area))
     if filters.is_open_now:
         is_open = partial(is_open_at, now=timezone.now())
         return paginate_by_distance(cafes.exclude(hours_text=""), area, cursor, is_open)
+    return paginate_by_distance(cafes, area, cursor)
 
-    page = paginate_by_distance(cafes, area, cursor)
-    if not filters.name or filters.is_recommended or page.next:
+
+def _fetch_name_page(viewer_id: UUID, area: Circle, name: str, cursor: str | None) -> Page[Cafe]:
+    cafes = select_explorable_cafes(viewer_id)
+    matcher = NameMatcher(cafes, name)
+    page = paginate_by_distance(matcher.select_for_area(area).select_related("stats"), area, cursor)
+    if page.next:
         return page
-    distant_cafes = _list_distant_cafes(viewer_id, area, filters.name)
-    results = [*page.results, *distant_cafes][:PAGE_SIZE]
+    results = [*page.results, *_list_distant_cafes(matcher, area)][:PAGE_SIZE]
     if not results:
-        matches = Cafe.objects.filter(id__in=_list_cafe_ids_in_named_city(viewer_id, filters.name))
+        matches = Cafe.objects.filter(id__in=list_cafe_ids_in_named_city(cafes, name))
         results = list(matches.nearest(area.lat, area.lng).select_related("stats"))
     return Page(results, None)
 
 
-def _list_distant_cafes(viewer_id: UUID, area: Circle, name: str) -> list[Cafe]:
-    """Return the nearest cafés outside `area` that match `name`."""
-    matches = filter_world_by_name(select_explorable_cafes(viewer_id), name)
-    # Scanning outwards finds a common name soon, but would read the whole table for a rare one.
-    match_ids = list(matches.values_list("id", flat=True)[:MAX_CANDIDATE_COUNT])
-    if len(match_ids) < MAX_CANDIDATE_COUNT:
-        matches = Cafe.objects.filter(id__in=match_ids)
-    cafes = matches.nearest(area.lat, area.lng).filter(Q(distance_meters__gt=area.radius_meters))
-    return list(cafes.select_related("stats")[:PAGE_SIZE])
+def _list_distant_cafes(matcher: NameMatcher, area: Circle) -> list[Cafe]:
+    cafe_ids = matcher.rare_match_ids
+    if cafe_ids is None:
+        # Scanning outwards finds a common name soon, but would read the whole table for a rare one.
+        matches = _select_nearest_outside(matcher.select_by_index(), area)
+        cafe_ids = list(matches.values_list("id", flat=True))
+    cafes = Cafe.objects.filter(id__in=cafe_ids).select_related("stats")
+    return list(_select_nearest_outside(cafes, area))
 
 
-def _list_cafe_ids_in_named_city(viewer_id: UUID, query: str) -> list[UUID]:
-    """Read `query` as a name and a city, and return the matches nearest to the city's centre."""
-    for name, city in split_trailing_city(query)[:MAX_SEARCHED_CITY_COUNT]:
-        area = Circle(city.lat, city.lng, SEARCH_RADIUS_METERS)
-        matches = filter_area_by_name(select_explorable_cafes(viewer_id), area, name)
-        if cafe_ids := list(matches.nearest(*area).values_list("id", flat=True)[:PAGE_SIZE]):
-            return cafe_ids
-    return []
+def _select_nearest_outside(cafes: CafeQuerySet, area: Circle) -> CafeQuerySet:
+    is_outside = Q(distance_meters__gt=area.radius_meters)
+    return cafes.nearest(area.lat, area.lng).filter(is_outside)[:PAGE_SIZE]

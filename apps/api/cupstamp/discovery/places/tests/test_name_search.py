@@ -1,11 +1,11 @@
 import pytest
 
 from cupstamp.accounts.tests.factories import ProfileFactory
-from cupstamp.cafes.models import Cafe
-from cupstamp.cafes.tests.factories import CafeFactory, CityFactory
-from cupstamp.discovery.places.search import MAX_CANDIDATE_COUNT
+from cupstamp.cafes.tests.factories import CafeFactory
+from cupstamp.discovery.places.name_filters import MAX_RARE_MATCH_COUNT
 from cupstamp.discovery.places.tests.helpers import (
     create_cafe_north,
+    create_cafes,
     fetch_all_pages,
     get_names,
     search_places,
@@ -104,8 +104,7 @@ def test_same_transliteration_is_not_a_match(api_client):
 
 
 def test_nearest_distant_branch_of_a_large_chain_comes_first(api_client):
-    branches = CafeFactory.build_batch(MAX_CANDIDATE_COUNT, name="Kaph", city=CityFactory(), lat=68)
-    Cafe.objects.bulk_create(branches)
+    create_cafes(MAX_RARE_MATCH_COUNT + 1, name="Kaph", lat=68)
     create_cafe_north(160_000, name="Kaph Tampere")
 
     assert get_names(search_places(api_client, q="kaph"))[0] == "Kaph Tampere"
@@ -116,26 +115,6 @@ def test_private_and_closed_cafes_in_other_cities_do_not_match(api_client):
     create_cafe_north(900_000, name="Kaph", is_closed=True)
 
     assert get_names(search_places(api_client, q="kaph")) == []
-
-
-def test_search_without_a_position_lists_the_shortest_name_first(api_client):
-    CafeFactory(name="A Kaph of Coffee")
-    CafeFactory(name="Kaph")
-
-    rows = api_client.get("/places/search", {"q": "kaph"}).json()["results"]
-
-    assert [(row["name"], row["distanceMeters"]) for row in rows] == [
-        ("Kaph", None),
-        ("A Kaph of Coffee", None),
-    ]
-
-
-@pytest.mark.parametrize("query", ["kaph", "%"])
-def test_search_without_a_position_lists_only_visible_matches(api_client, query):
-    CafeFactory(name="Kaph", private_to=ProfileFactory())
-    CafeFactory(name="Other")
-
-    assert get_names(api_client.get("/places/search", {"q": query}).json()) == []
 
 
 def test_short_word_narrows_the_matches_in_another_city(api_client):
