@@ -18,7 +18,11 @@ class Follow(models.Model):
 
     class Meta:
         constraints = (
-            models.UniqueConstraint(name="follow_unique_pair", fields=["follower", "followee"]),
+            # Without `is_pending`, PostgreSQL finds one follow by scanning the covering index
+            # below through all of the followee's followers.
+            models.UniqueConstraint(
+                name="follow_unique_pair", fields=["follower", "followee"], include=["is_pending"]
+            ),
             models.CheckConstraint(name="follow_not_self", condition=~Q(follower=F("followee"))),
         )
         indexes = (

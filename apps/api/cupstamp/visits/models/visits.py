@@ -88,11 +88,11 @@ class Visit(models.Model):
             models.Index(name="visit_profile_sequence", fields=["profile", "-sequence"]),
             models.Index(name="visit_cafe_sequence", fields=["cafe", "-sequence"]),
             models.Index(name="visit_public_sequence", fields=["-sequence"], condition=IS_PUBLIC),
-            # Covers the followees' recommendations in an area.
+            # Covers the followees' recommendations in an area, and a member's passport counts.
             models.Index(
                 name="visit_profile_position",
                 fields=["profile", "cafe_lat", "cafe_lng"],
-                include=["cafe", "visited_on", "would_go_back", "hidden", "visibility"],
+                include=["id", "cafe", "visited_on", "would_go_back", "hidden", "visibility"],
             ),
             models.Index(name="visit_profile_revision", fields=["profile", "revision"]),
             models.Index(
