@@ -41,7 +41,7 @@ class Profile(models.Model):
             GinIndex(
                 name="profile_search_text", fields=["search_text"], opclasses=["gin_trgm_ops"]
             ),
-            # Finds the few profiles that a count of followers leaves out.
+            # Finds the few profiles that a count of follows leaves out.
             models.Index(name="profile_unlisted", fields=["id"], condition=~IS_LISTED),
         )
         constraints = (

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet
+from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, When
 from django.shortcuts import get_object_or_404
 
 from cupstamp.accounts.models import IS_LISTED, Profile
+from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.social.models import Block, Follow
 
 
@@ -21,9 +22,9 @@ def get_follower_ids(profile_id: UUID) -> QuerySet[Follow, UUID]:
 
 def get_blocked_profile_ids(profile_id: UUID) -> QuerySet[Block, UUID]:
     """Return a subquery of the profiles that block `profile_id` or are blocked by it."""
-    blocked_ids = Block.objects.filter(blocker_id=profile_id).values_list("blocked_id", flat=True)
-    blocker_ids = Block.objects.filter(blocked_id=profile_id).values_list("blocker_id", flat=True)
-    return blocked_ids.union(blocker_ids, all=True)
+    blocks = Block.objects.filter(Q(blocker_id=profile_id) | Q(blocked_id=profile_id))
+    other_id = Case(When(blocker_id=profile_id, then="blocked_id"), default="blocker_id")
+    return blocks.values_list(other_id, flat=True)
 
 
 def build_visible_profile_condition(viewer_id: UUID, relation: str) -> Q:
@@ -53,15 +54,28 @@ def list_followers(viewer_id: UUID, followee_id: UUID, *, is_pending: bool) -> Q
     return profiles.annotate(follow_id=F("outgoing_follows__id"))
 
 
-def count_followers(viewer_id: UUID, followee_id: UUID) -> int:
-    """Count the approved rows of `list_followers` without reading each follower's profile."""
-    unlisted_follower = Profile.objects.filter(~IS_LISTED, id=OuterRef("follower_id"))
-    is_blocked = Q(follower_id__in=get_blocked_profile_ids(viewer_id))
-    return get_follower_ids(followee_id).filter(~Exists(unlisted_follower), ~is_blocked).count()
-
-
 def list_followees(viewer_id: UUID, follower_id: UUID) -> QuerySet[Profile]:
     profiles = list_visible_profiles(viewer_id).filter(
         incoming_follows__follower_id=follower_id, incoming_follows__is_pending=False
     )
     return profiles.annotate(follow_id=F("incoming_follows__id"))
+
+
+def count_followers(viewer_id: UUID, followee_id: UUID) -> int:
+    """Count the approved rows of `list_followers`."""
+    return _select_follows_by_visible_followers(viewer_id).filter(followee_id=followee_id).count()
+
+
+def list_visible_follows(viewer_id: UUID, relation: str) -> QuerySet[Follow]:
+    """Keep the approved follows whose profile in the field `relation` is visible to `viewer_id`.
+
+    Unlike a join with `list_visible_profiles`, this does not read each profile.
+    """
+    unlisted_profile = Profile.objects.filter(~IS_LISTED, id=OuterRef(f"{relation}_id"))
+    is_blocked = Q((f"{relation}_id__in", get_blocked_profile_ids(viewer_id)))
+    return Follow.objects.filter(~Exists(unlisted_profile), ~is_blocked, is_pending=False)
+
+
+@build_once_per_viewer
+def _select_follows_by_visible_followers(viewer_id: UUID) -> QuerySet[Follow]:
+    return list_visible_follows(viewer_id, "follower")

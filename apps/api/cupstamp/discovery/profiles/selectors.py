@@ -4,22 +4,39 @@ from heapq import nlargest
 from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import BoolOr
-from django.db.models import Case, Count, OuterRef, Q, QuerySet, Subquery, TextChoices, Value, When
+from django.db.models import (
+    Case,
+    Count,
+    Exists,
+    F,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    TextChoices,
+    Value,
+    When,
+)
 from django.db.models.functions import Coalesce
 from django.http import Http404
 from django.utils import timezone
 
 from cupstamp.accounts.models import Profile
+from cupstamp.core.expressions import SubqueryCount
 from cupstamp.core.pagination import PAGE_SIZE, Page, paginate_queryset
 from cupstamp.core.querysets import build_once_per_viewer
 from cupstamp.core.text import fold_text
 from cupstamp.core.trigrams import build_trigram_filter, is_word_start_only
 from cupstamp.social.models import Follow
-from cupstamp.social.selectors import count_followers, get_followee_ids, list_visible_profiles
+from cupstamp.social.selectors import (
+    count_followers,
+    get_follower_ids,
+    list_visible_follows,
+    list_visible_profiles,
+)
 from cupstamp.visits.models import Visit
-from cupstamp.visits.selectors import select_visible_visits
 
+EMPTY_PASSPORT = {"stamp_count": 0, "cafe_count": 0, "city_count": 0, "country_count": 0}
 SUGGESTION_VISIT_COUNT = 200
 # A new followee stays listed this long, so that the rows do not move between two taps on Follow.
 SUGGESTION_RETENTION = timedelta(minutes=10)
@@ -33,19 +50,14 @@ class FollowState(TextChoices):
 
 def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> dict[str, Any]:
     """Load all that `ProfileDetailSerializer` reads. The counts cover what `viewer_id` may see."""
-    row = _select_profile_rows(viewer_id).filter(id=profile_id).values().first()
+    row = _select_profile_details(viewer_id).filter(id=profile_id).first()
     if row is None:
         raise Http404
-    followees = list_visible_profiles(viewer_id).filter(id__in=get_followee_ids(profile_id))
-    # The ORM builds separate queries faster than one query with a subquery for each count.
-    return {
-        **row,
-        **followees.aggregate(
-            following_count=Count("id"), follows_viewer=BoolOr(Q(id=viewer_id), default=False)
-        ),
-        "follower_count": count_followers(viewer_id, profile_id),
-        "passport": _count_passport(viewer_id, profile_id),
-    }
+    # These counts can cover thousands of rows. As subqueries, PostgreSQL would plan them for the
+    # average member instead of for `profile_id`.
+    follower_count = count_followers(viewer_id, profile_id)
+    passport = _select_passport_counts(viewer_id).filter(profile_id=profile_id).first()
+    return {**row, "follower_count": follower_count, "passport": passport or EMPTY_PASSPORT}
 
 
 def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Profile]:
@@ -106,11 +118,29 @@ def _annotate_follow_state(profiles: QuerySet[Profile], viewer_id: UUID) -> Quer
     )
 
 
-def _count_passport(viewer_id: UUID, profile_id: UUID) -> dict[str, int]:
-    visits = select_visible_visits(viewer_id).filter(profile_id=profile_id)
-    return visits.aggregate(
-        stamp_count=Count("id"),
-        cafe_count=Count("cafe_id", distinct=True),
-        city_count=Count("stamp__city_id", distinct=True),
-        country_count=Count("stamp__country_code", distinct=True),
+@build_once_per_viewer
+def _select_profile_details(viewer_id: UUID) -> QuerySet[Profile, Any]:
+    follows = list_visible_follows(viewer_id, "followee").filter(follower=OuterRef("id"))
+    follow_of_viewer = get_follower_ids(viewer_id).filter(follower=OuterRef("id"))
+    profiles = _select_profile_rows(viewer_id).annotate(
+        following_count=SubqueryCount(follows.values("followee_id")),
+        follows_viewer=Exists(follow_of_viewer),
+    )
+    return profiles.values()
+
+
+@build_once_per_viewer
+def _select_passport_counts(viewer_id: UUID) -> QuerySet[Visit, Any]:
+    """Return one row for each member with a visit that `viewer_id` may see."""
+    # The condition always holds. It lets PostgreSQL read a member's stamps as one index range.
+    visits = Visit.objects.visible_to(viewer_id).filter(stamp__profile_id=F("profile_id"))
+    return (
+        visits.values("profile_id")
+        .annotate(
+            stamp_count=Count("id"),
+            cafe_count=Count("cafe_id", distinct=True),
+            city_count=Count("stamp__city_id", distinct=True),
+            country_count=Count("stamp__country_code", distinct=True),
+        )
+        .order_by("profile_id")
     )

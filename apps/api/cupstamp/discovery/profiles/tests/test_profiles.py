@@ -13,13 +13,13 @@ INVISIBLE_PROFILE_FACTORIES = {
 }
 
 
-def test_profile_page_is_four_queries_after_authentication(
+def test_profile_page_is_three_queries_after_authentication(
     api_client, profile, django_assert_num_queries
 ):
     other = ProfileFactory(display_name="Inês Costa", handle="ines_c")
     FollowFactory(follower=other, followee=profile)
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(4):
         response = api_client.get(f"/profiles/{other.id}")
 
     assert response.json() == {
@@ -50,6 +50,39 @@ def test_passport_counts_cities_by_id_not_by_name(api_client):
         "cityCount": 2,
         "countryCount": 1,
     }
+
+
+def test_passport_omits_the_cafe_city_and_country_of_an_invisible_visit(api_client):
+    other = ProfileFactory()
+    VisitFactory(profile=other, cafe__city=CityFactory(country_code="FI"))
+    VisitFactory(profile=other, cafe__city=CityFactory(country_code="EE"), visibility="private")
+
+    response = api_client.get(f"/profiles/{other.id}")
+
+    assert response.json()["passport"] == {
+        "stampCount": 1,
+        "cafeCount": 1,
+        "cityCount": 1,
+        "countryCount": 1,
+    }
+
+
+def test_member_with_a_pending_request_does_not_follow_the_viewer(api_client, profile):
+    other = FollowFactory(followee=profile, is_pending=True).follower
+
+    assert api_client.get(f"/profiles/{other.id}").json()["followsViewer"] is False
+
+
+def test_counts_omit_a_member_blocked_since_the_previous_request(api_client, profile):
+    other, blocked = ProfileFactory.create_batch(2)
+    FollowFactory(follower=blocked, followee=other)
+    FollowFactory(follower=other, followee=blocked)
+    api_client.get(f"/profiles/{other.id}")
+    BlockFactory(blocker=profile, blocked=blocked)
+
+    body = api_client.get(f"/profiles/{other.id}").json()
+
+    assert (body["followerCount"], body["followingCount"]) == (0, 0)
 
 
 @pytest.mark.parametrize("suffix", ["", "/visits", "/followers", "/following"])
