@@ -9,12 +9,13 @@ from django.db.models.functions import Concat, StrIndex
 from django.db.models.lookups import GreaterThan
 
 from cupstamp.cafes.circle import Circle
+from cupstamp.cafes.grid import build_cell_filter
 from cupstamp.cafes.models import Cafe, CafeQuerySet
 from cupstamp.core.text import fold_text
 from cupstamp.core.trigrams import build_trigram_filter, is_fully_indexed, is_word_start_only
 
 NAME_SAMPLE_SIZE = 300
-# At this frequency, a scan reads about 3,000 cafés for a page, which takes as long as the index.
+# At this frequency, a scan reads about 3,000 cafés to fill a page.
 MIN_COMMON_NAME_FREQUENCY = 0.007
 MAX_RARE_MATCH_COUNT = 300
 
@@ -49,8 +50,7 @@ class NameMatcher:
 
         Scanning outwards soon fills a page with a common name, but reads the city for a rare one.
         """
-        texts = Cafe.objects.within(*area).values_list("search_text", flat=True)
-        sample = list(texts[:NAME_SAMPLE_SIZE])
+        sample = _sample_search_texts(area)
         indexed_words = [word for word in self.words if is_fully_indexed(word)]
         if len(sample) < NAME_SAMPLE_SIZE or not indexed_words:
             return self.select_by_scan()
@@ -72,6 +72,12 @@ def _build_index_filter(word: str) -> Q:
         # One index scan, where the two LIKE patterns of `build_trigram_filter` take one each.
         return Q(search_text__regex=f"(^| ){word}")
     return build_trigram_filter(word)
+
+
+def _sample_search_texts(area: Circle) -> list[str]:
+    # With `within`, PostgreSQL can read the position index for the whole area before the first row.
+    cafes = Cafe.objects.filter(build_cell_filter([area]))
+    return list(cafes.values_list("search_text", flat=True)[:NAME_SAMPLE_SIZE])
 
 
 def _compute_frequency(word: str, search_texts: list[str]) -> float:
