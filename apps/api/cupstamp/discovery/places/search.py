@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Case, Q, When
 from django.db.models.functions import Length
 from django.utils import timezone
 
@@ -16,7 +16,6 @@ from cupstamp.discovery.places.pagination import narrow_area, paginate_by_distan
 from cupstamp.discovery.places.recommendations import select_recommended_cafe_ids
 from cupstamp.discovery.places.selectors import select_explorable_cafes
 
-NAME_ORDERING = (Length("name"), "name", "id")
 RECOMMENDATION_MARGIN_METERS = 1000
 # Ids are random, so those below this one are a fixed sample of 1 in 512 cafés.
 SAMPLE_END_ID = UUID(int=2**128 // 512)
@@ -46,22 +45,25 @@ def search_area(
 
 
 def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
-    """Return one page of the cafés that match `name`, the shortest names first."""
+    """Return one page of the cafés that match `name`: exact names first, then the shortest."""
     cafes = select_explorable_cafes(viewer_id)
     matcher = NameMatcher(cafes, name)
+    is_exact = Q(search_text=build_cafe_search_text(name))
     # A word such as "cafe" has too many matches to sort. Its exact and sampled ones fill the page.
-    is_candidate = Q(search_text=build_cafe_search_text(name)) | Q(id__lt=SAMPLE_END_ID)
-    cafe_ids = _list_best_ids(matcher.select_by_scan().filter(is_candidate))
+    candidates = matcher.select_by_scan().filter(is_exact | Q(id__lt=SAMPLE_END_ID))
+    cafe_ids = list(_select_best(candidates, is_exact).values_list("id", flat=True))
     if len(cafe_ids) < PAGE_SIZE:
-        cafe_ids = _list_best_ids(matcher.select_by_index())
+        matches = matcher.select_by_index()
+        cafe_ids = list(_select_best(matches, is_exact).values_list("id", flat=True))
     if not cafe_ids:
         cafe_ids = list_cafe_ids_in_named_city(cafes, name)
-    results = Cafe.objects.filter(id__in=cafe_ids).select_related("stats").order_by(*NAME_ORDERING)
-    return Page(list(results), None)
+    results = Cafe.objects.filter(id__in=cafe_ids).select_related("stats")
+    return Page(list(_select_best(results, is_exact)), None)
 
 
-def _list_best_ids(matches: CafeQuerySet) -> list[UUID]:
-    return list(matches.order_by(*NAME_ORDERING).values_list("id", flat=True)[:PAGE_SIZE])
+def _select_best(cafes: CafeQuerySet, is_exact: Q) -> CafeQuerySet:
+    exact_first = Case(When(is_exact, then=0), default=1)
+    return cafes.order_by(exact_first, Length("name"), "name", "id")[:PAGE_SIZE]
 
 
 def _fetch_area_page(

@@ -4,6 +4,7 @@ import factory
 import pytest
 
 from cupstamp.accounts.tests.factories import ProfileFactory
+from cupstamp.cafes.models import build_cafe_search_text
 from cupstamp.cafes.tests.factories import CafeFactory
 from cupstamp.discovery.places.search import SAMPLE_END_ID
 from cupstamp.discovery.places.tests.helpers import create_cafes, get_names
@@ -46,6 +47,13 @@ def test_exact_name_is_first_for_a_very_common_word(api_client, query, name):
     CafeFactory(id=UNSAMPLED_IDS[0], name=name)
 
     assert get_names(search_without_position(api_client, query))[0] == name
+
+
+def test_exact_name_precedes_a_shorter_name_that_matches_by_its_translation(api_client):
+    CafeFactory(name="星巴克", search_text=build_cafe_search_text("星巴克", "Starbucks"))
+    CafeFactory(name="Starbucks")
+
+    assert get_names(search_without_position(api_client, "starbucks")) == ["Starbucks", "星巴克"]
 
 
 def test_every_match_is_ranked_if_the_sample_does_not_fill_the_page(api_client):
