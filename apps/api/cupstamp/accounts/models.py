@@ -27,7 +27,8 @@ class Profile(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     auth_user = models.OneToOneField(User, models.CASCADE, related_name="profile")
     display_name = models.CharField(max_length=30, null=True)
-    handle = models.CharField(max_length=20, null=True, unique=True)
+    # With this collation, the unique index returns the handles that have a prefix in order.
+    handle = models.CharField(max_length=20, null=True, unique=True, db_collation="C")
     search_text = models.TextField(default="")
     is_moderator = models.BooleanField(default=False)
     approves_followers = models.BooleanField(default=False)

@@ -37,6 +37,7 @@ from cupstamp.social.selectors import (
 from cupstamp.visits.models import Visit
 
 EMPTY_PASSPORT = {"stamp_count": 0, "cafe_count": 0, "city_count": 0, "country_count": 0}
+SEARCH_ORDERING = ["rank", "handle"]
 SUGGESTION_VISIT_COUNT = 200
 # A new followee stays listed this long, so that the rows do not move between two taps on Follow.
 SUGGESTION_RETENTION = timedelta(minutes=10)
@@ -61,22 +62,33 @@ def get_profile_detail(viewer_id: UUID, profile_id: UUID) -> dict[str, Any]:
 
 
 def search_profiles(viewer_id: UUID, query: str, cursor: str | None) -> Page[Profile]:
-    """Find each word of `query` in names and handles. An exact handle comes first."""
+    """Find each word of `query` in names and handles.
+
+    Handles that start with `query` come first, led by an exact one, then names that start with it.
+    """
     folded_query = fold_text(query)
     if not folded_query:
         return Page([], None)
-    handle = query.lower().removeprefix("@")
+    profiles = _select_profile_rows(viewer_id)
+    has_handle_prefix = Q(handle__startswith=query.lower().removeprefix("@"))
+
+    # For a common name the first rank fills the page from an index, with no sort of all matches.
+    handle_matches = profiles.filter(has_handle_prefix).annotate(rank=Value(0))
+    page: Page[Profile] = paginate_queryset(handle_matches, SEARCH_ORDERING, cursor)
+    if page.next is not None:
+        return page
+
     rank = Case(
-        When(handle=handle, then=0),
-        When(Q(handle__startswith=handle) | Q(search_text__startswith=folded_query), then=1),
+        When(has_handle_prefix, then=0),
+        When(search_text__startswith=folded_query, then=1),
         default=2,
     )
     has_words = [
         build_trigram_filter(word) if is_word_start_only(word) else Q(search_text__contains=word)
         for word in folded_query.split()
     ]
-    profiles = list_visible_profiles(viewer_id).filter(*has_words).annotate(rank=rank)
-    return paginate_profiles(profiles, viewer_id, ["rank", "handle"], cursor)
+    matches = profiles.filter(*has_words).annotate(rank=rank)
+    return paginate_queryset(matches, SEARCH_ORDERING, cursor)
 
 
 def list_suggested_profiles(viewer_id: UUID) -> list[Profile]:

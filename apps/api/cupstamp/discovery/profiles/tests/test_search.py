@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from cupstamp.accounts.tests.factories import ProfileFactory
+from cupstamp.discovery.tests.helpers import list_all_ids
 from cupstamp.social.tests.factories import BlockFactory, FollowFactory
 from cupstamp.visits.tests.factories import VisitFactory
 
@@ -28,12 +29,35 @@ def test_search_ignores_case_accents_and_word_order(api_client, display_name, qu
     assert list_handles(api_client, "/profiles", q=query) == ["flat_white"]
 
 
-def test_search_ranks_the_exact_handle_then_prefixes(api_client):
+def test_search_ranks_the_exact_handle_then_handle_prefixes_then_name_prefixes(api_client):
     ProfileFactory(display_name="Tamara", handle="a_contains")
     ProfileFactory(display_name="Mara Lindqvist", handle="b_prefix")
+    ProfileFactory(display_name="Someone", handle="marathon")
     ProfileFactory(display_name="Someone", handle="mara")
 
-    assert list_handles(api_client, "/profiles", q="Mara") == ["mara", "b_prefix", "a_contains"]
+    handles = list_handles(api_client, "/profiles", q="Mara")
+
+    assert handles == ["mara", "marathon", "b_prefix", "a_contains"]
+
+
+@pytest.mark.parametrize("handle_count", [19, 20, 21, 40])
+def test_search_pages_continue_from_handle_prefixes_to_names(api_client, handle_count):
+    profiles = [ProfileFactory(handle=f"mara{index:02}") for index in range(handle_count)]
+    profiles += [ProfileFactory(display_name="Mara", handle=handle) for handle in ("abe", "zoe")]
+
+    row_ids = list_all_ids(api_client, "/profiles?q=mara")
+
+    assert row_ids == [str(profile.id) for profile in profiles]
+
+
+def test_page_of_handle_prefixes_is_one_query_after_authentication(
+    api_client, django_assert_num_queries
+):
+    for index in range(21):
+        ProfileFactory(handle=f"mara{index}")
+
+    with django_assert_num_queries(2):
+        api_client.get("/profiles?q=mara")
 
 
 @pytest.mark.parametrize(("display_name", "query"), [("李娜", "娜"), ("Mara92", "mara 92")])
@@ -62,6 +86,15 @@ def test_search_omits_blocked_and_suspended_members(api_client, profile):
     ProfileFactory(display_name="Barista", is_suspended=True)
 
     assert list_handles(api_client, "/profiles", q="barista") == []
+
+
+def test_page_of_handle_prefixes_omits_blocked_and_suspended_members(api_client, profile):
+    BlockFactory(blocker=profile, blocked__handle="mara_blocked")
+    BlockFactory(blocked=profile, blocker__handle="mara_blocker")
+    ProfileFactory(handle="mara_suspended", is_suspended=True)
+    handles = [ProfileFactory(handle=f"mara_visible{index:02}").handle for index in range(21)]
+
+    assert list_handles(api_client, "/profiles", q="mara") == handles[:20]
 
 
 def test_suggestions_put_the_most_active_member_first(api_client):
