@@ -1,3 +1,4 @@
+import pickle
 from collections.abc import Callable
 from functools import lru_cache, wraps
 from typing import Any, TypeVar
@@ -11,17 +12,23 @@ QuerySetT = TypeVar("QuerySetT", bound=QuerySet[Any, Any])
 
 
 def build_once_per_viewer(build: Callable[[UUID], QuerySetT]) -> Callable[[UUID], QuerySetT]:
-    """Cache the queryset that `build` returns for a viewer id, but never its rows.
+    """Cache the query that `build` returns for a viewer id, but never its rows.
 
     The ORM takes longer to build a visibility rule than PostgreSQL takes to run it. `build` must
-    read neither the database nor the clock. The copies share their nested subqueries and their
-    list of joins, so a nested subquery must have no ordering, which Django resolves in place, and
-    a caller must not join a table that the queryset already has a second time.
+    read neither the database nor the clock, and must leave `values_list` and `prefetch_related` to
+    its callers, because they are no part of a query.
     """
-    get_cached_queryset = lru_cache(maxsize=CACHED_VIEWER_COUNT)(build)
+
+    # Pickled, because the copies that `all()` makes share state that Django changes in place.
+    @lru_cache(maxsize=CACHED_VIEWER_COUNT)
+    def get_pickled_query(viewer_id: UUID) -> bytes:
+        return pickle.dumps(build(viewer_id).query)
 
     @wraps(build)
-    def copy_queryset(viewer_id: UUID) -> QuerySetT:
-        return get_cached_queryset(viewer_id).all()
+    def restore_queryset(viewer_id: UUID) -> QuerySetT:
+        query = pickle.loads(get_pickled_query(viewer_id))  # noqa: S301 (pickled above)
+        queryset: QuerySetT = query.model.objects.all()
+        queryset.query = query
+        return queryset
 
-    return copy_queryset
+    return restore_queryset

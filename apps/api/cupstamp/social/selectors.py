@@ -77,7 +77,5 @@ def list_visible_follows(viewer_id: UUID, relation: str) -> QuerySet[Follow]:
 
 
 @build_once_per_viewer
-def _select_follows_by_visible_followers(viewer_id: UUID) -> QuerySet[Follow, UUID]:
-    # Django registers a join even for a foreign key's own column. Selecting `followee_id` registers
-    # it here, so that a caller's filter on it adds none to the list that the copies share.
-    return list_visible_follows(viewer_id, "follower").values_list("followee_id", flat=True)
+def _select_follows_by_visible_followers(viewer_id: UUID) -> QuerySet[Follow]:
+    return list_visible_follows(viewer_id, "follower")

@@ -11,7 +11,7 @@ pytestmark = pytest.mark.django_db
 
 @build_once_per_viewer
 def select_counts(viewer_id):
-    return RateLimitCounter.objects.filter(key=viewer_id).values_list("count", flat=True)
+    return RateLimitCounter.objects.filter(key=viewer_id).values("count")
 
 
 def create_counter(viewer_id, count):
@@ -24,7 +24,7 @@ def test_rows_are_read_again_at_each_call():
 
     create_counter(viewer_id, 7)
 
-    assert list(select_counts(viewer_id)) == [7]
+    assert list(select_counts(viewer_id)) == [{"count": 7}]
 
 
 def test_viewers_do_not_share_a_queryset():
@@ -33,3 +33,13 @@ def test_viewers_do_not_share_a_queryset():
     list(select_counts(viewer_id))
 
     assert list(select_counts(uuid4())) == []
+
+
+def test_use_as_a_subquery_does_not_change_the_next_queryset():
+    viewer_id = uuid4()
+    create_counter(viewer_id, 7)
+    list(RateLimitCounter.objects.filter(count__in=select_counts(viewer_id)))
+
+    table_map = select_counts(viewer_id).query.table_map
+
+    assert table_map == {"core_ratelimitcounter": ["core_ratelimitcounter"]}

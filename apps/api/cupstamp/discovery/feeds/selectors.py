@@ -9,7 +9,7 @@ from cupstamp.core.pagination import PAGE_SIZE, Page, filter_after_cursor, pagin
 from cupstamp.interactions.selectors import select_visits_with_interactions
 from cupstamp.social.models import Follow
 from cupstamp.visits.models import Visit, VisitQuerySet
-from cupstamp.visits.selectors import select_visit_details
+from cupstamp.visits.selectors import select_visible_visits, select_visit_details
 
 NEWEST_FIRST = ["-sequence"]
 
@@ -40,7 +40,7 @@ def _list_next_sequences(viewer_id: UUID, cursor: str | None, limit: int) -> lis
     Given several followees in one condition, PostgreSQL scans every member's visits from the
     newest until it has a page, which takes seconds when the followees are inactive.
     """
-    visits = Visit.objects.visible_to(viewer_id).filter(profile_id=OuterRef("followee_id"))
+    visits = select_visible_visits(viewer_id).filter(profile_id=OuterRef("followee_id"))
     next_visits = filter_after_cursor(visits, NEWEST_FIRST, cursor).order_by(*NEWEST_FIRST)
     sequences = next_visits.values("sequence")
     sequence_lists = (
