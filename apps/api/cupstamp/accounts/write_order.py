@@ -4,7 +4,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from django.db import connection, models, transaction
+from django.db import IntegrityError, connection, models, transaction
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
@@ -14,6 +14,7 @@ from rest_framework.views import APIView
 
 from cupstamp.accounts.authentication import get_request_session
 from cupstamp.accounts.models import Session, WriteSequence
+from cupstamp.accounts.sessions import SessionExpiredError
 from cupstamp.core.errors import ConflictError
 
 SEQUENCE_HEADER = "X-Write-Sequence"
@@ -66,7 +67,10 @@ def _parse_sequence_number(header_value: str) -> int:
 
 
 def _advance_sequence(session: Session, number: int) -> None:
-    WriteSequence.objects.get_or_create(session=session, defaults={"number": number})
+    try:
+        WriteSequence.objects.get_or_create(session=session, defaults={"number": number})
+    except IntegrityError as error:  # The session was revoked after the request was authenticated.
+        raise SessionExpiredError from error
     WriteSequence.objects.filter(session=session, number__lt=number).update(number=number)
 
 

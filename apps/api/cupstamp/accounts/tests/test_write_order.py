@@ -3,7 +3,7 @@ from threading import Event
 
 import pytest
 
-from cupstamp.accounts.models import WriteSequence
+from cupstamp.accounts.models import Session, WriteSequence
 from cupstamp.accounts.services import revoke_all_sessions
 from cupstamp.interactions.models import Like
 from cupstamp.interactions.services import create_like
@@ -110,6 +110,23 @@ def test_write_superseded_while_its_body_is_in_transit_is_a_409(api_client, visi
     assert response.status_code == 409
 
 
+@pytest.mark.django_db(transaction=True)
+def test_session_revoked_while_the_body_is_in_transit_is_a_401(api_client, profile, visit_url):
+    class StalledBody(BytesIO):
+        def read(self, size):
+            revoke_all_sessions(profile.id)
+            return super().read(size)
+
+    body = b'{"cupScore": 1}'
+    environ = {"wsgi.input": StalledBody(body)}
+
+    response = api_client.generic(
+        "PATCH", visit_url, body, "application/json", headers=build_headers(1), **environ
+    )
+
+    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+
+
 def test_newer_write_waits_for_one_in_progress(
     run_concurrently, api_client, visit_url, monkeypatch
 ):
@@ -144,8 +161,8 @@ def test_malformed_number_is_a_400(api_client, visit_url, header_value):
     assert (response.status_code, response.json()["code"]) == (400, "invalid")
 
 
-def test_sequence_is_deleted_with_its_session(api_client, profile, visit_url):
-    api_client.delete(visit_url, headers=build_headers(1))
+def test_sequence_is_deleted_with_its_session(api_client, profile):
+    WriteSequence.objects.create(session=Session.objects.get(profile=profile), number=1)
 
     revoke_all_sessions(profile.id)
 
