@@ -89,7 +89,8 @@ def complete_city_name_within(prefix: str, areas: list[Circle]) -> list[City]:
 def _complete_name(names: QuerySet[CityName], prefix: str) -> list[City]:
     key = build_search_key(prefix)
     rows = names.filter(search_key__startswith=key).select_related("city").order_by("-rank", "pk")
-    return _rank_cities([_build_match(row, key) for row in rows[:CANDIDATE_NAME_COUNT]])
+    plausible_names = [row for row in rows[:CANDIDATE_NAME_COUNT] if _is_plausible_match(row, key)]
+    return _rank_cities([_build_match(name, key) for name in plausible_names])
 
 
 def _is_within(city: City, area: Circle) -> bool:

@@ -43,7 +43,7 @@ def _list_candidate_cities(cafes: CafeQuerySet, name: str, prefix: str) -> list[
     cities = complete_city_name(prefix)
     if len(cities) <= MAX_SEARCHED_CITY_COUNT:
         return cities
-    # The largest cities that start with `prefix` probably have a common name, but not a rare one.
+    # The largest of `cities` probably contain a café with a common `name`, but not with a rare one.
     cafe_ids = NameMatcher(cafes, name).rare_match_ids
     if cafe_ids is None:
         return cities

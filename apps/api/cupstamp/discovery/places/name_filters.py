@@ -59,8 +59,9 @@ class NameMatcher:
             return self.select_by_scan()
 
         # A list of ids saves reading the position index's entry for every café in the area.
-        may_be_rare = 0 in frequencies.values() and indexed_words == self.words
-        if may_be_rare and self.rare_match_ids is not None:
+        has_unsampled_word = 0 in frequencies.values()
+        index_finds_all_matches = indexed_words == self.words
+        if has_unsampled_word and index_finds_all_matches and self.rare_match_ids is not None:
             return Cafe.objects.filter(id__in=self.rare_match_ids)
         # For each word, the trigram index reads an entry for every café in the world that has it.
         rarest_word = min(indexed_words, key=lambda word: (frequencies[word], -len(word)))

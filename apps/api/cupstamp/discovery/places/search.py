@@ -10,6 +10,7 @@ from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.hours import is_open_at
 from cupstamp.cafes.models import Cafe, CafeQuerySet, build_cafe_search_text
 from cupstamp.core.pagination import PAGE_SIZE, Page
+from cupstamp.core.text import fold_text
 from cupstamp.discovery.places.city_search import list_cafe_ids_in_named_city
 from cupstamp.discovery.places.name_filters import NameMatcher
 from cupstamp.discovery.places.pagination import narrow_area, paginate_by_distance
@@ -45,25 +46,35 @@ def search_area(
 
 
 def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
-    """Return one page of the cafés that match `name`: exact names first, then the shortest."""
+    """Return one page of the cafés that match `name`."""
     cafes = select_explorable_cafes(viewer_id)
     matcher = NameMatcher(cafes, name)
-    is_exact = Q(search_text=build_cafe_search_text(name))
     # A word such as "cafe" has too many matches to sort. Its exact and sampled ones fill the page.
-    candidates = matcher.select_by_scan().filter(is_exact | Q(id__lt=SAMPLE_END_ID))
-    cafe_ids = list(_select_best(candidates, is_exact).values_list("id", flat=True))
+    candidates = matcher.select_by_scan().filter(
+        _build_exact_filter(name) | Q(id__lt=SAMPLE_END_ID)
+    )
+    cafe_ids = list(_select_best_matches(candidates, name).values_list("id", flat=True))
     if len(cafe_ids) < PAGE_SIZE:
         matches = matcher.select_by_index()
-        cafe_ids = list(_select_best(matches, is_exact).values_list("id", flat=True))
+        cafe_ids = list(_select_best_matches(matches, name).values_list("id", flat=True))
     if not cafe_ids:
         cafe_ids = list_cafe_ids_in_named_city(cafes, name)
     results = Cafe.objects.filter(id__in=cafe_ids).select_related("stats")
-    return Page(list(_select_best(results, is_exact)), None)
+    return Page(list(_select_best_matches(results, name)), None)
 
 
-def _select_best(cafes: CafeQuerySet, is_exact: Q) -> CafeQuerySet:
-    exact_first = Case(When(is_exact, then=0), default=1)
-    return cafes.order_by(exact_first, Length("name"), "name", "id")[:PAGE_SIZE]
+def _build_exact_filter(name: str) -> Q:
+    return Q(search_text=build_cafe_search_text(name))
+
+
+def _select_best_matches(cafes: CafeQuerySet, name: str) -> CafeQuerySet:
+    """Order exact names first, then those that start with `name`, and each group by length."""
+    rank = Case(
+        When(_build_exact_filter(name), then=0),
+        When(search_text__startswith=fold_text(name), then=1),
+        default=2,
+    )
+    return cafes.order_by(rank, Length("name"), "name", "id")[:PAGE_SIZE]
 
 
 def _fetch_area_page(

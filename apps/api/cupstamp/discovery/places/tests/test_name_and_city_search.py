@@ -65,6 +65,13 @@ def test_common_name_is_found_in_the_largest_city_with_that_start(api_client, du
     assert get_names(search_places(api_client, q="kaph dub")) == ["Kaph Marina"]
 
 
+def test_short_start_of_an_alternate_city_name_finds_nothing(api_client, dublin):
+    dublin.names.create(search_key="baileathacliath", rank=dublin.population)
+    CafeFactory(name="Kaph", city=dublin)
+
+    assert get_names(search_places(api_client, q="kaph ba")) == []
+
+
 def test_whole_city_name_precedes_the_start_of_a_larger_one(api_client, dublin):
     village = create_searchable_city("Dub", population=400, lat=49.1, lng=14)
     CafeFactory(name="Kaph Bohemia", city=village)

@@ -23,14 +23,21 @@ def create_cafes_with_ids(cafe_ids, **fields):
 
 def test_shortest_name_is_listed_first_with_no_distance(api_client):
     CafeFactory(name="A Kaph of Coffee")
-    CafeFactory(name="Kaph")
+    CafeFactory(name="The Kaph")
 
     rows = search_without_position(api_client, "kaph")["results"]
 
     assert [(row["name"], row["distanceMeters"]) for row in rows] == [
-        ("Kaph", None),
+        ("The Kaph", None),
         ("A Kaph of Coffee", None),
     ]
+
+
+def test_name_that_starts_with_the_query_precedes_a_shorter_translated_one(api_client):
+    CafeFactory(name="半路", search_text=build_cafe_search_text("半路", "Halfway Coffee"))
+    CafeFactory(name="Coffee Angel")
+
+    assert get_names(search_without_position(api_client, "coffee")) == ["Coffee Angel", "半路"]
 
 
 @pytest.mark.parametrize("query", ["kaph", "%"])
@@ -57,7 +64,7 @@ def test_exact_name_precedes_a_shorter_name_that_matches_by_its_translation(api_
 
 
 def test_every_match_is_ranked_if_the_sample_does_not_fill_the_page(api_client):
-    create_cafes_with_ids(SAMPLED_IDS[:19] + UNSAMPLED_IDS[:-1], name="Kaph Espresso Bar")
+    create_cafes_with_ids(SAMPLED_IDS[:19] + UNSAMPLED_IDS[:-1], name="The Kaph Espresso Bar")
     CafeFactory(id=UNSAMPLED_IDS[-1], name="The Kaph")
 
     assert get_names(search_without_position(api_client, "kaph"))[0] == "The Kaph"
