@@ -17,7 +17,7 @@ from cupstamp.cafes.osm.elements import (
 )
 from cupstamp.cafes.osm.outlines import Outline, build_outline, locate_outlines, to_position
 from cupstamp.cafes.osm.packed_rows import PackedRows
-from cupstamp.cafes.osm.tags import CAFE_TAGS, build_place_id, has_cafe_tags
+from cupstamp.cafes.osm.tags import CAFE_TAGS, has_cafe_tags
 
 
 def read_osmium_file(file: osmium.io.File) -> tuple[FileMetadata, Iterator[OsmElement]]:
@@ -36,14 +36,13 @@ def read_osmium_file(file: osmium.io.File) -> tuple[FileMetadata, Iterator[OsmEl
 
 def _read_elements(file: osmium.io.File) -> Iterator[OsmElement]:
     outlines = PackedRows(Outline)
-    for entity in _read_cafe_entities(file):
+    for index, entity in enumerate(_read_cafe_entities(file)):
         # Iterating past the last tag throws a C++ exception, which costs as much as all the tags.
         tags = dict(islice(entity.tags, len(entity.tags)))
         if isinstance(entity, Node):
             yield OsmElement("node", entity.id, tags, to_position(entity.location))
         else:
-            outline = build_outline(entity, tags)
-            outlines[build_place_id(outline.element)] = outline
+            outlines[str(index)] = build_outline(entity, tags)
     yield from locate_outlines(file, outlines.values())
 
 

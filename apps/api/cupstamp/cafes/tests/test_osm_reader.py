@@ -69,6 +69,14 @@ def test_way_cut_by_the_extracts_edge_uses_its_remaining_nodes(tmp_path):
     assert read_cafes(path) == [("osm:way/1", "B", 60.2, 24.2), ("osm:relation/1", "C", 60.8, 24.8)]
 
 
+def test_repeated_way_is_counted_as_a_duplicate(tmp_path):
+    way = '<way id="1"><nd ref="2"/><tag k="amenity" v="cafe"/><tag k="name" v="B"/></way>'
+
+    extract = read_extract(write_xml(tmp_path, [*XML_NODES, way]))
+
+    assert extract.skip_counts == {"duplicate": 1}
+
+
 def test_way_without_nodes_is_skipped(tmp_path):
     assert read_extract(write_xml(tmp_path, XML_NODES[:1])).skip_counts == {"no position": 2}
 
