@@ -5,6 +5,8 @@ from collections.abc import Mapping
 
 POSITION_FIELDS = frozenset({"lat", "lng", "position", "wkt", "x", "y"})
 POSITION_SEPARATOR = re.compile(r";\s*|,\s+|,(?=-?\d+\.)|\s(?=-?\d)")
+NUMBER_START = re.compile(r"[-+−]?[.,]?\d")
+WKT_START = re.compile(r"(?:SRID=\d+;)?[A-Z ]{5,}\(", re.IGNORECASE)
 WKT_POINT = re.compile(
     r"""
     (?:SRID=4326;)? (?:MULTI)?POINT [\sZM]* \( [\s(]*
@@ -24,13 +26,13 @@ def extract_coordinates(cells_by_field: Mapping[str, str]) -> tuple[str, str] | 
     if lat or lng:
         return lat, lng
 
+    x, y = cells_by_field.get("x", ""), cells_by_field.get("y", "")
+    if NUMBER_START.match(x) or NUMBER_START.match(y):
+        return y, x
     wkt = cells_by_field.get("wkt", "")
     if point := WKT_POINT.fullmatch(wkt):
         return point["lat"], point["lng"]
-    if "x" in cells_by_field or "y" in cells_by_field:
-        return cells_by_field.get("y", ""), cells_by_field.get("x", "")
-    has_geometry = wkt != "" and not wkt.upper().endswith("EMPTY")
-    return None if has_geometry else ("", "")
+    return None if WKT_START.match(wkt) else ("", "")
 
 
 def _split_position(text: str) -> tuple[str, str]:

@@ -15,6 +15,7 @@ DELIMITERS = ",;\t|"
 HEADER_SEARCH_ROW_COUNT = 50
 HEADER_SEARCH_LENGTH = 20_000
 MAX_CELL_LENGTH = 10_000_000
+MAX_HEADING_LENGTH = 100
 MAX_TAKEOUT_COLUMN_COUNT = 5
 MY_MAPS_FIELDS = ["wkt", "name", "note"]
 
@@ -58,19 +59,25 @@ class Header:
 
 def read_csv_rows(text: str) -> Iterator[RawRow]:
     header = _find_header(text)
-    for number, cells in islice(_read_records(text, header.delimiter), header.row_number, None):
+    records = _read_records(text, header.delimiter, is_my_maps=header.fields == MY_MAPS_FIELDS)
+    for number, cells in islice(records, header.row_number, None):
         if any(cells) and cells != header.cells:
             yield _build_row(number, cells, header)
 
 
-def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def _read_records(
+    text: str, delimiter: str, *, is_my_maps: bool = False
+) -> Iterator[tuple[int, list[str]]]:
+    file = io.StringIO(text, newline=None)
     # Without `strict`, an unclosed quote would consume every row after it.
-    records = csv.reader(
-        io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
+    records = csv.reader(file, delimiter=delimiter, skipinitialspace=not is_my_maps, strict=True)
     number = 0
     try:
         for number, cells in enumerate(records, start=1):
+            if is_my_maps:
+                # My Maps may leave commas unquoted. One in the name cannot be told from the end of
+                # the name, so the rest of that name starts the description.
+                cells[2:] = [delimiter.join(cells[2:])]
             yield number, [cell.strip() for cell in cells]
     except csv.Error as error:
         raise InvalidFileError(
@@ -104,7 +111,7 @@ def _list_possible_headers(text: str) -> list[Header]:
         with suppress(InvalidFileError):
             for number, cells in islice(_read_records(text, delimiter), HEADER_SEARCH_ROW_COUNT):
                 fields = _get_fields(cells)
-                may_be_cafe = number > 1 and fold_text("".join(cells)) in GENERIC_HEADINGS
+                may_be_cafe = number > 1 and _fold_heading("".join(cells)) in GENERIC_HEADINGS
                 if "name" in fields and not may_be_cafe:
                     headers.append(Header(delimiter, number, cells, fields))
     return headers
@@ -112,7 +119,7 @@ def _list_possible_headers(text: str) -> list[Header]:
 
 def _get_fields(cells: list[str]) -> list[str | None]:
     # A heading may end in a unit, as in "Latitude (deg)".
-    headings = [fold_text(cell.partition("(")[0]) for cell in cells]
+    headings = [_fold_heading(cell.partition("(")[0]) for cell in cells]
     fields = [_get_field(heading) for heading in headings]
     # Without its counterpart, "X" or "Y" is no coordinate, but a check mark or a social network.
     if not {"x", "y"} <= set(fields):
@@ -131,14 +138,15 @@ def _get_fields(cells: list[str]) -> list[str | None]:
     return fields
 
 
+def _fold_heading(text: str) -> str:
+    return fold_text(text[:MAX_HEADING_LENGTH])
+
+
 def _get_field(heading: str) -> str | None:
     return "note" if NOTE_WORDS.intersection(heading.split()) else FIELDS_BY_HEADING.get(heading)
 
 
 def _build_row(number: int, cells: list[str], header: Header) -> RawRow:
-    if header.fields == MY_MAPS_FIELDS:
-        # My Maps may leave a description's commas unquoted. The WKT before it cannot shift.
-        cells = [*cells[:2], f"{header.delimiter} ".join(filter(None, cells[2:]))]
     filled_cells = [
         (field, cell) for field, cell in zip(header.fields, cells, strict=False) if field and cell
     ]

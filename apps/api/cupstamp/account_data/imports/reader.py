@@ -33,20 +33,18 @@ def read_rows(content: bytes) -> list[SourceRow]:
         raise InvalidFileError(
             f"This file has more than {MAX_ROW_COUNT:,} rows. Split it and import each part."
         )
-    rows = [parse_row(raw_row) for raw_row in raw_rows]
-    _validate_coordinate_system(raw_rows, rows)
-    return rows
+    _validate_coordinate_system(raw_rows)
+    return [parse_row(raw_row) for raw_row in raw_rows]
 
 
-def _validate_coordinate_system(raw_rows: Sequence[RawRow], rows: Sequence[SourceRow]) -> None:
+def _validate_coordinate_system(raw_rows: Sequence[RawRow]) -> None:
     """Reject a file in projected coordinates: a point near its origin would parse as degrees."""
     projected_row_numbers = [
         row.number
         for row in raw_rows
         if PROJECTED_COORDINATE.fullmatch(row.lat) and PROJECTED_COORDINATE.fullmatch(row.lng)
     ]
-    valid_position_count = sum(row.position is not None for row in rows)
-    if projected_row_numbers and len(projected_row_numbers) >= valid_position_count:
+    if len(projected_row_numbers) >= len(raw_rows) / 2:
         raise InvalidFileError(
             f"The position in row {projected_row_numbers[0]} looks like metres, not degrees. "
             "Export the file again with latitude and longitude (WGS 84, EPSG:4326)."

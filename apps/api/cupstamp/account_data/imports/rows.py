@@ -138,6 +138,9 @@ def _parse_position(lat_text: str, lng_text: str) -> tuple[float, float] | None:
 
 
 def _parse_coordinate(text: str, max_degrees: int) -> float:
+    # Normalization takes quadratic time in a run of combining marks.
+    if len(text) > MAX_TEXT_LENGTH:
+        raise ValueError(f"text has {len(text)} characters; expected at most {MAX_TEXT_LENGTH}.")
     match = COORDINATE_PATTERN.fullmatch(unicodedata.normalize("NFKC", text).lower())
     if not match or (degrees := float(match["degrees"].replace(",", "."))) > max_degrees:
         raise ValueError(f"text is not a decimal coordinate within ±{max_degrees} degrees.")

@@ -20,6 +20,8 @@ from cupstamp.account_data.tests.helpers import build_geojson, create_cafe, uplo
         'WKT,名前,説明\n"POINT (-6.25 53.5)",Alba,Oat',
         "wkt_geom\tname\tnote\nPointZ (-6.25 53.5 0)\tAlba\tOat",
         "name,note,geom\nAlba,Oat,SRID=4326;POINT(-6.25 53.5)",
+        "WKT,name,note,X,Y\nPOINT (715650 733870),Alba,Oat,-6.25,53.5",
+        'name,note,X,Y,url\nAlba,Oat,yes,no,"https://maps.example/?q=53.5,-6.25"',
         "WKT,name,note,lat,lng\nPOINT (-6.25 53.5),Alba,Oat,,",
         'WKT,name,note,X,Y\n"POLYGON ((-6 53, -7 53, -6 54, -6 53))",Alba,Oat,-6.25,53.5',
         build_geojson({"name": "Alba", "description": "Oat"}, [[-6.25, 53.5]]),
@@ -51,9 +53,16 @@ def test_geometry_that_is_not_one_point_in_degrees_is_skipped(wkt):
 
 
 @pytest.mark.parametrize(
-    "text", ["WKT,name\n,Alba", "WKT,name\nPOINT EMPTY,Alba", "X,Y,name\n,,Alba"]
+    "text",
+    [
+        "WKT,name\n,Alba",
+        "WKT,name\nPOINT EMPTY,Alba",
+        "X,Y,name\n,,Alba",
+        "geom,name\n0101000020E6100000,Alba",
+        'geometry,name\n"c(-6.25, 53.5)",Alba',
+    ],
 )
-def test_row_without_geometry_has_no_position(text):
+def test_row_without_readable_geometry_has_no_position(text):
     [row] = read_rows(text.encode())
 
     assert (row.skip_reason, row.position) == (None, None)
@@ -66,9 +75,9 @@ def test_x_column_without_a_y_column_is_ignored():
 
 
 def test_my_maps_description_keeps_its_unquoted_commas():
-    [row] = read_rows(b'WKT,name,description\n"POINT (-6.25 53.5)",Alba,Oat, buns, sun')
+    [row] = read_rows(b'WKT,name,description\n"POINT (-6.25 53.5)",Alba,Oat 3,50, buns')
 
-    assert (row.skip_reason, row.note) == (None, "Oat, buns, sun")
+    assert (row.skip_reason, row.note) == (None, "Oat 3,50, buns")
 
 
 @pytest.mark.parametrize(
@@ -90,6 +99,18 @@ def test_projected_row_in_a_file_in_degrees_is_skipped():
     rows = read_rows(b"X,Y,name\n-6.25,53.5,Alba\n715650,733870,Bica\n24.94,60.17,Norr")
 
     assert [row.skip_reason for row in rows] == [None, "invalid_position", None]
+
+
+def test_projected_row_in_a_list_of_names_is_skipped():
+    rows = read_rows(b"X,Y,name\n,,Alba\n715650,733870,Bica\n,,Norr")
+
+    assert [row.skip_reason for row in rows] == [None, "invalid_position", None]
+
+
+def test_coordinate_over_255_characters_is_invalid():
+    [row] = read_rows(f"X,Y,name\n-6.25,53.5{'0' * 255},Alba".encode())
+
+    assert row.skip_reason == "invalid_position"
 
 
 def test_swapped_x_and_y_are_rejected(api_client):
