@@ -3305,6 +3305,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/Cafe'
           nullable: true
+        newCafeKey:
+          type: integer
+          nullable: true
+          description: New or ambiguous rows with the same key add one café.
         candidateIds:
           type: array
           items:
@@ -3321,6 +3325,7 @@ components:
       - lat
       - lng
       - name
+      - newCafeKey
       - note
       - number
       - outcome

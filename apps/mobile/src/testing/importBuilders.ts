@@ -17,6 +17,7 @@ export const buildImportRow = createBuilder<ImportRow>({
   outcome: 'matched',
   skipReason: null,
   cafe: buildCafe(),
+  newCafeKey: null,
   candidateIds: [],
 });
 

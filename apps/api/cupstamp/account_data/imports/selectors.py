@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
-from cupstamp.account_data.imports.match_rules import Match
+from cupstamp.account_data.imports.duplicates import find_first_row_numbers
+from cupstamp.account_data.imports.match_rules import Match, Outcome
 from cupstamp.account_data.imports.rows import SourceRow
 from cupstamp.account_data.models import ImportJob, ImportStatus
 from cupstamp.cafes.models import Cafe, City
@@ -11,6 +12,7 @@ class ReviewRow:
     source: SourceRow
     match: Match
     cafe: Cafe | None
+    new_cafe_key: int | None
 
 
 def list_source_rows(job: ImportJob) -> list[SourceRow]:
@@ -29,6 +31,9 @@ def get_review(job: ImportJob) -> dict[str, object]:
     candidate_ids = {cafe_id for _, match in matched_rows for cafe_id in match.candidate_ids}
     cafes = Cafe.objects.visible_to(job.profile_id).filter(id__in=matched_ids | candidate_ids)
     cafes_by_id: dict[str | None, Cafe] = {str(cafe.id): cafe for cafe in cafes}
+    new_cafe_keys = find_first_row_numbers(
+        row for row, match in matched_rows if match.outcome in {Outcome.NEW, Outcome.AMBIGUOUS}
+    )
     return {
         "id": job.id,
         "status": job.status,
@@ -38,7 +43,8 @@ def get_review(job: ImportJob) -> dict[str, object]:
         "saved_count": job.saved_count,
         "cities": City.objects.filter(id__in=job.city_ids).order_by("name"),
         "rows": [
-            ReviewRow(row, match, cafes_by_id.get(match.cafe_id)) for row, match in matched_rows
+            ReviewRow(row, match, cafes_by_id.get(match.cafe_id), new_cafe_keys.get(row.number))
+            for row, match in matched_rows
         ],
         "candidates": [cafe for cafe_id, cafe in cafes_by_id.items() if cafe_id in candidate_ids],
     }

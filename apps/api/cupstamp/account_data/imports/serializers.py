@@ -82,6 +82,9 @@ class ImportRowSerializer(CamelCaseSerializer):
         SkipReason.choices, source="match.skip_reason", allow_null=True
     )
     cafe = CafeSerializer(allow_null=True)
+    new_cafe_key = serializers.IntegerField(
+        allow_null=True, help_text="New or ambiguous rows with the same key add one café."
+    )
     candidate_ids = serializers.ListField(
         child=serializers.UUIDField(), source="match.candidate_ids", help_text="Best first."
     )

@@ -31,6 +31,19 @@ def test_repeated_row_is_skipped_unless_it_has_another_note(api_client):
     assert list_skip_reasons(review) == [None, None, "duplicate", "duplicate"]
 
 
+@pytest.mark.parametrize(
+    ("names", "expected_keys"),
+    [(["Bica", "Kaffa", "BICA"], [2, 3, 2]), (["Norr East"] * 2, [2, 2]), (["Norr"], [None])],
+    ids=["new", "ambiguous", "matched"],
+)
+def test_rows_that_would_add_one_cafe_share_a_key(api_client, names, expected_keys):
+    lines = [f"{name},{LAT},{LNG},Note {index}" for index, name in enumerate(names)]
+
+    review = start_import(api_client, "\n".join(["name,lat,lng,note", *lines]))
+
+    assert [row["newCafeKey"] for row in review["rows"]] == expected_keys
+
+
 @pytest.mark.parametrize("name", ["Norr", "Bica"], ids=["matched", "new"])
 def test_notes_of_one_cafe_are_joined(api_client, profile, name):
     import_file(api_client, build_repeated_csv(name, "", "Oat", "Buns", "Oat"))
