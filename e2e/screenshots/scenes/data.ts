@@ -26,6 +26,10 @@ Picnic,60.16906,24.938,,
 Regatta,,,,
 Nowhere,999,0,,`;
 
+const REPEATED_ROWS = `Name,Latitude,Longitude,Note
+Cafe Ekberg,60.1647,24.9378,${'Try the Napoleon cake. '.repeat(12)}
+Cafe Ekberg,60.1647,24.9378,${'Book ahead for brunch. '.repeat(12)}`;
+
 function chooseFile(content: string): Step {
   return (page) => chooseImportFile(page, 'Helsinki.csv', content);
 }
@@ -84,6 +88,11 @@ export const DATA_SCENES: Scene[] = [
     ],
   },
   { name: 'import/choose-cafe', ...IMPORT, steps: [...REVIEW_IMPORT, pressControl(/^Picnic/)] },
+  {
+    name: 'import/notes-too-long',
+    ...IMPORT,
+    steps: [chooseFile(REPEATED_ROWS), pressControl('Save 1 café'), waitForText('Leave one out')],
+  },
   {
     name: 'import/saved',
     ...IMPORT,

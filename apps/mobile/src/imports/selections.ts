@@ -1,4 +1,5 @@
 import type { ImportChoice, ImportRow } from '@/api/imports';
+import type { SavedCafe } from '@/api/types';
 
 /** What to save for a row. A null `cafeId` adds a new café; a null selection saves nothing. */
 export type Selection = Pick<ImportChoice, 'cafeId'> | null;
@@ -29,6 +30,26 @@ export function listChoices(rows: readonly ImportRow[], selections: Selections):
     const selection = getSelection(row, selections);
     return selection ? [{ rowNumber: row.number, ...selection }] : [];
   });
+}
+
+/** An import changes a saved café only by giving it a note that it lacks. */
+export function changesMap(row: ImportRow, savedCafe: SavedCafe | undefined): boolean {
+  return !savedCafe || (savedCafe.note === null && row.note !== null);
+}
+
+/** Counts as the server's `savedCount` does: each café once, and only if it changes. */
+export function countCafesToSave(
+  rows: readonly ImportRow[],
+  selections: Selections,
+  savedCafes: ReadonlyMap<string, SavedCafe>,
+): number {
+  const cafeKeys = rows.flatMap<string | number | null>((row) => {
+    const selection = getSelection(row, selections);
+    if (!selection) return [];
+    if (selection.cafeId === null) return [row.newCafeKey];
+    return changesMap(row, savedCafes.get(selection.cafeId)) ? [selection.cafeId] : [];
+  });
+  return new Set(cafeKeys).size;
 }
 
 export function countUndecidedRows(rows: readonly ImportRow[], selections: Selections): number {

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { CafeImport, ImportRow } from '@/api/imports';
-import type { Cafe } from '@/api/types';
+import type { Cafe, SavedCafe } from '@/api/types';
 import { formatAddress } from '@/cafes/cafeText';
 import { Icon, IconButton, Touchable } from '@/components/ui';
 import { listCandidates } from '@/imports/candidates';
 import { getRowName, SKIP_REASON_LABELS } from '@/imports/labels';
-import { buildSelections, getSelection, type Selection } from '@/imports/selections';
+import { buildSelections, changesMap, getSelection, type Selection } from '@/imports/selections';
 import { formatCount } from '@/lib/plural';
 import { formatCoordinates } from '@/map/coordinates';
 import { useOwnData } from '@/offline/hooks';
@@ -59,8 +59,9 @@ function CheckboxRow({ row, isChecked }: { row: ImportRow; isChecked: boolean })
   const styles = useStyles();
   const updateSelections = useImportStore((state) => state.updateSelections);
   const { savedCafes } = useOwnData();
-  const isSaved = row.cafe !== null && savedCafes.has(row.cafe.id);
-  const detail = isSaved ? 'Already on your map. Only the note is added.' : describeLocation(row);
+  const detail = row.cafe
+    ? describeCafe(row, row.cafe, savedCafes.get(row.cafe.id))
+    : describeLocation(row);
   return (
     <Touchable
       role="checkbox"
@@ -79,15 +80,19 @@ function CheckboxRow({ row, isChecked }: { row: ImportRow; isChecked: boolean })
 
 function AmbiguousRow({ row, cafeImport, selection }: ReviewRowProps & { selection?: Selection }) {
   const styles = useStyles();
+  const { savedCafes } = useOwnData();
   const candidates = listCandidates(cafeImport, row);
   const cafe = candidates.find(({ id }) => id === selection?.cafeId);
+  const detail = cafe
+    ? describeCafe(row, cafe, savedCafes.get(cafe.id))
+    : describeSelection(selection, candidates);
   return (
     <Touchable onPress={() => router.push(`/import/rows/${row.number}`)} style={styles.row}>
       <RowSummary
         row={row}
         cafe={cafe}
         icon="map-marker-question-outline"
-        detail={cafe ? formatAddress(cafe) : describeSelection(selection, candidates)}
+        detail={detail}
         needsAttention={selection === undefined}
       />
       <Icon name="chevron-right" color="textTertiary" />
@@ -95,8 +100,14 @@ function AmbiguousRow({ row, cafeImport, selection }: ReviewRowProps & { selecti
   );
 }
 
-function describeLocation({ cafe, address, lat, lng }: ImportRow): string {
-  if (cafe) return formatAddress(cafe);
+function describeCafe(row: ImportRow, cafe: Cafe, savedCafe: SavedCafe | undefined): string {
+  if (!savedCafe) return formatAddress(cafe);
+  return changesMap(row, savedCafe)
+    ? 'Already on your map. Only the note is added.'
+    : SKIP_REASON_LABELS.already_saved;
+}
+
+function describeLocation({ address, lat, lng }: ImportRow): string {
   return address ?? (lat === null || lng === null ? '' : `At ${formatCoordinates({ lat, lng })}`);
 }
 

@@ -19,7 +19,7 @@ const REVIEW = buildImport({
       cafe: null,
       candidateIds: ['east', 'west'],
     }),
-    buildImportRow({ number: 4, name: 'Bica', outcome: 'new', cafe: null }),
+    buildImportRow({ number: 4, name: 'Bica', outcome: 'new', cafe: null, newCafeKey: 4 }),
     buildImportRow({
       number: 5,
       name: null,
@@ -100,9 +100,53 @@ describe('import', () => {
   });
 
   it('says that a saved café only gets its note', async () => {
-    await chooseFile(REVIEW, { ownData: { savedCafes: [buildSavedCafe()], cafes: [buildCafe()] } });
+    const ownData = { savedCafes: [buildSavedCafe()], cafes: [buildCafe()] };
+
+    await chooseFile(buildImport({ rows: [buildImportRow({ note: 'Oat' })] }), { ownData });
 
     expect(screen.getByText('Already on your map. Only the note is added.')).toBeVisible();
+  });
+
+  it('says that a chosen branch is already saved', async () => {
+    const savedCafes = [buildSavedCafe({ cafeId: 'west' })];
+    await chooseFile(REVIEW, { ownData: { savedCafes, cafes: REVIEW.candidates } });
+    await pressButton(/Choose from 2 cafés/);
+    await pressControl('radio', /Norr West/);
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Already on your map, and left as it is')).toBeVisible();
+  });
+
+  it('counts two rows of one café once', async () => {
+    const rows = [buildImportRow({ note: 'Oat' }), buildImportRow({ number: 3, note: 'Buns' })];
+
+    await chooseFile(buildImport({ rows }));
+
+    expect(screen.getByRole('button', { name: 'Save 1 café' })).toBeVisible();
+    expect(screen.getByText('2 rows selected. No café is saved twice.')).toBeVisible();
+  });
+
+  it('keeps the selections and says why when the confirmation is rejected', async () => {
+    const { http } = await chooseFile();
+    http.respond({ 'POST /imports/{id}/confirm': buildError(400, 'invalid', 'Leave one out.') });
+    await pressControl('checkbox', /Bica/);
+
+    await pressButton('Save 2 cafés');
+
+    expect(await screen.findByText('Leave one out.')).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: /Bica/ })).toBeChecked();
+  });
+
+  it('hides the rejection once the selections change', async () => {
+    const { http } = await chooseFile();
+    http.respond({ 'POST /imports/{id}/confirm': buildError(400, 'invalid', 'Leave one out.') });
+    await pressButton('Save 1 café');
+    await screen.findByText('Leave one out.');
+
+    await pressControl('checkbox', /Bica/);
+
+    expect(screen.queryByText('Leave one out.')).toBeNull();
   });
 
   it('offers to add a place that was not found', async () => {
