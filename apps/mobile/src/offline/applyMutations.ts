@@ -12,6 +12,7 @@ import type {
   QueueEntry,
   VisitFields,
 } from './types';
+import { sortVisits } from './visitOrder';
 
 interface Tables {
   visits: Map<string, LocalVisit>;
@@ -64,9 +65,11 @@ export function applyMutations(snapshot: Snapshot, queue: Queue): OwnData {
     cafes: new Map(snapshot.cafes),
   };
   for (const entry of entries) applyEntry(tables, entry);
+  const rejectedVisits = extractRejectedVisits(tables, entries);
   return {
     ...tables,
-    rejectedVisits: extractRejectedVisits(tables, entries),
+    visits: sortVisits(tables.visits),
+    rejectedVisits,
     isLoaded: snapshot.isLoaded,
   };
 }

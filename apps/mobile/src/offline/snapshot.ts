@@ -1,5 +1,7 @@
 import type { CafeWithHours, Changes, OwnVisit, SavedCafe } from '@/api/types';
 
+import { sortVisits } from './visitOrder';
+
 /** `fetchedAt` is in milliseconds since the epoch. */
 export type CachedCafe = CafeWithHours & { fetchedAt: number };
 
@@ -7,6 +9,7 @@ export type CachedCafe = CafeWithHours & { fetchedAt: number };
 export interface Snapshot {
   revision: number;
   isLoaded: boolean;
+  /** Oldest first, so that `applyMutations` seldom has to sort. */
   visits: ReadonlyMap<string, OwnVisit>;
   savedCafes: ReadonlyMap<string, SavedCafe>;
   cafes: ReadonlyMap<string, CachedCafe>;
@@ -63,5 +66,5 @@ export function applyPatches(snapshot: Snapshot, patches: readonly SnapshotPatch
   );
   if (hasDeletions) deleteUnusedCafes(cafes, [...visits.values(), ...savedCafes.values()]);
 
-  return { revision, isLoaded, visits, savedCafes, cafes };
+  return { revision, isLoaded, visits: sortVisits(visits), savedCafes, cafes };
 }

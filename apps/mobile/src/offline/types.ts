@@ -43,6 +43,7 @@ type AddedCafe = Pick<LocalCafe, 'id' | 'name' | 'lat' | 'lng'>;
 export type QueuedCafe = AddedCafe & Partial<LocalCafe>;
 
 export interface OwnData {
+  /** Oldest first. */
   visits: ReadonlyMap<string, LocalVisit>;
   /** New visits that the server rejected. They have no stamp, but can be opened and edited. */
   rejectedVisits: ReadonlyMap<string, LocalVisit>;

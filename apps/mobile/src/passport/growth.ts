@@ -10,9 +10,12 @@ import { groupBy, type Group } from '@/lib/groupBy';
 import { sortBy } from '@/lib/sortBy';
 import { capitalizeText, foldText } from '@/lib/text';
 
-import type { CountedField, StampedVisit } from './stamps';
+import type { StampedVisit } from './stamps';
 
 const RANKING_LENGTH = 5;
+
+/** The café fields whose distinct values are the passport's cafés, cities and countries. */
+export type CountedField = 'id' | 'cityId' | 'countryCode';
 
 export interface MonthlyCount {
   /** `YYYY-MM` */

@@ -32,20 +32,20 @@ function buildCityRows(stamps: Group<StampedVisit>): PassportRow[] {
   return rows;
 }
 
-function buildCountryRows(stamps: Group<StampedVisit>): PassportRow[] {
-  const { countryCode, countryName } = stamps[0].cafe;
+function buildCountryRows(cityGroups: Group<Group<StampedVisit>>): PassportRow[] {
+  const { countryCode, countryName } = cityGroups[0][0].cafe;
   const id = `country:${String(countryCode)}`;
   const flag = countryCode === null ? null : formatFlag(countryCode);
-  const stampsByCity = groupBy(stamps, ({ cafe }) => cafe.cityId);
   return [
     { type: 'country', id, name: countryName ?? 'Just added', flag },
-    ...Array.from(stampsByCity.values()).flatMap(buildCityRows),
+    ...cityGroups.flatMap(buildCityRows),
     { type: 'pageEnd', id: `${id}:end` },
   ];
 }
 
 /** Groups `stamps` by country and then by city, and keeps their order. */
 export function buildPassportRows(stamps: readonly StampedVisit[]): PassportRow[] {
-  const stampsByCountry = groupBy(stamps, ({ cafe }) => cafe.countryCode);
-  return Array.from(stampsByCountry.values()).flatMap(buildCountryRows);
+  const cityGroups = groupBy(stamps, ({ cafe }) => cafe.cityId).values();
+  const cityGroupsByCountry = groupBy(cityGroups, ([stamp]) => stamp.cafe.countryCode);
+  return Array.from(cityGroupsByCountry.values()).flatMap(buildCountryRows);
 }

@@ -1,5 +1,4 @@
-import { compareKeys } from '@/lib/sortBy';
-import type { LocalCafe, LocalVisit } from '@/offline/types';
+import type { LocalCafe, LocalVisit, OwnData } from '@/offline/types';
 
 /** Every visit is one stamp. */
 export interface StampedVisit {
@@ -14,39 +13,30 @@ export interface PassportTotals {
   countryCount: number;
 }
 
-/** The café fields whose distinct values are the passport's cafés, cities and countries. */
-export type CountedField = 'id' | 'cityId' | 'countryCode';
-
-function compareOldestFirst(
-  { visit: first }: StampedVisit,
-  { visit: second }: StampedVisit,
-): number {
-  return (
-    compareKeys(first.visitedOn, second.visitedOn) || compareKeys(first.createdAt, second.createdAt)
-  );
-}
-
-/** Returns the member's stamps, newest first. */
-export function listStamps(
-  visits: ReadonlyMap<string, LocalVisit>,
-  cafes: ReadonlyMap<string, LocalCafe>,
-): StampedVisit[] {
+/** Returns the member's stamps, newest first. `visits` must be oldest first. */
+export function listStamps(visits: OwnData['visits'], cafes: OwnData['cafes']): StampedVisit[] {
   const stamps: StampedVisit[] = [];
   for (const visit of visits.values()) {
     const cafe = cafes.get(visit.cafeId);
     if (cafe) stamps.push({ visit, cafe });
   }
-  return stamps.sort(compareOldestFirst).reverse();
+  return stamps.reverse();
 }
 
 /** A café that was added offline has no city or country until it has synced. */
 export function countPassport(stamps: readonly StampedVisit[]): PassportTotals {
-  const countDistinct = (field: CountedField) =>
-    new Set(stamps.map(({ cafe }) => cafe[field]).filter((value) => value !== null)).size;
+  const cafeIds = new Set<string>();
+  const cityIds = new Set<number>();
+  const countryCodes = new Set<string>();
+  for (const { cafe } of stamps) {
+    cafeIds.add(cafe.id);
+    if (cafe.cityId !== null) cityIds.add(cafe.cityId);
+    if (cafe.countryCode !== null) countryCodes.add(cafe.countryCode);
+  }
   return {
     stampCount: stamps.length,
-    cafeCount: countDistinct('id'),
-    cityCount: countDistinct('cityId'),
-    countryCount: countDistinct('countryCode'),
+    cafeCount: cafeIds.size,
+    cityCount: cityIds.size,
+    countryCount: countryCodes.size,
   };
 }

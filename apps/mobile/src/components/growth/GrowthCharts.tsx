@@ -12,8 +12,9 @@ import {
   listYears,
   rankCafes,
   rankDrinks,
+  type CountedField,
 } from '@/passport/growth';
-import { countPassport, type CountedField, type StampedVisit } from '@/passport/stamps';
+import { countPassport, type StampedVisit } from '@/passport/stamps';
 
 import { MonthlyChart } from './MonthlyChart';
 import { Ranking } from './Ranking';

@@ -1,4 +1,7 @@
+import { applyMutations } from '@/offline/applyMutations';
+import { applyPatches, createEmptyPatch, EMPTY_SNAPSHOT } from '@/offline/snapshot';
 import { buildCafe, buildVisit } from '@/testing/builders';
+import { buildVisitCreation, buildVisitUpdate } from '@/testing/mutations';
 import {
   buildStamp,
   HELSINKI_CAFE,
@@ -9,10 +12,13 @@ import {
 
 import { countPassport, listStamps } from '../stamps';
 
-function listVisitIds(visits) {
-  const visitsById = new Map(visits.map((visit) => [visit.id, visit]));
-  const cafesById = new Map([[HELSINKI_CAFE.id, HELSINKI_CAFE]]);
-  return listStamps(visitsById, cafesById).map(({ visit }) => visit.id);
+function listVisitIds(syncedVisits, mutations = []) {
+  const snapshot = applyPatches(EMPTY_SNAPSHOT, [
+    { ...createEmptyPatch(EMPTY_SNAPSHOT), cafes: [HELSINKI_CAFE], visits: syncedVisits },
+  ]);
+  const queue = mutations.map((mutation) => ({ mutation, status: 'waiting' }));
+  const { visits, cafes } = applyMutations(snapshot, queue);
+  return listStamps(visits, cafes).map(({ visit }) => visit.id);
 }
 
 describe('listStamps', () => {
@@ -32,6 +38,19 @@ describe('listStamps', () => {
     ];
 
     expect(listVisitIds(visits)).toEqual(['evening', 'morning']);
+  });
+
+  it.each([
+    ['visit', buildVisitCreation({ visitedOn: '2025-03-01' }, 'new'), ['new', 'feb', 'jan']],
+    ['past visit', buildVisitCreation({ visitedOn: '2025-01-15' }, 'new'), ['feb', 'new', 'jan']],
+    ['change of date', buildVisitUpdate({ visitedOn: '2025-03-01' }, 'jan'), ['jan', 'feb']],
+  ])('orders a queued %s among the synced visits', (_description, mutation, expectedIds) => {
+    const visits = [
+      buildVisit({ id: 'jan', visitedOn: '2025-01-01' }),
+      buildVisit({ id: 'feb', visitedOn: '2025-02-01' }),
+    ];
+
+    expect(listVisitIds(visits, [mutation])).toEqual(expectedIds);
   });
 });
 
