@@ -9,9 +9,8 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
-from cupstamp.account_data.imports.duplicates import find_first_row_numbers
 from cupstamp.account_data.imports.rows import SourceRow
-from cupstamp.account_data.imports.selectors import list_source_rows
+from cupstamp.account_data.imports.selectors import get_new_cafe_keys, list_matched_rows
 from cupstamp.account_data.models import ImportJob
 from cupstamp.cafes.services import NewCafe, add_cafes_in_bulk
 from cupstamp.discovery.places.request_serializers import MAX_NAME_LENGTH
@@ -33,10 +32,8 @@ class Choice(TypedDict):
 
 def validate_note_lengths(job: ImportJob, choices: Sequence[Choice]) -> None:
     """Reject `choices` that would give a café a joined note over `MAX_CAFE_NOTE_LENGTH`."""
-    cafes_with_note = SavedCafe.objects.filter(profile_id=job.profile_id, note__isnull=False)
-    cafe_ids_with_note = set(cafes_with_note.values_list("cafe_id", flat=True))
-    for cafe_id, rows in _group_rows_by_cafe(job, choices).items():
-        if cafe_id not in cafe_ids_with_note and len(_join_notes(rows)) > MAX_CAFE_NOTE_LENGTH:
+    for rows in _group_rows_by_cafe(job, choices).values():
+        if len(_join_notes(rows)) > MAX_CAFE_NOTE_LENGTH:
             label = f"“{rows[0].name}”" if rows[0].name else f"The café in row {rows[0].number}"
             message = (
                 f"{label} is selected {len(rows)} times, and its notes come to more than "
@@ -70,19 +67,17 @@ def save_entries(profile_id: UUID, entries: Sequence[CafeToSave]) -> int:
 
 def _group_rows_by_cafe(job: ImportJob, choices: Sequence[Choice]) -> dict[UUID, list[SourceRow]]:
     """Map the id of each chosen café, existing or new, to its rows in file order."""
-    rows_by_number = {row.number: row for row in list_source_rows(job)}
-    sorted_choices = sorted(choices, key=lambda choice: choice["row_number"])
-    first_numbers = find_first_row_numbers(
-        rows_by_number[choice["row_number"]] for choice in sorted_choices if not choice["cafe_id"]
-    )
+    matched_rows = list_matched_rows(job)
+    rows_by_number = {row.number: row for row, _ in matched_rows}
+    new_cafe_keys = get_new_cafe_keys(matched_rows)
     rows_by_cafe_id = defaultdict(list)
-    for choice in sorted_choices:
+    for choice in sorted(choices, key=lambda choice: choice["row_number"]):
         row = rows_by_number[choice["row_number"]]
         if choice["cafe_id"]:
             cafe_id = UUID(choice["cafe_id"])
         else:
             # A repeated row or a repeated task derives the same id, and so adds the café once.
-            cafe_id = uuid5(job.id, str(first_numbers[row.number]))
+            cafe_id = uuid5(job.id, str(new_cafe_keys.get(row.number, row.number)))
         rows_by_cafe_id[cafe_id].append(row)
     return rows_by_cafe_id
 

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 
 from cupstamp.account_data.imports.duplicates import find_first_row_numbers
-from cupstamp.account_data.imports.match_rules import Match, Outcome
+from cupstamp.account_data.imports.match_rules import Match
 from cupstamp.account_data.imports.rows import SourceRow
 from cupstamp.account_data.models import ImportJob, ImportStatus
 from cupstamp.cafes.models import Cafe, City
@@ -24,6 +24,11 @@ def list_matched_rows(job: ImportJob) -> list[tuple[SourceRow, Match]]:
     return list(zip(list_source_rows(job), matches, strict=True))
 
 
+def get_new_cafe_keys(matched_rows: list[tuple[SourceRow, Match]]) -> dict[int, int]:
+    """Map the numbers of the unmatched rows to keys. Rows with one key would add one café."""
+    return find_first_row_numbers(row for row, match in matched_rows if match.cafe_id is None)
+
+
 def get_review(job: ImportJob) -> dict[str, object]:
     """Return the job with its cities and, while it is ready, its rows and their cafés."""
     matched_rows = list_matched_rows(job) if job.status == ImportStatus.READY else []
@@ -31,9 +36,7 @@ def get_review(job: ImportJob) -> dict[str, object]:
     candidate_ids = {cafe_id for _, match in matched_rows for cafe_id in match.candidate_ids}
     cafes = Cafe.objects.visible_to(job.profile_id).filter(id__in=matched_ids | candidate_ids)
     cafes_by_id: dict[str | None, Cafe] = {str(cafe.id): cafe for cafe in cafes}
-    new_cafe_keys = find_first_row_numbers(
-        row for row, match in matched_rows if match.outcome in {Outcome.NEW, Outcome.AMBIGUOUS}
-    )
+    new_cafe_keys = get_new_cafe_keys(matched_rows)
     return {
         "id": job.id,
         "status": job.status,

@@ -124,11 +124,20 @@ def test_joined_notes_over_500_characters_are_a_400(api_client, name, expected_l
     )
 
 
-def test_existing_note_is_kept_however_long_the_joined_notes_are(api_client, profile, cafe):
+def test_joined_notes_are_limited_even_if_the_cafe_has_a_note(api_client, profile, cafe):
+    """The member can delete that note before the task runs."""
     review = start_import(api_client, build_repeated_csv("Norr", "a" * 300, "b" * 300))
-    SavedCafeFactory(profile=profile, cafe=cafe, state="go_back", note="Mine")
+    SavedCafeFactory(profile=profile, cafe=cafe, note="Mine")
 
-    confirm_choices(api_client, review, {2: cafe.id, 3: cafe.id})
+    response = confirm_choices(api_client, review, {2: cafe.id, 3: cafe.id})
 
-    assert api_client.get(f"/imports/{review['id']}").json()["status"] == "saved"
-    assert list_saved_cafes(profile) == [("Norr", "go_back", "Mine")]
+    assert response.status_code == 400
+
+
+def test_rows_with_one_key_add_one_cafe_without_the_row_between_them(api_client, profile):
+    lines = ["Bica,60.17,24.94,", "Bica,60.1702,24.94,", "Bica,60.1704,24.94,Oat"]
+    review = start_import(api_client, "\n".join(["name,lat,lng,note", *lines]))
+
+    confirm_choices(api_client, review, {2: None, 4: None})
+
+    assert list_saved_cafes(profile) == [("Bica", "want_to_try", "Oat")]
