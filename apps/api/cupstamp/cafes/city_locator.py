@@ -84,12 +84,14 @@ class CityLocator:
 
     def _choose_city(self, lat: float, lng: float, time_zone: str | None) -> CityRow | None:
         candidates = self._list_candidates(Circle(lat, lng, INNER_RADIUS_METERS), time_zone)
-        inner_score, _ = _find_highest_score(candidates)
+        inner_score, inner_city = _find_highest_score(candidates)
         # Further out, only a city this large can score higher. That rules out hundreds of villages.
         min_population = inner_score * _compute_distance_divisor(INNER_RADIUS_METERS) - 1
         circle = Circle(lat, lng, SEARCH_RADIUS_METERS)
-        candidates += self._list_candidates(circle, time_zone, min_population)
-        _, city = _find_highest_score(candidates)
+        large_candidates = self._list_candidates(circle, time_zone, min_population)
+        if all(meters <= INNER_RADIUS_METERS for meters, _ in large_candidates):
+            return inner_city
+        _, city = _find_highest_score(candidates + large_candidates)
         return city
 
     def _list_candidates(

@@ -1,8 +1,9 @@
 """Stores the cafés of an extract, one batch and one transaction at a time."""
 
 from collections import Counter, defaultdict
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
+from random import Random
 from uuid import UUID
 
 from django.db import transaction
@@ -37,16 +38,13 @@ class CafeImporter:
 
     def import_cafes(self, on_progress: Callable[[int], None] | None = None) -> ImportCounts:
         """`on_progress` receives the number of records processed so far."""
-        # Cafés that are near each other need the same cities, so they go into the same batch.
-        keys = sorted(
-            (get_cell(record.lat, record.lng), record.lat, place_id)
-            for place_id, record in self._records.items()
-        )
-        for start in range(0, len(keys), BATCH_SIZE):
-            batch = [self._records[place_id] for *_, place_id in keys[start : start + BATCH_SIZE]]
+        processed_count = 0
+        for place_ids in _list_batches(self._records.values()):
+            batch = [self._records[place_id] for place_id in place_ids]
             self._store_batch(batch, find_localities([(row.lat, row.lng) for row in batch]))
+            processed_count += len(batch)
             if on_progress:
-                on_progress(start + len(batch))
+                on_progress(processed_count)
         return self._counts
 
     @transaction.atomic
@@ -114,6 +112,19 @@ class CafeImporter:
         if snapshot_at := self._metadata.snapshot_at:
             cafe_ids = [cafe.id for cafe in cafes if cafe.last_fetched_at != snapshot_at]
             Cafe.objects.filter(id__in=cafe_ids).update(last_fetched_at=snapshot_at)
+
+
+def _list_batches(records: Iterable[CafeRecord]) -> list[list[str]]:
+    """Group the place ids of nearby cafés, which need the same cities."""
+    keys = sorted((get_cell(row.lat, row.lng), row.lat, row.place_id) for row in records)
+    place_ids = [place_id for *_, place_id in keys]
+    batches = [place_ids[start : start + BATCH_SIZE] for start in range(0, len(keys), BATCH_SIZE)]
+    # Inserting in sorted order doubles both the size of the position index and the time to fill it.
+    random = Random(0)  # noqa: S311 (the order is no secret)
+    random.shuffle(batches)
+    for batch in batches:
+        random.shuffle(batch)
+    return batches
 
 
 def _build_field_values(record: CafeRecord, locality: Locality) -> dict[str, object]:
