@@ -3,6 +3,7 @@
 import time
 from dataclasses import dataclass
 from http import HTTPStatus
+from itertools import count
 from typing import Any
 from uuid import uuid4
 
@@ -30,6 +31,7 @@ class ApiClient:
         self.stack = stack
         self.attempts = attempts
         self.refresh_token = ""
+        self.sequence_numbers = count()
         self.session = requests.Session()
         self.session.trust_env = False
         self.session.verify = str(stack.certificate_path)
@@ -70,6 +72,7 @@ class ApiClient:
 
     def _attempt_request(self, method: str, path: str, **options: Any) -> requests.Response | None:
         url = self.stack.api_url + path
+        self.session.headers["X-Write-Sequence"] = str(next(self.sequence_numbers))
         start_time = time.perf_counter()
         try:
             response = self.session.request(method, url, timeout=REQUEST_TIMEOUT_SECONDS, **options)

@@ -60,7 +60,7 @@ def search_worldwide(viewer_id: UUID, name: str) -> Page[Cafe]:
     if not cafe_ids:
         cafe_ids = list_cafe_ids_in_named_city(cafes, name)
     results = Cafe.objects.filter(id__in=cafe_ids).select_related("stats")
-    return Page(list(_select_best_matches(results, name)), None)
+    return Page(sorted(results, key=lambda cafe: cafe_ids.index(cafe.id)), None)
 
 
 def _build_exact_filter(name: str) -> Q:
