@@ -74,6 +74,10 @@ def split_trailing_city(query: str) -> list[tuple[str, City]]:
     return splits
 
 
+def is_city_name_prefix(prefix: str) -> bool:
+    return CityName.objects.filter(search_key__startswith=build_search_key(prefix)).exists()
+
+
 def complete_city_name(prefix: str) -> list[City]:
     """Return the best cities and districts that have a name starting with `prefix`."""
     return _complete_name(CityName.objects.all(), prefix)

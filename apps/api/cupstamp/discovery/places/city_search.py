@@ -7,6 +7,7 @@ from cupstamp.cafes.circle import Circle
 from cupstamp.cafes.geocoding import (
     complete_city_name,
     complete_city_name_within,
+    is_city_name_prefix,
     split_trailing_city,
 )
 from cupstamp.cafes.models import CafeQuerySet, City
@@ -40,13 +41,12 @@ def _iterate_splits(cafes: CafeQuerySet, query: str) -> Iterator[tuple[str, City
 
 
 def _list_candidate_cities(cafes: CafeQuerySet, name: str, prefix: str) -> list[City]:
-    cities = complete_city_name(prefix)
-    if len(cities) <= MAX_SEARCHED_CITY_COUNT:
-        return cities
-    # The largest of `cities` probably contain a café with a common `name`, but not with a rare one.
+    if not is_city_name_prefix(prefix):
+        return []
+    # The largest cities probably contain a café with a common `name`, but not with a rare one.
     cafe_ids = NameMatcher(cafes, name).rare_match_ids
     if cafe_ids is None:
-        return cities
+        return complete_city_name(prefix)
     positions = cafes.filter(id__in=cafe_ids).values_list("lat", "lng")
     areas = [Circle(lat, lng, SEARCH_RADIUS_METERS) for lat, lng in positions]
     return complete_city_name_within(prefix, areas)

@@ -49,6 +49,15 @@ def test_larger_cities_without_a_match_do_not_hide_a_rare_name(api_client, dubli
     assert get_names(search_places(api_client, q="kaph dub")) == ["Kaph"]
 
 
+def test_alternate_names_of_a_larger_city_do_not_hide_a_rare_name(api_client, dublin):
+    dubai = create_searchable_city("Dubai", population=3_000_000, lat=25.1, lng=55.3)
+    for index in range(CANDIDATE_NAME_COUNT):
+        dubai.names.create(search_key=f"dubayy{index}", rank=dubai.population)
+    CafeFactory(name="Kaph", city=dublin)
+
+    assert get_names(search_places(api_client, q="kaph dub")) == ["Kaph"]
+
+
 def test_larger_cities_just_beyond_25_km_do_not_hide_a_rare_name(api_client, dublin):
     for name in ("Drogheda", "Duleek", "Dunleer"):
         create_searchable_city(name, population=3_000_000, lat=53.7, lng=-6.35)
