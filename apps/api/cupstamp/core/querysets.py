@@ -15,8 +15,8 @@ def build_once_per_viewer(build: Callable[[UUID], QuerySetT]) -> Callable[[UUID]
     """Cache the query that `build` returns for a viewer id, but never its rows.
 
     The ORM takes longer to build a visibility rule than PostgreSQL takes to run it. `build` must
-    read neither the database nor the clock, and must leave `values_list` and `prefetch_related` to
-    its callers, because they are no part of a query.
+    read neither the database nor the clock. The result yields dicts if `build` selects fields by
+    name, and models otherwise: `values_list` and `prefetch_related` belong in the caller.
     """
 
     # Pickled, because the copies that `all()` makes share state that Django changes in place.
