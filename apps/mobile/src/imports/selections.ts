@@ -33,7 +33,7 @@ export function listChoices(rows: readonly ImportRow[], selections: Selections):
 }
 
 /** An import changes a saved café only by giving it a note that it lacks. */
-export function changesMap(row: ImportRow, savedCafe: SavedCafe | undefined): boolean {
+export function wouldChangeSavedCafe(row: ImportRow, savedCafe: SavedCafe | undefined): boolean {
   return !savedCafe || (savedCafe.note === null && row.note !== null);
 }
 
@@ -47,7 +47,7 @@ export function countCafesToSave(
     const selection = getSelection(row, selections);
     if (!selection) return [];
     if (selection.cafeId === null) return [row.newCafeKey];
-    return changesMap(row, savedCafes.get(selection.cafeId)) ? [selection.cafeId] : [];
+    return wouldChangeSavedCafe(row, savedCafes.get(selection.cafeId)) ? [selection.cafeId] : [];
   });
   return new Set(cafeKeys).size;
 }
@@ -61,6 +61,6 @@ function getProposedSelection(row: ImportRow): Selection {
 }
 
 function isOffered(row: ImportRow, cafeId: string | null): boolean {
-  if (cafeId === null) return row.canBeAdded;
+  if (cafeId === null) return row.canBeAdded && row.cafe === null;
   return cafeId === row.cafe?.id || row.candidateIds.includes(cafeId);
 }

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Mapping
 
+from cupstamp.account_data.imports.rows import is_projected
+
 POSITION_FIELDS = frozenset({"lat", "lng", "position", "wkt", "x", "y"})
 POSITION_SEPARATOR = re.compile(r";\s*|,\s+|,(?=-?\d+\.)|\s(?=-?\d)")
 NUMBER_START = re.compile(r"[-+−]?[.,]?\d")
@@ -26,11 +28,14 @@ def extract_coordinates(cells_by_field: Mapping[str, str]) -> tuple[str, str] | 
     if lat or lng:
         return lat, lng
 
+    wkt = cells_by_field.get("wkt", "")
+    point = WKT_POINT.fullmatch(wkt)
+    if point and not is_projected(point["lat"], point["lng"]):
+        return point["lat"], point["lng"]
     x, y = cells_by_field.get("x", ""), cells_by_field.get("y", "")
     if NUMBER_START.match(x) or NUMBER_START.match(y):
         return y, x
-    wkt = cells_by_field.get("wkt", "")
-    if point := WKT_POINT.fullmatch(wkt):
+    if point:  # Projected, which the caller reports.
         return point["lat"], point["lng"]
     return None if WKT_START.match(wkt) else ("", "")
 

@@ -59,7 +59,8 @@ class Header:
 
 def read_csv_rows(text: str) -> Iterator[RawRow]:
     header = _find_header(text)
-    records = _read_records(text, header.delimiter, is_my_maps=header.fields == MY_MAPS_FIELDS)
+    is_my_maps = header.fields == MY_MAPS_FIELDS and text.startswith(",".join(header.cells))
+    records = _read_records(text, header.delimiter, is_my_maps=is_my_maps)
     for number, cells in islice(records, header.row_number, None):
         if any(cells) and cells != header.cells:
             yield _build_row(number, cells, header)
@@ -77,7 +78,7 @@ def _read_records(
             if is_my_maps:
                 # My Maps may leave commas unquoted. One in the name cannot be told from the end of
                 # the name, so the rest of that name starts the description.
-                cells[2:] = [delimiter.join(cells[2:])]
+                cells[2:] = [delimiter.join(cells[2:]).rstrip(delimiter)]
             yield number, [cell.strip() for cell in cells]
     except csv.Error as error:
         raise InvalidFileError(

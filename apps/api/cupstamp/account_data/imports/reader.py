@@ -4,7 +4,13 @@ from itertools import islice
 
 from cupstamp.account_data.imports.csv_reader import read_csv_rows
 from cupstamp.account_data.imports.geojson_reader import read_geojson_rows
-from cupstamp.account_data.imports.rows import InvalidFileError, RawRow, SourceRow, parse_row
+from cupstamp.account_data.imports.rows import (
+    InvalidFileError,
+    RawRow,
+    SourceRow,
+    is_projected,
+    parse_row,
+)
 from cupstamp.core.errors import PayloadTooLargeError
 
 MAX_FILE_BYTES = 10_000_000
@@ -12,7 +18,6 @@ MAX_ROW_COUNT = 5000
 ZIP_SIGNATURE = b"PK\x03\x04"
 # JSON below a comment or a Markdown fence is invalid, but must get a JSON error, not a CSV error.
 JSON_START = re.compile(r"(?:(?://|```).*\n)?[\s\[]*\{")
-PROJECTED_COORDINATE = re.compile(r"-?\d{4,}(?:[.,]\d+)?")
 
 
 def validate_file_size(byte_count: int) -> None:
@@ -39,12 +44,9 @@ def read_rows(content: bytes) -> list[SourceRow]:
 
 def _validate_coordinate_system(raw_rows: Sequence[RawRow]) -> None:
     """Reject a file in projected coordinates: a point near its origin would parse as degrees."""
-    projected_row_numbers = [
-        row.number
-        for row in raw_rows
-        if PROJECTED_COORDINATE.fullmatch(row.lat) and PROJECTED_COORDINATE.fullmatch(row.lng)
-    ]
-    if len(projected_row_numbers) >= len(raw_rows) / 2:
+    rows = [row for row in raw_rows if row.skip_reason is None]
+    projected_row_numbers = [row.number for row in rows if is_projected(row.lat, row.lng)]
+    if projected_row_numbers and len(projected_row_numbers) >= len(rows) / 2:
         raise InvalidFileError(
             f"The position in row {projected_row_numbers[0]} looks like metres, not degrees. "
             "Export the file again with latitude and longitude (WGS 84, EPSG:4326)."

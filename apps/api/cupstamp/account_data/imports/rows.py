@@ -22,6 +22,7 @@ URL_POSITION_PATTERNS = (
 COORDINATE_PATTERN = re.compile(
     r"(?P<sign>[-+−]?)(?P<degrees>\d{0,3}[.,]?\d+(?:e[-+]?\d+)?) ?°? ?(?P<hemisphere>[nsew]?)"
 )
+PROJECTED_COORDINATE_PATTERN = re.compile(r"-?\d{4,}(?:[.,]\d+)?")
 
 
 class InvalidFileError(ValidationError):
@@ -113,6 +114,10 @@ def parse_row(raw_row: RawRow) -> SourceRow:
         cafe_id=raw_row.cafe_id,
         skip_reason=skip_reason,
     )
+
+
+def is_projected(lat_text: str, lng_text: str) -> bool:
+    return all(map(PROJECTED_COORDINATE_PATTERN.fullmatch, (lat_text, lng_text)))
 
 
 def _clean_text(text: str) -> str:

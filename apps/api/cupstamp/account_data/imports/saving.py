@@ -77,7 +77,7 @@ def _group_rows_by_cafe(job: ImportJob, choices: Sequence[Choice]) -> dict[UUID,
             cafe_id = UUID(choice["cafe_id"])
         else:
             # A repeated row or a repeated task derives the same id, and so adds the café once.
-            cafe_id = uuid5(job.id, str(new_cafe_keys.get(row.number, row.number)))
+            cafe_id = uuid5(job.id, str(new_cafe_keys[row.number]))
         rows_by_cafe_id[cafe_id].append(row)
     return rows_by_cafe_id
 

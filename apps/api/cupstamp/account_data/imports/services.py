@@ -75,7 +75,8 @@ def _validate_choices(job: ImportJob, choices: list[Choice]) -> None:
     offered_ids_by_number: dict[int, set[str | None]] = {}
     for row, match in list_matched_rows(job):
         offered_ids = {match.cafe_id, *match.candidate_ids} - {None}
-        offered_ids_by_number[row.number] = offered_ids | ({None} if row.can_be_added else set())
+        can_be_added = row.can_be_added and match.cafe_id is None
+        offered_ids_by_number[row.number] = offered_ids | ({None} if can_be_added else set())
     for choice in choices:
         if choice["cafe_id"] not in offered_ids_by_number.get(choice["row_number"], ()):
             message = f"That choice isn’t offered for row {choice['row_number']}."

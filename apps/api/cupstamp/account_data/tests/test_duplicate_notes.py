@@ -141,3 +141,9 @@ def test_rows_with_one_key_add_one_cafe_without_the_row_between_them(api_client,
     confirm_choices(api_client, review, {2: None, 4: None})
 
     assert list_saved_cafes(profile) == [("Bica", "want_to_try", "Oat")]
+
+
+def test_matched_row_cannot_be_added_as_a_new_cafe(api_client):
+    review = start_import(api_client, build_repeated_csv("Norr", "Oat"))
+
+    assert confirm_choices(api_client, review, {2: None}).status_code == 400

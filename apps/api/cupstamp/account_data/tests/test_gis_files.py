@@ -22,6 +22,10 @@ from cupstamp.account_data.tests.helpers import build_geojson, create_cafe, uplo
         "name,note,geom\nAlba,Oat,SRID=4326;POINT(-6.25 53.5)",
         "WKT,name,note,X,Y\nPOINT (715650 733870),Alba,Oat,-6.25,53.5",
         'name,note,X,Y,url\nAlba,Oat,yes,no,"https://maps.example/?q=53.5,-6.25"',
+        "WKT,name,note,X,Y\nPOINT (-6.25 53.5),Alba,Oat,715650,733870",
+        "WKT,name,note,X,Y\nPOINT (-6.25 53.5),Alba,Oat,0,0",
+        'WKT, name, description\n"POINT (-6.25 53.5)", "Alba", "Oat"',
+        'WKT,name,description\n"POINT (-6.25 53.5)",Alba,Oat,,\n,,,,',
         "WKT,name,note,lat,lng\nPOINT (-6.25 53.5),Alba,Oat,,",
         'WKT,name,note,X,Y\n"POLYGON ((-6 53, -7 53, -6 54, -6 53))",Alba,Oat,-6.25,53.5',
         build_geojson({"name": "Alba", "description": "Oat"}, [[-6.25, 53.5]]),
@@ -87,6 +91,7 @@ def test_my_maps_description_keeps_its_unquoted_commas():
         ("X;Y;name\n-695746,8;7076025,3;Alba", 2),
         ("WKT,name\nPOINT (715650 733870),Alba", 2),
         ("X,Y,name\n24.94,60.17,Near the origin\n2494,6017,Alba", 3),
+        ('WKT,name\nPOINT (715650 733870),A\nPOINT (12 40),B\n"LINESTRING (1 1, 2 2)",C', 2),
         (build_geojson({"name": "Alba"}, [-695746.8, 7076025.3]), 1),
     ],
 )

@@ -7,7 +7,12 @@ import { formatAddress } from '@/cafes/cafeText';
 import { Icon, IconButton, Touchable } from '@/components/ui';
 import { listCandidates } from '@/imports/candidates';
 import { getRowName, SKIP_REASON_LABELS } from '@/imports/labels';
-import { buildSelections, changesMap, getSelection, type Selection } from '@/imports/selections';
+import {
+  buildSelections,
+  wouldChangeSavedCafe,
+  getSelection,
+  type Selection,
+} from '@/imports/selections';
 import { formatCount } from '@/lib/plural';
 import { formatCoordinates } from '@/map/coordinates';
 import { useOwnData } from '@/offline/hooks';
@@ -102,7 +107,7 @@ function AmbiguousRow({ row, cafeImport, selection }: ReviewRowProps & { selecti
 
 function describeCafe(row: ImportRow, cafe: Cafe, savedCafe: SavedCafe | undefined): string {
   if (!savedCafe) return formatAddress(cafe);
-  return changesMap(row, savedCafe)
+  return wouldChangeSavedCafe(row, savedCafe)
     ? 'Already on your map. Only the note is added.'
     : SKIP_REASON_LABELS.already_saved;
 }

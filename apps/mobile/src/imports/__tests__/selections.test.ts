@@ -27,6 +27,12 @@ it('ignores a selected café that the row no longer offers', () => {
   expect(listChoices([AMBIGUOUS_ROW], { 2: { cafeId: 'cafe-9' } })).toEqual([]);
 });
 
+it('saves the matched café of a row that was selected as new before it matched', () => {
+  expect(listChoices([buildImportRow()], { 2: { cafeId: null } })).toEqual([
+    { rowNumber: 2, cafeId: 'cafe-1' },
+  ]);
+});
+
 it('counts a row that was left out as decided', () => {
   expect(countUndecidedRows([AMBIGUOUS_ROW], { 2: null })).toBe(0);
 });
