@@ -1,7 +1,7 @@
 import math
 from typing import NamedTuple
 
-from cupstamp.cafes.geometry import convert_to_degrees
+from cupstamp.cafes.geometry import convert_to_degrees, measure_meters, to_vector
 
 
 class Circle(NamedTuple):
@@ -22,3 +22,7 @@ class Circle(NamedTuple):
         if abs(self.lng) + margin > 180:
             return -180, 180
         return self.lng - margin, self.lng + margin
+
+    def contains_position(self, lat: float, lng: float) -> bool:
+        distance_meters = measure_meters(to_vector(self.lat, self.lng), to_vector(lat, lng))
+        return distance_meters <= self.radius_meters

@@ -9,7 +9,7 @@ from django.db.models.functions import Coalesce, NullIf
 
 from cupstamp.cafes.cafe_counts import count_listed_cafes
 from cupstamp.cafes.circle import Circle
-from cupstamp.cafes.geometry import build_radius_filter, measure_meters, to_vector
+from cupstamp.cafes.geometry import build_radius_filter
 from cupstamp.cafes.grid import build_cell_filter
 from cupstamp.cafes.models import City, CityName
 from cupstamp.core.text import fold_text
@@ -87,7 +87,9 @@ def complete_city_name_within(prefix: str, areas: list[Circle]) -> list[City]:
     """Like `complete_city_name`, among those whose centre is in one of `areas`."""
     names = CityName.objects.filter(city__in=City.objects.filter(build_cell_filter(areas)))
     cities = _complete_name(names, prefix)
-    return [city for city in cities if any(_is_within(city, area) for area in areas)]
+    return [
+        city for city in cities if any(area.contains_position(city.lat, city.lng) for area in areas)
+    ]
 
 
 def _complete_name(names: QuerySet[CityName], prefix: str) -> list[City]:
@@ -95,11 +97,6 @@ def _complete_name(names: QuerySet[CityName], prefix: str) -> list[City]:
     rows = names.filter(search_key__startswith=key).select_related("city").order_by("-rank", "pk")
     plausible_names = [row for row in rows[:CANDIDATE_NAME_COUNT] if _is_plausible_match(row, key)]
     return _rank_cities([_build_match(name, key) for name in plausible_names])
-
-
-def _is_within(city: City, area: Circle) -> bool:
-    distance_meters = measure_meters(to_vector(city.lat, city.lng), to_vector(area.lat, area.lng))
-    return distance_meters <= area.radius_meters
 
 
 def _rank_cities(matches: list[CityMatch]) -> list[City]:

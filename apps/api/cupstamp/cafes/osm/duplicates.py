@@ -4,7 +4,8 @@ from collections.abc import MutableMapping
 from itertools import groupby
 from operator import itemgetter
 
-from cupstamp.cafes.geometry import convert_to_degrees, measure_meters, to_vector
+from cupstamp.cafes.circle import Circle
+from cupstamp.cafes.geometry import convert_to_degrees
 from cupstamp.cafes.osm.tags import CafeRecord
 from cupstamp.core.text import fold_text
 
@@ -17,8 +18,7 @@ def build_name_key(name: str) -> str:
 
 
 def is_same_site(record: CafeRecord, lat: float, lng: float) -> bool:
-    distance_meters = measure_meters(to_vector(record.lat, record.lng), to_vector(lat, lng))
-    return distance_meters <= DUPLICATE_RADIUS_METERS
+    return Circle(record.lat, record.lng, DUPLICATE_RADIUS_METERS).contains_position(lat, lng)
 
 
 def merge_duplicates(records: MutableMapping[str, CafeRecord]) -> None:
