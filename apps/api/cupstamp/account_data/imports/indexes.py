@@ -86,7 +86,8 @@ class PositionIndex:
         for position in positions:
             vectors_by_tile[get_tile(*position)].append(to_vector(*position))
         boxes_filter = build_boxes_filter(vectors_by_tile.values(), radius_meters)
-        candidates = _load_candidates(Cafe.objects.visible_to(profile_id).filter(boxes_filter))
+        cafes = Cafe.objects.visible_to(profile_id).filter(boxes_filter)
+        candidates = _load_candidates(cafes) if vectors_by_tile else []
         self._candidates = sorted(candidates, key=attrgetter("lat"))
         self._radius_meters = radius_meters
 

@@ -6,7 +6,7 @@ RowT = TypeVar("RowT", bound=tuple[object, ...])
 
 
 class PackedRows(MutableMapping[str, RowT]):
-    """A dict of named tuples that keeps each one pickled, so that the planet's fit in memory.
+    """A dict of named tuples that keeps each one pickled, so that a million rows fit in memory.
 
     A lookup returns a copy, so a changed row must be assigned again.
     """
@@ -24,6 +24,9 @@ class PackedRows(MutableMapping[str, RowT]):
 
     def __delitem__(self, key: str) -> None:
         del self._pickled_rows[key]
+
+    def __contains__(self, key: object) -> bool:
+        return key in self._pickled_rows
 
     def __iter__(self) -> Iterator[str]:
         return iter(self._pickled_rows)
