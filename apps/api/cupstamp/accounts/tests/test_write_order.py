@@ -21,6 +21,21 @@ def build_headers(sequence_number):
     return {"X-Write-Sequence": str(sequence_number)}
 
 
+def send_stalled_edit(client, url, on_stall):
+    """Send write number 1, and call `on_stall` while the server waits for its body."""
+
+    class StalledBody(BytesIO):
+        def read(self, size):
+            on_stall()
+            return super().read(size)
+
+    body = b'{"cupScore": 1}'
+    environ = {"wsgi.input": StalledBody(body)}
+    return client.generic(
+        "PATCH", url, body, "application/json", headers=build_headers(1), **environ
+    )
+
+
 def test_late_edit_leaves_the_visit_private(api_client, visit_url):
     api_client.patch(visit_url, {"visibility": "public"}, headers=build_headers(2))
     api_client.patch(visit_url, {"visibility": "private"}, headers=build_headers(3))
@@ -95,16 +110,10 @@ def test_rejected_write_supersedes_earlier_ones(api_client, visit_url):
 
 
 def test_write_superseded_while_its_body_is_in_transit_is_a_409(api_client, visit_url):
-    class StalledBody(BytesIO):
-        def read(self, size):
-            api_client.patch(visit_url, {"cupScore": 5}, headers=build_headers(2))
-            return super().read(size)
-
-    body = b'{"cupScore": 1}'
-    environ = {"wsgi.input": StalledBody(body)}
-
-    response = api_client.generic(
-        "PATCH", visit_url, body, "application/json", headers=build_headers(1), **environ
+    response = send_stalled_edit(
+        api_client,
+        visit_url,
+        on_stall=lambda: api_client.patch(visit_url, {"cupScore": 5}, headers=build_headers(2)),
     )
 
     assert response.status_code == 409
@@ -112,16 +121,8 @@ def test_write_superseded_while_its_body_is_in_transit_is_a_409(api_client, visi
 
 @pytest.mark.django_db(transaction=True)
 def test_session_revoked_while_the_body_is_in_transit_is_a_401(api_client, profile, visit_url):
-    class StalledBody(BytesIO):
-        def read(self, size):
-            revoke_all_sessions(profile.id)
-            return super().read(size)
-
-    body = b'{"cupScore": 1}'
-    environ = {"wsgi.input": StalledBody(body)}
-
-    response = api_client.generic(
-        "PATCH", visit_url, body, "application/json", headers=build_headers(1), **environ
+    response = send_stalled_edit(
+        api_client, visit_url, on_stall=lambda: revoke_all_sessions(profile.id)
     )
 
     assert (response.status_code, response.json()["code"]) == (401, "session_expired")

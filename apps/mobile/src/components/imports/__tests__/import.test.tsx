@@ -127,14 +127,23 @@ describe('import', () => {
     expect(screen.getByText('2 rows selected. No café is saved twice.')).toBeVisible();
   });
 
-  it('keeps the selections and says why when the confirmation is rejected', async () => {
+  it('says why the confirmation is rejected', async () => {
+    const { http } = await chooseFile();
+    http.respond({ 'POST /imports/{id}/confirm': buildError(400, 'invalid', 'Leave one out.') });
+
+    await pressButton('Save 1 café');
+
+    expect(await screen.findByText('Leave one out.')).toBeVisible();
+  });
+
+  it('keeps the selections when the confirmation is rejected', async () => {
     const { http } = await chooseFile();
     http.respond({ 'POST /imports/{id}/confirm': buildError(400, 'invalid', 'Leave one out.') });
     await pressControl('checkbox', /Bica/);
 
     await pressButton('Save 2 cafés');
+    await screen.findByText('Leave one out.');
 
-    expect(await screen.findByText('Leave one out.')).toBeVisible();
     expect(screen.getByRole('checkbox', { name: /Bica/ })).toBeChecked();
   });
 
