@@ -89,6 +89,11 @@ export const DATA_SCENES: Scene[] = [
   },
   { name: 'import/choose-cafe', ...IMPORT, steps: [...REVIEW_IMPORT, pressControl(/^Picnic/)] },
   {
+    name: 'import/repeated-rows',
+    ...IMPORT,
+    steps: [chooseFile(REPEATED_ROWS), waitForText('No café is saved twice')],
+  },
+  {
     name: 'import/notes-too-long',
     ...IMPORT,
     steps: [chooseFile(REPEATED_ROWS), pressControl('Save 1 café'), waitForText('Leave one out')],
