@@ -22,7 +22,7 @@ class ContentTypeMiddleware:
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         content_type = environ.get("CONTENT_TYPE", "")
-        if _is_supported(content_type):
+        if _is_supported_content_type(content_type):
             return self.application(environ, start_response)
 
         error = UnsupportedMediaType(content_type, "Send a valid Content-Type with charset=utf-8.")
@@ -31,7 +31,7 @@ class ContentTypeMiddleware:
         return [response.content]
 
 
-def _is_supported(content_type: str) -> bool:
+def _is_supported_content_type(content_type: str) -> bool:
     try:
         _, parameters = parse_header_parameters(content_type)
     except (TypeError, ValueError):  # A malformed RFC 2231 parameter raises either.

@@ -42,6 +42,7 @@ def _read_elements(file: osmium.io.File) -> Iterator[OsmElement]:
         if isinstance(entity, Node):
             yield OsmElement("node", entity.id, tags, to_position(entity.location))
         else:
+            # Keyed by `index`, so that a repeated id is still counted as a duplicate.
             outlines[str(index)] = build_outline(entity, tags)
     yield from locate_outlines(file, outlines.values())
 

@@ -71,6 +71,7 @@ class NameMatcher:
 def _build_index_filter(word: str) -> Q:
     if is_word_start_only(word):
         # One index scan, where the two LIKE patterns of `build_trigram_filter` take one each.
+        # Latin letters only: for a word such as "木", this pattern reads the whole table.
         return Q(search_text__regex=f"(^| ){word}")
     return build_trigram_filter(word)
 

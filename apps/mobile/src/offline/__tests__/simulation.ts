@@ -104,7 +104,7 @@ export async function createSimulation() {
     act: performAction,
     deliver: (phone, { index, fault }) => phone.deliverMessage(index, fault),
     drain: deliverAllMessages,
-    deliverLate: (phone) => phone.deliverLateRequests(),
+    deliverLateRequests: (phone) => phone.deliverLateRequests(),
     sync: (phone) => void phone.getApp().syncEngine.syncNow(),
     disconnect: (phone) => phone.getApp().connectivity.setState({ isOnline: false }),
     restart: (phone) => phone.launchApp(),

@@ -19,7 +19,7 @@ const stepArbitrary = fc.oneof(
   buildWeightedStep(4, 'drain'),
   buildWeightedStep(2, 'drain', { fault: fc.constantFrom('serverError', 'lostResponse') }),
   buildWeightedStep(2, 'drain', { fault: fc.constant('lateRequest') }),
-  buildWeightedStep(2, 'deliverLate'),
+  buildWeightedStep(2, 'deliverLateRequests'),
   ...['sync', 'disconnect', 'restart', 'crash', 'expireToken', 'rewindClock', 'wait'].map((kind) =>
     buildWeightedStep(1, kind),
   ),
